@@ -1,0 +1,26 @@
+// Light only: the screen is read in full sun. Text pairs keep a contrast of 4.5:1, readouts 7:1.
+export const colors = {
+  ink: '#1B2416',
+  soft: '#4D5747',
+  go: '#38620F',
+  goTint: '#E6F1D8',
+  goDeep: '#102A0C',
+  pending: '#5F4200',
+  pendingTint: '#FFF3D1',
+  pendingLine: '#B07F00',
+  alarm: '#B3261A',
+  alarmTint: '#FDE7E3',
+  card: '#FFFFFF',
+  chrome: '#FDFEFC',
+  well: '#F1F4EC',
+  key: '#E2E6DC',
+  line: '#D9DFD2',
+  outline: '#737C6D',
+  scrim: 'rgba(27, 36, 22, 0.5)',
+  pressed: 'rgba(27, 36, 22, 0.16)',
+  // Artwork only.
+  leaf: '#6A9F35',
+  tassel: '#E0A21B',
+  idle: '#9AA394',
+  field: '#C5DBA4',
+} as const;

@@ -1,0 +1,122 @@
+import { z } from 'zod';
+
+import { BAR_FUNCTIONS, FOLDING_TYPES, LEVELS, MODES } from './choices';
+import {
+  FORK_GAP_MM,
+  formatAmount,
+  formatRange,
+  type Limit,
+  LIMITS,
+  NAME_MAX_LENGTH,
+} from './limits';
+
+export function numberWithin(limit: Limit) {
+  const outside = { error: `${limit.label} must be ${formatRange(limit)}`, abort: true };
+  const step = limit.step ?? 1;
+  return z
+    .number(outside)
+    .min(limit.min, outside)
+    .max(limit.max, outside)
+    .multipleOf(step, `${limit.label} goes in steps of ${formatAmount(step, limit.unit)}`);
+}
+
+const shortText = (label: string) =>
+  z
+    .string()
+    .trim()
+    .normalize()
+    .refine(
+      (text) => [...text].length <= NAME_MAX_LENGTH,
+      `${label} can have ${NAME_MAX_LENGTH} characters at most`,
+    );
+
+const id = z.string().min(1);
+const moment = z.iso.datetime();
+
+export const barSchema = z
+  .object({
+    id,
+    name: shortText('Name').min(1, 'Give the bar a name'),
+    moduleCount: numberWithin(LIMITS.moduleCount),
+    foldingType: z.enum(FOLDING_TYPES),
+    deviceId: id.nullable(),
+    deviceName: z.string().nullable(),
+    mode: z.enum(MODES),
+    responsiveness: z.enum(LEVELS),
+    cutHeightMm: numberWithin(LIMITS.cutHeightMm),
+    tearHeightMm: numberWithin(LIMITS.tearHeightMm),
+    lastUsedAt: moment.nullable(),
+    createdAt: moment,
+  })
+  .refine(
+    (bar) => bar.tearHeightMm >= bar.cutHeightMm + FORK_GAP_MM,
+    `Tearing height must be at least ${FORK_GAP_MM} mm above cutting height`,
+  );
+
+export const moduleSchema = z.object({
+  id,
+  position: z.int(),
+  label: shortText('Label'),
+  address: numberWithin(LIMITS.address),
+  enabled: z.boolean(),
+  initialHeightTireMm: numberWithin(LIMITS.initialHeightTireMm),
+  initialHeightKnifeMm: numberWithin(LIMITS.initialHeightKnifeMm),
+  lastSeenAt: moment.nullable(),
+});
+
+const profileSchema = z.object({
+  descentPct: numberWithin(LIMITS.descentPct),
+  ascentPct: numberWithin(LIMITS.ascentPct),
+  reactionDelayMs: numberWithin(LIMITS.reactionDelayMs),
+});
+
+const timingsSchema = z.object({
+  forkCloseMs: numberWithin(LIMITS.forkCloseMs),
+  tearPulseMs: numberWithin(LIMITS.tearPulseMs),
+  descentDelayMs: numberWithin(LIMITS.descentDelayMs),
+  ascentDelayMs: numberWithin(LIMITS.ascentDelayMs),
+  foldStepMs: numberWithin(LIMITS.foldStepMs),
+});
+
+const allDiffer = (values: unknown[]) => new Set(values).size === values.length;
+
+/** Everything that is stored about one bar. Each property is one stored record. */
+export const barConfigSchema = z
+  .object({
+    bar: barSchema,
+    modules: z.array(moduleSchema),
+    profiles: z.record(z.enum(LEVELS), profileSchema),
+    timings: timingsSchema,
+    /** The id of the module that performs each function. */
+    assignments: z.record(z.enum(BAR_FUNCTIONS), id),
+    /** The keys of the settings that were edited, and that the bar has not confirmed since. */
+    pending: z.array(z.string()),
+  })
+  .refine(
+    ({ bar, modules }) =>
+      modules.length === bar.moduleCount &&
+      allDiffer(modules.map((module) => module.id)) &&
+      modules.every((module, index) => module.position === index + 1),
+    'Each position must have one module',
+  )
+  .refine(
+    ({ modules }) => allDiffer(modules.map((module) => module.address)),
+    'Two modules cannot share an address',
+  )
+  .refine(
+    ({ modules, assignments }) =>
+      Object.values(assignments).every((assigned) => modules.some((m) => m.id === assigned)),
+    'Each function needs a module',
+  );
+
+export type BarConfig = z.infer<typeof barConfigSchema>;
+export type Bar = BarConfig['bar'];
+export type BarModule = z.infer<typeof moduleSchema>;
+export type Profiles = BarConfig['profiles'];
+export type Timings = BarConfig['timings'];
+export type Assignments = BarConfig['assignments'];
+
+export type Edit = (config: BarConfig) => BarConfig;
+
+export const firstProblem = (error: z.ZodError): string =>
+  error.issues[0]?.message ?? error.message;
