@@ -1,0 +1,81 @@
+// Makes the generated files under assets/: the images, from assets/artwork/, and the manual's fonts.
+import { readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { chromium, type Page } from '@playwright/test';
+
+import { colors } from '@/components/ui/palette';
+import { chromiumOptions } from '@/test/support/chromium';
+
+type Picture = {
+  file: string;
+  source: 'mark' | 'backdrop';
+  size: number;
+  /** The part of the picture's width that the drawing takes. */
+  share?: number;
+  background?: string;
+  silhouette?: boolean;
+};
+
+// Android may mask all but a 66 dp circle of a 108 dp icon layer.
+const ANDROID_SAFE_SHARE = 60 / 108;
+
+const PICTURES: Picture[] = [
+  { file: 'icon.png', source: 'mark', size: 1024, share: 0.78, background: colors.well },
+  { file: 'adaptive-icon.png', source: 'mark', size: 1024, share: ANDROID_SAFE_SHARE },
+  {
+    file: 'monochrome-icon.png',
+    source: 'mark',
+    size: 1024,
+    share: ANDROID_SAFE_SHARE,
+    silhouette: true,
+  },
+  // Android masks the splash to a circle slightly narrower than the image.
+  { file: 'splash.png', source: 'mark', size: 1024, share: 0.88 },
+  { file: 'favicon.png', source: 'mark', size: 48, share: 0.92, background: colors.well },
+  { file: 'mark.png', source: 'mark', size: 144 },
+  { file: 'backdrop.jpg', source: 'backdrop', size: 1200 },
+];
+
+const asset = (...path: string[]) => join(__dirname, '../../assets', ...path);
+
+async function render(page: Page, picture: Picture) {
+  const { file, source, size, share = 1, background = 'transparent', silhouette } = picture;
+  await page.setViewportSize({ width: size, height: size });
+  await page.setContent(`<!doctype html>
+    <style>
+      body { margin: 0; height: 100vh; display: grid; place-items: center; background: ${background} }
+      svg { width: ${share * 100}%; filter: ${silhouette ? 'brightness(0)' : 'none'} }
+    </style>
+    ${readFileSync(asset('artwork', `${source}.svg`), 'utf8')}`);
+  const format = file.endsWith('.jpg') ? { quality: 88 } : { omitBackground: true };
+  await page.screenshot({ path: asset('images', file), ...format });
+}
+
+function barlowDataUri(weight: number): string {
+  const file = require.resolve(`@fontsource/barlow/files/barlow-latin-${weight}-normal.woff2`);
+  return `data:font/woff2;base64,${readFileSync(file, 'base64')}`;
+}
+
+/** A WebView cannot see the app's fonts, so the manual carries its own. */
+function writeManualFonts() {
+  const fonts = {
+    license: readFileSync(require.resolve('@fontsource/barlow/LICENSE'), 'utf8'),
+    regular: barlowDataUri(500),
+    bold: barlowDataUri(700),
+  };
+  writeFileSync(asset('manual', 'fonts.json'), `${JSON.stringify(fonts, null, 2)}\n`);
+}
+
+async function renderPictures() {
+  const browser = await chromium.launch(chromiumOptions);
+  try {
+    const page = await browser.newPage();
+    for (const picture of PICTURES) await render(page, picture);
+  } finally {
+    await browser.close();
+  }
+}
+
+writeManualFonts();
+void renderPictures();
