@@ -75,11 +75,10 @@ describe.each(['android31', 'ios'] as const)('on %s', (phone) => {
     expect(states).toEqual([]);
   });
 
-  test('the next connect waits for one that its cancel missed', async () => {
+  test.each([1, 2])('a connect waits out %i earlier ones that a cancel missed', async (earlier) => {
     const { connect, manager, states } = await allowed(phone);
     manager.cancelMissesConnect = true;
-    await connect(50);
-    await connect(50);
+    for (let count = 0; count < earlier; count++) await connect(50);
     expect(await connect()).toBe('done');
     expect(states).toEqual(['connected']);
   });
