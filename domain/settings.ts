@@ -133,12 +133,19 @@ export const changedSettings = (before: Settings, after: Settings): Setting[] =>
 /** What the bar has acknowledged on this connection, by key. A key is absent while in doubt. */
 export type Confirmed = Readonly<Record<string, SettingValue>>;
 
-/** Flags what an edit changed as pending, and drops the flags of settings that it removed. */
-export function flagPending(before: BarConfig, after: BarConfig): BarConfig {
+/** Flags what an edit changed as pending, and drops the flags of what is confirmed or gone. */
+export function flagPending(
+  before: BarConfig,
+  after: BarConfig,
+  isConfirmed: (key: string) => boolean,
+): BarConfig {
   const settings = settingsOf(after);
   const changed = changedSettings(settingsOf(before), settings).map(({ key }) => key);
-  const pending = [...new Set([...after.pending, ...changed])].filter((key) => settings.has(key));
-  const flagged = { ...after, pending };
+  const keys = [...new Set([...after.pending, ...changed])];
+  const flagged = {
+    ...after,
+    pending: keys.filter((key) => settings.has(key) && !isConfirmed(key)),
+  };
   listed.set(flagged, settings);
   return flagged;
 }

@@ -1,0 +1,75 @@
+import { type FoldDirection, type FoldState, FUNCTION_LABELS, isMoving } from '@/domain/choices';
+
+import { type Clock, Timer } from './clock';
+import type { CommandQueue } from './commandQueue';
+import { type Emit, type FoldReport, UNKNOWN_FOLD } from './events';
+import { FOLD_COMMANDS } from './protocol';
+
+const SLOT = 'wings';
+const REPORT_WITHIN_MS = 30_000;
+const MOVEMENTS = { fold: 'folding', unfold: 'unfolding' } as const;
+
+/** Where the wings are. Only the bar's own report settles it. */
+export class Folding {
+  private report: FoldReport = UNKNOWN_FOLD;
+  private readonly deadline: Timer;
+
+  constructor(
+    private readonly queue: CommandQueue,
+    clock: Clock,
+    private readonly emit: Emit,
+  ) {
+    this.deadline = new Timer(clock);
+  }
+
+  move(direction: FoldDirection): void {
+    const { state, requested } = this.report;
+    if (requested || isMoving(state)) return;
+    this.set(state, direction);
+    this.queue.enqueue({
+      slot: SLOT,
+      text: FOLD_COMMANDS[direction],
+      onOutcome: (outcome) => {
+        if (outcome.type === 'acknowledged') return this.set(MOVEMENTS[direction]);
+        this.set(outcome.mayHaveApplied ? 'unknown' : state);
+        this.emit({ type: 'commandFailed', label: FUNCTION_LABELS[direction], failure: outcome });
+      },
+    });
+  }
+
+  barReported(state: FoldState): void {
+    const written = this.queue.liveIn(SLOT) !== undefined;
+    if (state === this.report.state && !written) return;
+    this.queue.cancel(SLOT);
+    this.set(state);
+  }
+
+  /** Power is going off: wings that were moving stop somewhere. */
+  interrupt(): void {
+    const { state } = this.report;
+    const written = this.queue.cancel(SLOT);
+    this.set(written || isMoving(state) ? 'unknown' : state);
+  }
+
+  /** Writes the command no more, but still hears its answer. */
+  withdraw(): void {
+    if (!this.queue.stopWriting(SLOT)) this.set(this.report.state);
+  }
+
+  close(): void {
+    this.set('unknown');
+  }
+
+  private set(state: FoldState, requested: FoldDirection | null = null): void {
+    if (state === this.report.state && requested === this.report.requested) return;
+    this.deadline.stop();
+    if (isMoving(state)) {
+      this.deadline.start(REPORT_WITHIN_MS, () => {
+        this.set('unknown');
+        this.emit({ type: 'foldTimedOut' });
+      });
+    }
+    this.report = { state, requested };
+    this.emit({ type: 'fold', report: this.report });
+  }
+}
