@@ -1,0 +1,92 @@
+import type { Failure } from '@/link/commandQueue';
+
+import { alertCleared, type AlertEvent, alertRaised } from './alertsSlice';
+import { liveChanged } from './liveSlice';
+import { missingNotice, selectMissingModules, selectOpenAlerts } from './notices';
+import type { AppThunk, RootState } from './types';
+
+/** Modules report in turn over a second, so a cable that they share fails over that long. */
+const GATHER_MISSING_MS = 1000;
+/** A module that goes missing again within this time is flickering. */
+const FLICKER_MS = 30_000;
+
+type NewAlert = Pick<AlertEvent, 'kind' | 'subject' | 'title' | 'advice'> & { moduleId?: string };
+
+const openAlertOn = (state: RootState, subject: string) =>
+  selectOpenAlerts(state).find((alert) => alert.subject === subject);
+
+const record =
+  (alert: NewAlert, repeat: boolean): AppThunk =>
+  (dispatch, getState, { clock }) => {
+    const { barId } = getState().live;
+    if (barId)
+      dispatch(alertRaised({ moduleId: null, ...alert, barId, repeat, at: clock.wallTime() }));
+  };
+
+export const raiseAlert =
+  (alert: NewAlert): AppThunk =>
+  (dispatch, getState, { feedback }) => {
+    dispatch(record(alert, openAlertOn(getState(), alert.subject)?.title === alert.title));
+    feedback.toast('alarm', alert.title);
+  };
+
+export const clearAlert =
+  (subject: string, raisedUpToId = Infinity): AppThunk =>
+  (dispatch, getState) => {
+    const alert = openAlertOn(getState(), subject);
+    if (alert && alert.id <= raisedUpToId) dispatch(alertCleared(alert.id));
+  };
+
+export function raiseFailure(
+  subject: 'command' | 'sync',
+  label: string,
+  failure: Failure,
+): AppThunk {
+  const refused = failure.type === 'refused';
+  const cause = `${label}: ${refused ? failure.reason || 'no reason given' : 'no answer'}.`;
+  const text =
+    subject === 'sync'
+      ? { title: 'Sync incomplete', advice: `${cause} Tap Resend.` }
+      : {
+          title: refused ? 'Bar refused a command' : 'Bar did not respond',
+          advice: `${cause} Check the bar, then retry.`,
+        };
+  return raiseAlert({ kind: 'commandRejected', subject, ...text });
+}
+
+/** Keeps one alert open for each enabled module that is missing, and for no other. */
+export const reviewMissingModules =
+  (): AppThunk =>
+  (dispatch, getState, { clock, feedback, missingModules: { gathering, lastAlertAt } }) => {
+    const missing = selectMissingModules(getState());
+    for (const { id, moduleId } of selectOpenAlerts(getState())) {
+      if (moduleId && !missing.some((module) => module.id === moduleId)) dispatch(alertCleared(id));
+    }
+    for (const module of missing) {
+      if (openAlertOn(getState(), module.id)) continue;
+      const flickering = clock.now() - (lastAlertAt.get(module.address) ?? -Infinity) < FLICKER_MS;
+      lastAlertAt.set(module.address, clock.now());
+      const { title, advice } = missingNotice([module]);
+      dispatch(
+        record(
+          { kind: 'moduleMissing', subject: module.id, moduleId: module.id, title, advice },
+          flickering,
+        ),
+      );
+      if (flickering || gathering.running) continue;
+      gathering.start(GATHER_MISSING_MS, () => {
+        const stillMissing = selectMissingModules(getState());
+        if (stillMissing.length > 0) feedback.toast('alarm', missingNotice(stillMissing).title);
+      });
+    }
+  };
+
+/** Clears what only tells of the past. An alert on a fault that lasts stays. */
+export const dismissNotices =
+  (): AppThunk =>
+  (dispatch, _getState, { session }) => {
+    dispatch(clearAlert('command'));
+    dispatch(clearAlert('fold'));
+    dispatch(liveChanged({ unlisted: [] }));
+    session.bar?.power.dismissWasOn();
+  };

@@ -1,0 +1,42 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { DamagedBar } from '@/db/barDatabase';
+import type { BarConfig } from '@/domain/schemas';
+
+export type { DamagedBar };
+
+type BarsState = {
+  phase: 'loading' | 'ready' | 'unreadable';
+  /** Runs ahead of storage by the edits that are being saved. */
+  configs: Record<string, BarConfig>;
+  damaged: DamagedBar[];
+};
+
+const initialState: BarsState = { phase: 'loading', configs: {}, damaged: [] };
+
+export const barsSlice = createSlice({
+  name: 'bars',
+  initialState,
+  reducers: {
+    barsLoaded(_state, { payload }: PayloadAction<(BarConfig | DamagedBar)[]>) {
+      const loaded: BarsState = { phase: 'ready', configs: {}, damaged: [] };
+      for (const entry of payload) {
+        if ('bar' in entry) loaded.configs[entry.bar.id] = entry;
+        else loaded.damaged.push(entry);
+      }
+      return loaded;
+    },
+    barsUnreadable(state) {
+      state.phase = 'unreadable';
+    },
+    barsChanged(state, { payload }: PayloadAction<BarConfig[]>) {
+      for (const config of payload) state.configs[config.bar.id] = config;
+    },
+    barRemoved(state, { payload: barId }: PayloadAction<string>) {
+      delete state.configs[barId];
+      state.damaged = state.damaged.filter(({ id }) => id !== barId);
+    },
+  },
+});
+
+export const { barsLoaded, barsUnreadable, barsChanged, barRemoved } = barsSlice.actions;

@@ -1,0 +1,70 @@
+import { createSlice, type PayloadAction, prepareAutoBatched } from '@reduxjs/toolkit';
+
+import type { FoundDevice } from '@/link/barLink';
+import {
+  type FoldReport,
+  type LinkReport,
+  NO_LINK,
+  NOTHING_CONFIRMED,
+  type PowerReport,
+  type PresenceReport,
+  type SettingsReport,
+  UNKNOWN_FOLD,
+  UNKNOWN_POWER,
+} from '@/link/events';
+
+export type { LinkStatus, PowerReport, PresenceReport } from '@/link/events';
+
+export type Device = Pick<FoundDevice, 'id' | 'name'>;
+
+/** What the bar has told us. None of it is stored, so a restart shows none of it as current. */
+type LiveState = {
+  /** The bar of the latest session, also after it has ended. */
+  barId: string | null;
+  device: Device | null;
+  link: LinkReport;
+  power: PowerReport;
+  fold: FoldReport;
+  settings: SettingsReport;
+  /** By address. */
+  modules: Record<number, PresenceReport>;
+  volts: number | null;
+  /** Addresses that were switched off for belonging to no module, until the notice is dismissed. */
+  unlisted: number[];
+};
+
+const initialState: LiveState = {
+  barId: null,
+  device: null,
+  link: NO_LINK,
+  power: UNKNOWN_POWER,
+  fold: UNKNOWN_FOLD,
+  settings: NOTHING_CONFIRMED,
+  modules: {},
+  volts: null,
+  unlisted: [],
+};
+
+type ModuleNews = { address: number; report: PresenceReport };
+
+function merge(state: LiveState, { payload }: PayloadAction<Partial<LiveState>>) {
+  Object.assign(state, payload);
+}
+
+export const liveSlice = createSlice({
+  name: 'live',
+  initialState,
+  reducers: {
+    liveChanged: merge,
+    // The bar sets the pace of these two, so the screen takes them in once a frame at most.
+    barReported: { prepare: prepareAutoBatched<Partial<LiveState>>(), reducer: merge },
+    moduleReported: {
+      prepare: prepareAutoBatched<ModuleNews>(),
+      reducer(state, { payload }: PayloadAction<ModuleNews>) {
+        state.modules[payload.address] = payload.report;
+      },
+    },
+  },
+});
+
+export const { liveChanged, barReported, moduleReported } = liveSlice.actions;

@@ -1,0 +1,35 @@
+import { configureStore } from '@reduxjs/toolkit';
+
+import { BarDatabase } from '@/db/barDatabase';
+import { BarSession } from '@/link/barSession';
+import { Timer } from '@/link/clock';
+
+import { BarWriter } from './barWriter';
+import { followRadio } from './connectThunks';
+import { restoreStored } from './editThunks';
+import { handleSessionEvent } from './sessionEvents';
+import { type AppThunk, rootReducer, type Services, type ThunkTools } from './types';
+
+export function createAppStore(services: Services) {
+  const { link, radio, storage, clock } = services;
+  const run = (thunk: AppThunk): void => store.dispatch(thunk);
+  const database = new BarDatabase(storage);
+  const session = new BarSession(link, clock, (event) => run(handleSessionEvent(event)));
+  const extraArgument: ThunkTools = {
+    ...services,
+    database,
+    session,
+    writer: new BarWriter(database, session, (barIds) => run(restoreStored(barIds))),
+    missingModules: { gathering: new Timer(clock), lastAlertAt: new Map() },
+  };
+  const store = configureStore({
+    reducer: rootReducer,
+    // The two checks walk the whole state on every STAT, which makes a development build lag.
+    middleware: (defaults) =>
+      defaults({ thunk: { extraArgument }, immutableCheck: false, serializableCheck: false }),
+  });
+  radio.onChange((status) => run(followRadio(status)));
+  return store;
+}
+
+export type AppStore = ReturnType<typeof createAppStore>;

@@ -1,0 +1,42 @@
+import {
+  combineSlices,
+  type ThunkAction,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+
+import type { BarDatabase } from '@/db/barDatabase';
+import type { KeyValueStore } from '@/db/keyValueStore';
+import type { BarLink } from '@/link/barLink';
+import type { BarSession } from '@/link/barSession';
+import type { Clock, Timer } from '@/link/clock';
+import type { Radio } from '@/link/radio';
+
+import { alertsSlice } from './alertsSlice';
+import { barsSlice } from './barsSlice';
+import type { BarWriter } from './barWriter';
+import { liveSlice } from './liveSlice';
+import { radioSlice } from './radioSlice';
+
+export const rootReducer = combineSlices(barsSlice, liveSlice, alertsSlice, radioSlice);
+
+/** The outside world, as the store is handed it. */
+export type Services = {
+  link: BarLink;
+  radio: Radio;
+  storage: KeyValueStore;
+  clock: Clock;
+  feedback: { toast(tone: 'info' | 'alarm', text: string): void; vibrateAlarm(): void };
+};
+
+export type ThunkTools = Services & {
+  database: BarDatabase;
+  session: BarSession;
+  writer: BarWriter;
+  /** Keeps missing modules from flooding the operator with toasts. */
+  missingModules: { gathering: Timer; lastAlertAt: Map<number, number> };
+};
+
+export type RootState = ReturnType<typeof rootReducer>;
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, ThunkTools, UnknownAction>;
+export type AppDispatch = ThunkDispatch<RootState, ThunkTools, UnknownAction>;

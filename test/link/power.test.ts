@@ -1,0 +1,123 @@
+import { NO_FAULTS } from '@/dev/bar/faults';
+import { dismissNotices } from '@/redux/alertThunks';
+import { chooseMode, moveWings, switchOff, switchOn } from '@/redux/controlThunks';
+
+import { barWith, connectedRig, runningRig, upTo } from '../support/rig';
+
+const OFF = 'SET;PWR;ALL;0';
+const ON = 'SET;PWR;ALL;1';
+
+test('power shows as on only after its ACK, and is never stored', async () => {
+  const rig = await connectedRig();
+  const { writes } = rig.storage;
+  await rig.act(switchOn(), 29);
+  expect(rig.live().power).toMatchObject({ confirmed: 'off', requested: 'on' });
+  await rig.clock.advance(1);
+  expect(rig.live().power).toMatchObject({ confirmed: 'on', requested: null });
+  expect(rig.storage.writes).toBe(writes);
+});
+
+test('Power off is the very next write, behind a full buffer and stalled storage', async () => {
+  const rig = await runningRig(barWith(upTo(24)));
+  await rig.act(chooseMode('knife'), 40);
+  rig.storage.beforeWrite = () => new Promise(() => {});
+  rig.sent();
+  void rig.dispatch(switchOff());
+  expect(rig.sent()).toEqual([OFF]);
+});
+
+test.each([
+  ['Power on', connectedRig, switchOn()],
+  ['Unfold', runningRig, moveWings('unfold')],
+])('Power off ends the retries of an unanswered %s', async (_name, start, gesture) => {
+  const rig = await start();
+  rig.bar.setFaults({ ignoreCommands: true });
+  await rig.act(gesture);
+  rig.bar.setFaults(NO_FAULTS);
+  rig.sent();
+  expect(await rig.act(switchOff(), 6000)).toBe(true);
+  expect(rig.sent()).toEqual([OFF]);
+});
+
+test('a second tap just after switching off does not switch back on', async () => {
+  const rig = await runningRig();
+  await rig.act(switchOff(), 300);
+  await rig.act(switchOn(), 800);
+  expect(rig.sent()).toEqual([OFF]);
+  await rig.act(switchOn());
+  expect(rig.sent()).toEqual([ON]);
+});
+
+test.each([
+  ['on', connectedRig, switchOn(), 'off'],
+  ['off', runningRig, switchOff(), 'on'],
+])(
+  'an unanswered Power %s warns, and Power off follows every 5 s until its ACK',
+  async (_name, start, gesture, before) => {
+    const rig = await start();
+    rig.bar.setFaults({ loseAcks: true });
+    const pressedAt = rig.clock.now();
+    await rig.act(gesture, 15_000);
+    expect(rig.live().power).toMatchObject({ confirmed: before, requested: null });
+    expect(rig.status()).toMatchObject({ tone: 'alarm', title: 'The bar may be running' });
+    expect(rig.feedback.toasts).toEqual(['Bar did not respond']);
+    const firstWrites = rig
+      .writes()
+      .filter((write, index, all) => write.sequence !== all[index - 1]?.sequence);
+    expect(firstWrites.map(({ at }) => at - pressedAt)).toEqual([0, 4500, 9500, 14_500]);
+
+    rig.bar.setFaults(NO_FAULTS);
+    await rig.clock.advance(12_000);
+    expect(rig.sent()).toEqual([OFF]);
+    expect(rig.status().title).toBe('Switched off · Folded');
+  },
+);
+
+test('a NAK ends the repeated Power off and keeps the warning', async () => {
+  const rig = await connectedRig();
+  rig.bar.setFaults({ loseAcks: true });
+  await rig.act(switchOn(), 4400);
+  rig.bar.setFaults({ nakReason: 'busy' });
+  rig.sent();
+  await rig.clock.advance(20_000);
+  expect(rig.sent()).toEqual([OFF]);
+  expect(rig.status().title).toBe('The bar may be running');
+});
+
+test('a refused Power on leaves the bar plainly off', async () => {
+  const rig = await connectedRig();
+  rig.bar.setFaults({ nakReason: 'guard open' });
+  await rig.act(switchOn(), 6000);
+  expect(rig.sent()).toEqual([ON]);
+  expect(rig.live().power).toMatchObject({ confirmed: 'off', inDoubt: false });
+});
+
+test('a Power on that is refused only on its retry may have run, so Power off follows', async () => {
+  const rig = await connectedRig();
+  rig.bar.setFaults({ loseAcks: true });
+  await rig.act(switchOn());
+  rig.bar.setFaults({ ...NO_FAULTS, nakReason: 'already on', onlyCommands: ON });
+  await rig.clock.advance(2000);
+  expect(rig.sent()).toEqual([ON, ON, OFF]);
+  expect(rig.bar.powered).toBe(false);
+});
+
+test('a reconnect switches the bar off, and says so until the operator acts', async () => {
+  const rig = await runningRig();
+  rig.link.drop();
+  await rig.clock.advance(60_000);
+  expect(rig.bar.powered).toBe(false);
+  expect(rig.status().title).toBe('Switched off after reconnecting');
+  await rig.act(dismissNotices());
+  expect(rig.status().tone).toBe('calm');
+});
+
+test('a Power on that the link cut short is never replayed', async () => {
+  const rig = await connectedRig();
+  await rig.act(switchOn(), 5);
+  rig.sent();
+  rig.link.drop();
+  await rig.clock.advance(10_000);
+  expect(rig.live().link.status).toBe('connected');
+  expect(rig.sent()).not.toContain(ON);
+});

@@ -1,0 +1,37 @@
+import type { KeyValueStore } from '@/db/keyValueStore';
+
+export class MemoryStorage implements KeyValueStore {
+  writes = 0;
+  failReads = false;
+  /** Runs before each write takes effect. It can wait to be slow, or throw to fail the write. */
+  beforeWrite: (key: string) => unknown = () => {};
+
+  constructor(readonly values = new Map<string, string>()) {}
+
+  async getAllKeys() {
+    return [...this.values.keys()];
+  }
+
+  async multiGet(keys: readonly string[]) {
+    if (this.failReads) throw new Error('read failed');
+    return keys.map((key) => [key, this.values.get(key) ?? null] as const);
+  }
+
+  async setItem(key: string, value: string) {
+    this.writes += 1;
+    await this.beforeWrite(key);
+    this.values.set(key, value);
+  }
+
+  async removeItem(key: string) {
+    this.writes += 1;
+    await this.beforeWrite(key);
+    this.values.delete(key);
+  }
+
+  failWrites() {
+    this.beforeWrite = () => {
+      throw new Error('disk full');
+    };
+  }
+}

@@ -1,0 +1,120 @@
+import { BarDatabase } from '@/db/barDatabase';
+import { SimulatedBar } from '@/dev/bar/simulatedBar';
+import { SIMULATED_DEVICE, SimulatedLink } from '@/dev/bar/simulatedLink';
+import { createSimulatedRadio } from '@/dev/bar/simulatedRadio';
+import { newBarConfig } from '@/domain/defaults';
+import type { BarConfig } from '@/domain/schemas';
+import { loadBars } from '@/redux/barThunks';
+import { connectBar } from '@/redux/connectThunks';
+import { switchOn } from '@/redux/controlThunks';
+import { selectOpenAlerts, selectStatus } from '@/redux/notices';
+import { selectPending } from '@/redux/selectors';
+import { createAppStore } from '@/redux/store';
+
+import { FakeClock } from './fakeClock';
+import { MemoryStorage } from './memoryStorage';
+
+/** Module ids are `<id>-m1` and so on, by first position. */
+export function barWith(addresses: number[], id = 'north', name = 'North bar'): BarConfig {
+  const ids = [`${id}-m1`, id, ...addresses.map((_, index) => `${id}-m${index + 2}`)];
+  const details = {
+    name,
+    moduleCount: addresses.length,
+    foldingType: 'twoWing',
+    deviceId: null,
+    deviceName: null,
+  } as const;
+  const config = newBarConfig(details, () => ids.shift()!, '2027-07-01T08:00:00.000Z');
+  return {
+    ...config,
+    modules: config.modules.map((module, index) => ({ ...module, address: addresses[index]! })),
+  };
+}
+
+export const upTo = (count: number) => Array.from({ length: count }, (_, index) => index + 1);
+
+/** What a fresh launch would read. */
+export const readStored = (storage: MemoryStorage) =>
+  new BarDatabase(new MemoryStorage(new Map(storage.values))).loadAll();
+
+/** The real store and link layer, with a simulated bar whose addresses are unlike its positions. */
+export async function createRig(config = barWith([11, 7, 23])) {
+  const barId = config.bar.id;
+  const clock = new FakeClock();
+  const storage = new MemoryStorage();
+  const bar = new SimulatedBar(
+    clock,
+    config.modules.map(({ address }) => address),
+  );
+  const link = new SimulatedLink(clock, bar);
+  const feedback = {
+    toasts: [] as string[],
+    vibrations: 0,
+    toast: (_tone, text: string) => void feedback.toasts.push(text),
+    vibrateAlarm: () => void (feedback.vibrations += 1),
+  };
+  await new BarDatabase(storage).save([config]);
+  const store = createAppStore({
+    link,
+    radio: createSimulatedRadio(bar),
+    storage,
+    clock,
+    feedback,
+  });
+  await store.dispatch(loadBars());
+
+  let unreadFrom = 0;
+  const rig = {
+    barId,
+    clock,
+    storage,
+    bar,
+    link,
+    feedback,
+    store,
+    dispatch: store.dispatch,
+    live: () => store.getState().live,
+    shown: () => store.getState().bars.configs[barId]!,
+    stored: async () =>
+      (await readStored(storage)).find(
+        (entry) => 'bar' in entry && entry.bar.id === barId,
+      ) as BarConfig,
+    status: () => selectStatus(store.getState()),
+    alerts: () => selectOpenAlerts(store.getState()),
+    isPending: (key: string) => selectPending(store.getState(), barId, key),
+    /** Delivers a frame as if the bar had sent it. */
+    hear: (frame: string) => link.frames.emit(frame),
+    /** The commands written since the last look, with their numbers and times. */
+    writes() {
+      const lines = link.traffic.filter(
+        ({ id, from, frame }) => id >= unreadFrom && from === 'app' && frame !== 'PING',
+      );
+      unreadFrom = (link.traffic.at(-1)?.id ?? -1) + 1;
+      return lines.map(({ at, frame }) => ({ at, frame, sequence: parseInt(frame.slice(1), 10) }));
+    },
+    sent: () => rig.writes().map(({ frame }) => frame.replace(/^#\d+ /, '')),
+    /** Dispatches, and lets time pass. */
+    async act(thunk, ms = 500) {
+      const result = store.dispatch(thunk);
+      await clock.advance(ms);
+      return Promise.race([result, 'unsettled']);
+    },
+    connect: (ms = 2000) =>
+      rig.act(connectBar(barId, SIMULATED_DEVICE, new AbortController().signal), ms),
+  };
+  return rig;
+}
+
+export async function connectedRig(config?: BarConfig) {
+  const rig = await createRig(config);
+  await rig.connect();
+  rig.sent();
+  return rig;
+}
+
+export async function runningRig(config?: BarConfig) {
+  const rig = await connectedRig(config);
+  await rig.act(switchOn());
+  rig.sent();
+  return rig;
+}
