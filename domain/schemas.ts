@@ -64,19 +64,21 @@ export const moduleSchema = z.object({
   lastSeenAt: moment.nullable(),
 });
 
-const profileSchema = z.object({
-  descentPct: numberWithin(LIMITS.descentPct),
-  ascentPct: numberWithin(LIMITS.ascentPct),
-  reactionDelayMs: numberWithin(LIMITS.reactionDelayMs),
-});
+export const profileSchemaOf = <Field extends z.ZodType<number>>(number: (limit: Limit) => Field) =>
+  z.object({
+    descentPct: number(LIMITS.descentPct),
+    ascentPct: number(LIMITS.ascentPct),
+    reactionDelayMs: number(LIMITS.reactionDelayMs),
+  });
 
-const timingsSchema = z.object({
-  forkCloseMs: numberWithin(LIMITS.forkCloseMs),
-  tearPulseMs: numberWithin(LIMITS.tearPulseMs),
-  descentDelayMs: numberWithin(LIMITS.descentDelayMs),
-  ascentDelayMs: numberWithin(LIMITS.ascentDelayMs),
-  foldStepMs: numberWithin(LIMITS.foldStepMs),
-});
+export const timingsSchemaOf = <Field extends z.ZodType<number>>(number: (limit: Limit) => Field) =>
+  z.object({
+    forkCloseMs: number(LIMITS.forkCloseMs),
+    tearPulseMs: number(LIMITS.tearPulseMs),
+    descentDelayMs: number(LIMITS.descentDelayMs),
+    ascentDelayMs: number(LIMITS.ascentDelayMs),
+    foldStepMs: number(LIMITS.foldStepMs),
+  });
 
 const allDiffer = (values: unknown[]) => new Set(values).size === values.length;
 
@@ -85,8 +87,8 @@ export const barConfigSchema = z
   .object({
     bar: barSchema,
     modules: z.array(moduleSchema),
-    profiles: z.record(z.enum(LEVELS), profileSchema),
-    timings: timingsSchema,
+    profiles: z.record(z.enum(LEVELS), profileSchemaOf(numberWithin)),
+    timings: timingsSchemaOf(numberWithin),
     /** The id of the module that performs each function. */
     assignments: z.record(z.enum(BAR_FUNCTIONS), id),
     /** The keys of the settings that were edited, and that the bar has not confirmed since. */

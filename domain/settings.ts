@@ -45,6 +45,11 @@ export type Settings = ReadonlyMap<string, Setting>;
 
 export const moduleSettingKey = (name: ModuleSettingName, address: number) => `${name}:${address}`;
 
+export const moduleSettingKeys = (address: number) => [
+  moduleSettingKey('enabled', address),
+  moduleSettingKey('initialHeight', address),
+];
+
 function ofBar(name: BarSettingName, value: SettingValue, label: string, restore: Edit): Setting {
   return { name, key: name, value, label, restore };
 }

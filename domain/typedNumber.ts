@@ -31,3 +31,11 @@ export function typedNumber(limit: Limit) {
     })
     .pipe(numberWithin(limit));
 }
+
+/** One step up or down. Text that is no valid number, or is at its limit, stays as it is. */
+export function stepTyped(typed: string, direction: 1 | -1, limit: Limit): string {
+  const { data } = typedNumber(limit).safeParse(typed);
+  if (data === undefined) return typed.trim() === '' ? `${limit.min}` : typed;
+  const stepped = data + direction * (limit.step ?? 1);
+  return stepped < limit.min || stepped > limit.max ? typed : `${stepped}`;
+}

@@ -52,6 +52,11 @@ export const selectMayBeRunning = (state: RootState): boolean =>
 export const selectSyncIncomplete = ({ live }: RootState): boolean =>
   !live.settings.syncing && live.settings.failed.length > 0;
 
+export function selectRemedy(state: RootState): 'reconnect' | 'resend' | null {
+  if (state.live.link.status === 'lost') return 'reconnect';
+  return selectSyncIncomplete(state) ? 'resend' : null;
+}
+
 /** Why Fold and Unfold cannot be used, or null if they can. */
 export function selectFoldObstacle(state: RootState): 'link' | 'power' | 'moving' | null {
   const { power, fold } = state.live;

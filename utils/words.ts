@@ -7,3 +7,10 @@ export function listOf(items: readonly (string | number)[], most = Infinity): st
     items.length > most ? [...items.slice(0, most - 1), `${items.length - most + 1} more`] : items;
   return shown.length < 2 ? shown.join('') : `${shown.slice(0, -1).join(', ')} and ${shown.at(-1)}`;
 }
+
+export const deviceLabel = (name: string | null): string => name || 'Unnamed device';
+
+export const pairingLabel = (bar: {
+  deviceId: string | null;
+  deviceName: string | null;
+}): string => (bar.deviceId ? deviceLabel(bar.deviceName) : 'Not paired');

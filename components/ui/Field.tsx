@@ -1,0 +1,80 @@
+import type { ReactNode, Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from './AppText';
+import { PendingMark } from './Pill';
+import { colors, fonts, GAP, radii, targets, typography } from './theme';
+
+type Props = {
+  ref?: Ref<View>;
+  label: string;
+  /** One line on what the value does. */
+  hint?: string;
+  range?: string;
+  error?: string;
+  pending?: boolean;
+  /** Puts the input beside the label, at this width. */
+  inputWidth?: number;
+  children: ReactNode;
+};
+
+/** The words around an input. */
+export function Field({ ref, label, hint, range, error, pending, inputWidth, children }: Props) {
+  const beside = inputWidth !== undefined;
+  return (
+    <View ref={ref} collapsable={false} style={styles.stack}>
+      <View style={beside ? styles.row : styles.stack}>
+        <View style={beside && styles.words}>
+          <View style={styles.title}>
+            <AppText variant="row">{label}</AppText>
+            {pending && <PendingMark />}
+          </View>
+          {[hint, range].map(
+            (line) =>
+              line !== undefined && (
+                <AppText key={line} variant="caption" color={colors.soft}>
+                  {line}
+                </AppText>
+              ),
+          )}
+        </View>
+        <View style={{ width: inputWidth }}>{children}</View>
+      </View>
+      <FieldError message={error} />
+    </View>
+  );
+}
+
+export function FieldError({ message }: { message: string | undefined }) {
+  if (!message) return null;
+  return (
+    <AppText role="alert" aria-live="polite" variant="tag" color={colors.alarm}>
+      {message}
+    </AppText>
+  );
+}
+
+export const inputLook = StyleSheet.create({
+  box: {
+    borderWidth: 1.5,
+    borderRadius: radii.key,
+    borderColor: colors.outline,
+    backgroundColor: colors.well,
+  },
+  text: {
+    minHeight: targets.glove - 3,
+    paddingHorizontal: 12,
+    paddingVertical: 0,
+    color: colors.ink,
+    fontFamily: fonts.semibold,
+    fontSize: typography.key.fontSize,
+  },
+  invalid: { borderStyle: 'solid', borderColor: colors.alarm, backgroundColor: colors.alarmTint },
+});
+
+const styles = StyleSheet.create({
+  stack: { gap: 4 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: GAP },
+  words: { flex: 1 },
+  title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: GAP },
+});

@@ -1,0 +1,91 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { colors, DISABLED_OPACITY, GAP, pendingLook, radii, targets } from './theme';
+import { Touch, type TouchProps } from './Touch';
+
+export type KeyTone = keyof typeof INK;
+
+export type KeyProps = TouchProps & {
+  label?: string;
+  caption?: string;
+  icon?: IconName;
+  iconAfter?: boolean;
+  tone?: KeyTone;
+};
+
+const INK = {
+  primary: colors.card,
+  outline: colors.ink,
+  grey: colors.ink,
+  pending: colors.pending,
+  danger: colors.card,
+};
+
+export function Key({
+  label,
+  caption,
+  icon,
+  iconAfter,
+  tone = 'outline',
+  style,
+  children,
+  ...rest
+}: KeyProps) {
+  const ink = INK[tone];
+  return (
+    <Touch
+      aria-label={label}
+      accessibilityHint={caption}
+      style={[
+        styles.key,
+        tones[tone],
+        iconAfter && styles.reversed,
+        rest.disabled && styles.disabled,
+        style,
+      ]}
+      {...rest}
+    >
+      {children}
+      {icon && <Icon name={icon} color={ink} size={label && !caption ? 22 : 28} />}
+      {label !== undefined && (
+        <View style={styles.words}>
+          <AppText variant="key" color={ink} centered={!icon}>
+            {label}
+          </AppText>
+          {caption !== undefined && (
+            <AppText variant="caption" color={ink} centered={!icon}>
+              {caption}
+            </AppText>
+          )}
+        </View>
+      )}
+    </Touch>
+  );
+}
+
+const tones = StyleSheet.create({
+  primary: { backgroundColor: colors.go, borderColor: colors.go },
+  outline: { backgroundColor: colors.card, borderColor: colors.outline },
+  grey: { backgroundColor: colors.key, borderColor: colors.key },
+  pending: pendingLook,
+  danger: { backgroundColor: colors.alarm, borderColor: colors.alarm },
+});
+
+const styles = StyleSheet.create({
+  key: {
+    minHeight: targets.glove,
+    minWidth: targets.glove,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: GAP,
+    paddingHorizontal: 12,
+    borderRadius: radii.key,
+    borderWidth: 1.5,
+  },
+  reversed: { flexDirection: 'row-reverse' },
+  disabled: { opacity: DISABLED_OPACITY },
+  words: { flexShrink: 1 },
+});

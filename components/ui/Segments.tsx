@@ -1,0 +1,91 @@
+import { StyleSheet, View } from 'react-native';
+import { SegmentedButtons } from 'react-native-paper';
+
+import { vibrateTap } from '@/utils/haptics';
+
+import { AppText } from './AppText';
+import {
+  colors,
+  DISABLED_OPACITY,
+  MAX_TEXT_SCALE,
+  pendingLook,
+  radii,
+  targets,
+  typography,
+} from './theme';
+
+type Props<Value extends string> = {
+  label: string;
+  options: readonly Value[];
+  labels: Record<Value, string>;
+  value: Value;
+  pending: boolean;
+  disabled: boolean;
+  onChoose(value: Value): void;
+};
+
+export function Segments<Value extends string>({
+  label,
+  options,
+  labels,
+  value,
+  pending,
+  disabled,
+  onChoose,
+}: Props<Value>) {
+  const chosenInk = pending ? colors.pending : colors.card;
+  return (
+    <View
+      role="group"
+      aria-label={`${label}: ${labels[value]}`}
+      aria-busy={pending}
+      style={{ flex: options.length }}
+    >
+      <AppText variant="caption" color={colors.soft} style={styles.caption}>
+        {label}
+      </AppText>
+      <SegmentedButtons
+        value={value}
+        onValueChange={(chosen) => {
+          vibrateTap();
+          onChoose(chosen);
+        }}
+        style={[styles.track, disabled && styles.disabled]}
+        buttons={options.map((option) => ({
+          value: option,
+          label: labels[option],
+          disabled,
+          labelMaxFontSizeMultiplier: MAX_TEXT_SCALE,
+          style: [styles.segment, option === value && (pending ? pendingLook : styles.chosen)],
+          labelStyle: [styles.label, { color: option === value ? chosenInk : colors.ink }],
+        }))}
+      />
+    </View>
+  );
+}
+
+// Paper pads each label by this much, and offers no other way to size a segment.
+const PAPER_PADDING = { vertical: 9, horizontal: 16 };
+
+const styles = StyleSheet.create({
+  caption: { paddingLeft: 4, paddingBottom: 2 },
+  track: { borderRadius: radii.key, backgroundColor: colors.well },
+  disabled: { opacity: DISABLED_OPACITY },
+  segment: {
+    minWidth: targets.glove,
+    borderWidth: 1,
+    borderEndWidth: 1,
+    borderColor: colors.well,
+    borderTopLeftRadius: radii.key,
+    borderTopRightRadius: radii.key,
+    borderBottomLeftRadius: radii.key,
+    borderBottomRightRadius: radii.key,
+  },
+  chosen: { backgroundColor: colors.go, borderColor: colors.go },
+  label: {
+    ...typography.row,
+    maxWidth: 200,
+    marginHorizontal: -PAPER_PADDING.horizontal,
+    lineHeight: targets.glove - 2 * PAPER_PADDING.vertical,
+  },
+});

@@ -1,0 +1,73 @@
+import { configureFonts, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+
+import { colors } from './palette';
+
+export { colors };
+
+export const fonts = {
+  medium: 'Barlow_500Medium',
+  semibold: 'Barlow_600SemiBold',
+  bold: 'Barlow_700Bold',
+} as const;
+
+export const typography = {
+  caption: { fontFamily: fonts.medium, fontSize: 14, lineHeight: 18 },
+  tag: { fontFamily: fonts.bold, fontSize: 14, lineHeight: 18 },
+  label: { fontFamily: fonts.semibold, fontSize: 16, lineHeight: 19 },
+  body: { fontFamily: fonts.medium, fontSize: 17, lineHeight: 22 },
+  row: { fontFamily: fonts.semibold, fontSize: 17, lineHeight: 21 },
+  key: { fontFamily: fonts.bold, fontSize: 18, lineHeight: 22 },
+  title: { fontFamily: fonts.bold, fontSize: 21, lineHeight: 25 },
+  readout: { fontFamily: fonts.bold, fontSize: 28, lineHeight: 34 },
+  hero: { fontFamily: fonts.bold, fontSize: 52, lineHeight: 62 },
+} as const;
+
+/** The type is large already, and Control has to fit one screen. */
+export const MAX_TEXT_SCALE = 1.3;
+export const radii = { card: 10, key: 8, toast: 12, sheet: 20, round: 999 } as const;
+export const GAP = 8;
+export const PADDING = 14;
+/** `glove` is for what is pressed while driving. */
+export const targets = { least: 48, glove: 56 } as const;
+export const READABLE_WIDTH = 600;
+export const DISABLED_OPACITY = 0.45;
+
+export const shadows = {
+  card: '0 1px 4px rgba(27, 36, 22, 0.22)',
+  floating: '0 3px 10px rgba(27, 36, 22, 0.35)',
+} as const;
+
+export const readableColumn = {
+  width: '100%',
+  maxWidth: READABLE_WIDTH,
+  alignSelf: 'center',
+} as const;
+
+/** How every value that the bar has not confirmed is drawn. */
+export const pendingLook = {
+  backgroundColor: colors.pendingTint,
+  borderColor: colors.pendingLine,
+  borderStyle: 'dashed',
+} as const;
+
+export const paperTheme: MD3Theme = {
+  ...MD3LightTheme,
+  // Paper multiplies it by 5 for buttons and segments.
+  roundness: radii.key / 5,
+  fonts: configureFonts({
+    config: { fontFamily: fonts.semibold, fontWeight: 'normal', letterSpacing: 0 },
+  }),
+  colors: {
+    ...MD3LightTheme.colors,
+    primary: colors.go,
+    secondaryContainer: colors.go,
+    onSecondaryContainer: colors.card,
+    surface: colors.card,
+    surfaceVariant: colors.line,
+    onSurface: colors.ink,
+    onSurfaceVariant: colors.soft,
+    outline: colors.outline,
+    error: colors.alarm,
+    backdrop: colors.scrim,
+  },
+};
