@@ -1,0 +1,5 @@
+import { AdvancedScreen } from '@/components/AdvancedScreen/AdvancedScreen';
+
+export default function AdvancedRoute() {
+  return <AdvancedScreen />;
+}

@@ -1,0 +1,5 @@
+import { BarsScreen } from '@/components/AdvancedScreen/BarsScreen';
+
+export default function BarsRoute() {
+  return <BarsScreen />;
+}

@@ -1,0 +1,5 @@
+import { BarListScreen } from '@/components/BarListScreen/BarListScreen';
+
+export default function IndexRoute() {
+  return <BarListScreen />;
+}

@@ -1,0 +1,5 @@
+import { ManualScreen } from '@/components/ManualScreen/ManualScreen';
+
+export default function ManualRoute() {
+  return <ManualScreen />;
+}

@@ -1,0 +1,5 @@
+import { BarEditorScreen } from '@/components/BarEditorScreen/BarEditorScreen';
+
+export default function NewBarRoute() {
+  return <BarEditorScreen />;
+}

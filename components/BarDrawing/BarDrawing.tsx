@@ -1,0 +1,85 @@
+import { type ReactNode, useState } from 'react';
+import {
+  type LayoutRectangle,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
+import Svg, { Circle, G, Path } from 'react-native-svg';
+
+import { colors } from '@/components/ui/theme';
+import { isMoving } from '@/domain/choices';
+
+import { type BarShape, layOutBar, type Place, type Point } from './geometry';
+
+type Props = BarShape & {
+  dimmed?: boolean;
+  style?: StyleProp<ViewStyle>;
+  /** Index 0 is position 1, at the driver's left. */
+  renderModule(index: number, place: Place): ReactNode;
+};
+
+const LEAVES = 'M0 0V-19M0 -5Q-4 -14 -14 -13M0 -9Q4 -18 14 -17';
+const TASSEL = 'M0 -19V-29M0 -20L-5 -27M0 -20L5 -27';
+
+const line = ([from, to]: readonly [Point, Point]) => `M${from.x} ${from.y}L${to.x} ${to.y}`;
+
+export function BarDrawing({ dimmed, style, renderModule, ...shape }: Props) {
+  const [size, setSize] = useState<LayoutRectangle>();
+  const bar = size && layOutBar(shape, size.width, size.height);
+  const beam = dimmed ? colors.outline : colors.ink;
+  return (
+    // A screen that is covered reports no size, and is drawn the same when it shows again.
+    <View
+      aria-hidden
+      style={style}
+      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setSize(layout)}
+    >
+      {bar?.plantsShown && (
+        // A layer of its own, so that a moving module does not redraw the crop.
+        <Svg width={size?.width} height={size?.height} style={StyleSheet.absoluteFill}>
+          {bar.places.map(({ x, scale }) => (
+            <G
+              key={x}
+              transform={`translate(${x} ${size?.height}) scale(${scale})`}
+              fill="none"
+              strokeLinecap="round"
+            >
+              <Path d={LEAVES} stroke={dimmed ? colors.line : colors.leaf} strokeWidth={2.5} />
+              <Path d={TASSEL} stroke={dimmed ? colors.line : colors.tassel} strokeWidth={2} />
+            </G>
+          ))}
+        </Svg>
+      )}
+      {bar && (
+        <Svg width={size.width} height={size.height} style={StyleSheet.absoluteFill}>
+          {bar.places.map((place, index) => renderModule(index, place))}
+          <Path d={line(bar.middle)} stroke={beam} strokeWidth={8} strokeLinecap="round" />
+          {bar.wings.map((wing, side) => (
+            <Path
+              key={side}
+              d={line(wing)}
+              stroke={isMoving(shape.foldState) ? colors.pendingLine : beam}
+              strokeWidth={8}
+              {...(shape.foldState === 'unknown'
+                ? { strokeDasharray: '9 4' }
+                : { strokeLinecap: 'round' })}
+            />
+          ))}
+          {bar.wings.map(([{ x, y }], side) => (
+            <Circle
+              key={side}
+              cx={x}
+              cy={y}
+              r={4.5}
+              stroke={beam}
+              strokeWidth={2}
+              fill={shape.foldingType === 'manual' ? colors.tassel : colors.card}
+            />
+          ))}
+        </Svg>
+      )}
+    </View>
+  );
+}

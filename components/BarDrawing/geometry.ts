@@ -1,0 +1,74 @@
+import { type FoldingType, type FoldState, isMoving } from '@/domain/choices';
+
+export type Point = { x: number; y: number };
+
+/** Where a module hangs, how large it is drawn, and how far down its tool can reach. */
+export type Place = Point & { scale: number; reach: number };
+
+export type BarShape = { moduleCount: number; foldingType: FoldingType; foldState: FoldState };
+
+/** How much of the bar's length each wing takes. Two wings meet in the middle. */
+const WING_SHARE: Record<FoldingType, number> = {
+  none: 0,
+  twoWing: 0.5,
+  threeSection: 0.25,
+  manual: 0.25,
+};
+
+const MARGIN = 12;
+const BEAM_Y = 8;
+/** A module and its plant at scale 1. */
+const MODULE_WIDTH = 36;
+const FULL_HEIGHT = 105;
+export const PLANT_HEIGHT = 30;
+
+export function layOutBar(
+  { moduleCount, foldingType, foldState }: BarShape,
+  width: number,
+  height: number,
+) {
+  const length = width - 2 * MARGIN;
+  const scale = Math.min(1.15, length / moduleCount / MODULE_WIDTH, height / FULL_HEIGHT);
+  const share = WING_SHARE[foldingType];
+  // A hinge stands between two modules, where there are enough of them.
+  const wing =
+    share === 0.5 || moduleCount < 3 ? share : Math.round(moduleCount * share) / moduleCount;
+  const folded = foldState === 'folded' ? 1 : Number(isMoving(foldState)) / 2;
+  // Wings are drawn only part of the way up, so that their modules stay apart.
+  const lift = wing > 0 ? folded * height * 0.36 : 0;
+
+  const pointAt = (along: number): Point => {
+    const outward = wing > 0 ? Math.max(0, wing - Math.min(along, 1 - along)) : 0;
+    return {
+      x: MARGIN + length * (along + Math.sign(0.5 - along) * outward * folded * 0.14),
+      y: BEAM_Y + (wing > 0 ? lift * (1 - outward / wing) : 0),
+    };
+  };
+
+  const plantsShown = lift === 0;
+  const reach =
+    height - BEAM_Y - lift - (plantsShown ? PLANT_HEIGHT * scale * 0.75 : 0) - 8 * scale;
+  const [left, leftHinge, rightHinge, right] = [
+    pointAt(0),
+    pointAt(wing),
+    pointAt(1 - wing),
+    pointAt(1),
+  ];
+  return {
+    middle: [leftHinge, rightHinge] as const,
+    /** Each from its hinge to its tip. */
+    wings:
+      wing > 0
+        ? ([
+            [leftHinge, left],
+            [rightHinge, right],
+          ] as const)
+        : [],
+    places: Array.from({ length: moduleCount }, (_, index): Place => ({
+      ...pointAt((index + 0.5) / moduleCount),
+      scale,
+      reach,
+    })),
+    plantsShown,
+  };
+}

@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { DeviceList } from '@/components/ConnectScreen/DeviceList';
+import { ScanMessage } from '@/components/ConnectScreen/ScanMessage';
+import { ModalSheet } from '@/components/shell/ModalSheet';
+import { Key } from '@/components/ui/Key';
+import { useAppSelector } from '@/hooks/store';
+import { usePairingConsent } from '@/hooks/usePairingConsent';
+import { useDisconnect } from '@/hooks/usePowerOffFirst';
+import type { Device } from '@/redux/liveSlice';
+import { selectLinkedBarId } from '@/redux/selectors';
+
+type Props = { barId: string | null; onPaired(device: Device): void };
+
+export function PairKey({ barId, onPaired }: Props) {
+  const [scanning, setScanning] = useState(false);
+  const mayPair = usePairingConsent(barId);
+  const disconnect = useDisconnect();
+  // The attempts to regain a lost link would cut each scan short.
+  const linkInTheWay = useAppSelector(
+    (state) => selectLinkedBarId(state) === barId || state.live.link.status === 'lost',
+  );
+
+  async function scan() {
+    if (!linkInTheWay || (await disconnect('pair another device'))) setScanning(true);
+  }
+
+  async function choose(device: Device) {
+    setScanning(false);
+    if (await mayPair(device)) onPaired(device);
+  }
+
+  return (
+    <>
+      <Key label="Pair" style={styles.key} onPress={scan} />
+      {scanning && (
+        <ModalSheet title="Bars nearby" height="72%" onClose={() => setScanning(false)}>
+          <ScanMessage bare />
+          <DeviceList barId={barId} action="Choose" onChoose={choose} />
+        </ModalSheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ key: { minWidth: 88 } });

@@ -1,0 +1,50 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { Key } from '@/components/ui/Key';
+import { Pill } from '@/components/ui/Pill';
+import { colors, GAP } from '@/components/ui/theme';
+import { useAppDispatch } from '@/hooks/store';
+import { useConfirm } from '@/hooks/useConfirm';
+import type { DamagedBar } from '@/redux/barsSlice';
+import { deleteBar } from '@/redux/barThunks';
+
+const CAUSES: Record<DamagedBar['cause'], string> = {
+  unreadable:
+    'Its saved settings cannot be read, so it cannot connect. Delete it and add it again.',
+  newerFormat:
+    'A newer version of Tasselhand saved it, so it cannot connect. Update the app to use it.',
+};
+
+export function DamagedBarCard({ bar }: { bar: DamagedBar }) {
+  const dispatch = useAppDispatch();
+  const confirm = useConfirm();
+  const name = bar.name ?? 'Unnamed bar';
+
+  async function remove() {
+    const text = 'All that is saved for it will be deleted from this phone. This cannot be undone.';
+    if (await confirm({ title: `Delete ${name}?`, text, confirmLabel: 'Delete', danger: true })) {
+      await dispatch(deleteBar(bar.id));
+    }
+  }
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.top}>
+        <AppText variant="title" style={styles.name}>
+          {name}
+        </AppText>
+        <Pill tone="alarm" icon="alert" label="Damaged" />
+      </View>
+      <AppText color={colors.soft}>{CAUSES[bar.cause]}</AppText>
+      <Key icon="trash-can-outline" label="Delete bar" onPress={remove} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: GAP },
+  top: { flexDirection: 'row', alignItems: 'center', gap: GAP },
+  name: { flex: 1 },
+});

@@ -1,0 +1,60 @@
+import { useCallback } from 'react';
+
+import type { BarProps } from '@/components/shell/RouteParams';
+import { Key } from '@/components/ui/Key';
+import { Message } from '@/components/ui/Message';
+import { Progress } from '@/components/ui/Progress';
+import { settingsOf } from '@/domain/settings';
+import { useAppDispatch, useAppSelector } from '@/hooks/store';
+import { useRadioTask } from '@/hooks/useRadioTask';
+import { connectBar, disconnect } from '@/redux/connectThunks';
+import type { Device } from '@/redux/liveSlice';
+import { selectRadioProblem } from '@/redux/selectors';
+import { goBack } from '@/utils/navigation';
+import { deviceLabel } from '@/utils/words';
+
+import { ProblemMessage } from './ProblemMessage';
+
+type Props = BarProps & { device: Device; onPairAnother(): void };
+
+/** Connects for as long as it shows, and tells how that is going. */
+export function Attempt({ config, device, onPairAnother }: Props) {
+  const dispatch = useAppDispatch();
+  const barId = config.bar.id;
+  const retry = useRadioTask(
+    useCallback((signal) => connectBar(barId, device, signal), [barId, device]),
+  );
+  const radioProblem = useAppSelector(selectRadioProblem);
+  const failure = useAppSelector(({ live }) => live.link.failure);
+  const syncing = useAppSelector(({ live }) => live.link.status === 'connected');
+  const done = useAppSelector(({ live }) => Object.keys(live.settings.confirmed).length);
+  const total = settingsOf(config).size;
+
+  if (radioProblem) return <ProblemMessage failure={radioProblem} onRetry={retry} />;
+  if (failure) {
+    return (
+      <ProblemMessage failure={failure} onRetry={retry}>
+        <Key label="Pair another device" onPress={onPairAnother} />
+      </ProblemMessage>
+    );
+  }
+  const cancel = () => {
+    dispatch(disconnect());
+    goBack();
+  };
+  return (
+    <Message
+      icon={syncing ? 'sync' : 'bluetooth-connect'}
+      title={syncing ? 'Syncing settings…' : `Connecting to ${deviceLabel(device.name)}…`}
+      text="Connecting switches the bar off and gives it this phone’s settings."
+    >
+      <Progress
+        label="Sync"
+        done={done}
+        total={total}
+        caption={syncing ? `${done} of ${total} confirmed` : 'Waiting for the bar'}
+      />
+      <Key label="Cancel" onPress={cancel} />
+    </Message>
+  );
+}

@@ -1,0 +1,83 @@
+import { Redirect } from 'expo-router';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import type { BarProps } from '@/components/shell/RouteParams';
+import { Screen } from '@/components/shell/Screen';
+import { Key } from '@/components/ui/Key';
+import { Message } from '@/components/ui/Message';
+import { Page } from '@/components/ui/Page';
+import { Sheet } from '@/components/ui/Sheet';
+import { useAppSelector } from '@/hooks/store';
+import { usePairingConsent } from '@/hooks/usePairingConsent';
+import { useDisconnect } from '@/hooks/usePowerOffFirst';
+import type { Device } from '@/redux/liveSlice';
+import { selectLinkedConfig, selectRadioProblem } from '@/redux/selectors';
+
+import { Attempt } from './Attempt';
+import { DeviceList } from './DeviceList';
+import { ScanMessage } from './ScanMessage';
+
+const SHEET_HEIGHT = '48%';
+
+export function ConnectScreen({ config }: BarProps) {
+  const { id: barId, name, deviceId, deviceName } = config.bar;
+  const [device, setDevice] = useState<Device | null>(
+    deviceId ? { id: deviceId, name: deviceName } : null,
+  );
+  const linked = useAppSelector((state) => selectLinkedConfig(state)?.bar);
+  const syncing = useAppSelector(({ live }) => live.settings.syncing);
+  const found = useAppSelector(
+    (state) => state.radio.scan.devices.length > 0 && !selectRadioProblem(state),
+  );
+  const mayPair = usePairingConsent(barId);
+  const disconnect = useDisconnect();
+
+  function step() {
+    if (linked && linked.id !== barId) {
+      return (
+        <Message
+          icon="swap-horizontal"
+          title={`${linked.name} is still linked`}
+          text="The app runs one bar at a time."
+        >
+          <Key
+            tone="primary"
+            label="Switch to this bar"
+            onPress={() => void disconnect('switch to another bar')}
+          />
+        </Message>
+      );
+    }
+    return device ? (
+      <Attempt config={config} device={device} onPairAnother={() => setDevice(null)} />
+    ) : (
+      <ScanMessage />
+    );
+  }
+
+  return (
+    <Screen title={name} subtitle="Connect" reachesBottom>
+      {linked?.id === barId && !syncing && (
+        <Redirect href={{ pathname: '/control', params: { barId } }} />
+      )}
+      <Page>{step()}</Page>
+      {found && !device && (
+        <>
+          <View style={styles.underSheet} />
+          <Sheet title="Bars nearby" height={SHEET_HEIGHT}>
+            <DeviceList
+              barId={barId}
+              action="Connect"
+              onChoose={async (chosen) => (await mayPair(chosen)) && setDevice(chosen)}
+            />
+            <SafeAreaView edges={['bottom']} />
+          </Sheet>
+        </>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ underSheet: { height: SHEET_HEIGHT } });

@@ -1,0 +1,62 @@
+import { Redirect, useFocusEffect } from 'expo-router';
+import { memo, useCallback, useState } from 'react';
+
+import { ProblemMessage } from '@/components/ConnectScreen/ProblemMessage';
+import { LinkBadge } from '@/components/shell/LinkBadge';
+import { MenuKey } from '@/components/shell/MenuKey';
+import type { BarProps } from '@/components/shell/RouteParams';
+import { Screen } from '@/components/shell/Screen';
+import { Frame } from '@/components/ui/Frame';
+import { Header } from '@/components/ui/Header';
+import { Page } from '@/components/ui/Page';
+import { useAppSelector } from '@/hooks/store';
+import { selectLinkedBarId, selectRadioProblem } from '@/redux/selectors';
+import { goBack, goHome } from '@/utils/navigation';
+import { pairingLabel } from '@/utils/words';
+
+import { ControlPanel } from './ControlPanel';
+
+export function ControlScreen({ config: { bar } }: BarProps) {
+  const linked = useAppSelector((state) => selectLinkedBarId(state) === bar.id);
+  const [openedLinked] = useState(linked);
+  useFocusEffect(
+    useCallback(() => {
+      if (openedLinked && !linked) goHome();
+    }, [openedLinked, linked]),
+  );
+  if (!openedLinked) return <Redirect href={{ pathname: '/connect', params: { barId: bar.id } }} />;
+  return <Control barId={bar.id} name={bar.name} device={pairingLabel(bar)} />;
+}
+
+type Props = { barId: string; name: string; device: string };
+
+// Each part below reads only what it shows, so that an edit redraws only its own control.
+const Control = memo(function Control({ barId, name, device }: Props) {
+  const radioProblem = useAppSelector(selectRadioProblem);
+  const volts = useAppSelector(({ live }) => live.volts?.toFixed(1));
+  const subtitle = volts ? `${device} · ${volts} V` : device;
+  const headerEnd = (
+    <>
+      <LinkBadge barId={barId} />
+      <MenuKey />
+    </>
+  );
+
+  if (radioProblem) {
+    return (
+      <Screen title={name} subtitle={subtitle} headerEnd={headerEnd}>
+        <Page centered>
+          <ProblemMessage failure={radioProblem} />
+        </Page>
+      </Screen>
+    );
+  }
+  return (
+    <Frame>
+      <Header title={name} subtitle={subtitle} onBack={goBack}>
+        {headerEnd}
+      </Header>
+      <ControlPanel barId={barId} />
+    </Frame>
+  );
+});

@@ -1,0 +1,40 @@
+import { StyleSheet, View } from 'react-native';
+
+import { ModuleSwitch } from '@/components/ControlScreen/ModuleSwitch';
+import { PresenceDot } from '@/components/ControlScreen/PresenceDot';
+import { AppText } from '@/components/ui/AppText';
+import { RowCard } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Row';
+import { GAP } from '@/components/ui/theme';
+import type { BarModule } from '@/domain/schemas';
+import { useModuleState } from '@/hooks/useModuleState';
+import { formatMoment } from '@/utils/dates';
+
+const PRESENCE_LABELS = { present: 'Present', missing: 'Missing', unknown: 'Presence unknown' };
+
+export function ModuleFacts({ barId, module }: { barId: string; module: BarModule }) {
+  const { report, heightMm } = useModuleState(barId, module);
+  const seenAt = (report.presence === 'missing' ? report.seenAt : null) ?? module.lastSeenAt;
+  const earlier = seenAt === null ? 'Never seen' : `Last seen: ${formatMoment(seenAt)}`;
+  const lastSeen = report.presence === 'present' ? 'Last seen just now' : earlier;
+  return (
+    <RowCard>
+      <Row title="Enabled">
+        <ModuleSwitch barId={barId} module={module} />
+      </Row>
+      <Row
+        title={PRESENCE_LABELS[report.presence]}
+        details={[`${lastSeen} · address ${module.address}`]}
+      >
+        <View style={styles.reading}>
+          <PresenceDot presence={report.presence} enabled={module.enabled} />
+          {heightMm !== null && <AppText variant="row">{heightMm} mm</AppText>}
+        </View>
+      </Row>
+    </RowCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  reading: { flexDirection: 'row', alignItems: 'center', gap: GAP },
+});

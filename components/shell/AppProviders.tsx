@@ -1,0 +1,49 @@
+import { Barlow_500Medium } from '@expo-google-fonts/barlow/500Medium';
+import { Barlow_600SemiBold } from '@expo-google-fonts/barlow/600SemiBold';
+import { Barlow_700Bold } from '@expo-google-fonts/barlow/700Bold';
+import { useFonts } from 'expo-font';
+import { hide as hideSplash } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactNode, useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { PaperProvider, Portal } from 'react-native-paper';
+
+import { iconFont } from '@/components/ui/Icon';
+import { paperTheme } from '@/components/ui/theme';
+import { useAppSelector } from '@/hooks/store';
+import { useAppLifecycle } from '@/hooks/useAppLifecycle';
+
+import { ConfirmProvider } from './ConfirmProvider';
+import { ToastHost } from './ToastHost';
+
+export function AppProviders({ children }: { children: ReactNode }) {
+  const [fontsLoaded, fontError] = useFonts({
+    Barlow_500Medium,
+    Barlow_600SemiBold,
+    Barlow_700Bold,
+    ...iconFont,
+  });
+  const loading = useAppSelector(({ bars }) => bars.phase === 'loading');
+  const ready = !loading && (fontsLoaded || fontError !== null);
+  useAppLifecycle();
+  useEffect(() => {
+    if (ready) hideSplash();
+  }, [ready]);
+
+  if (!ready) return null;
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <PaperProvider theme={paperTheme}>
+        <StatusBar style="dark" />
+        {/* A host of their own keeps sheets under the toasts. */}
+        <Portal.Host>
+          <ConfirmProvider>{children}</ConfirmProvider>
+        </Portal.Host>
+        <ToastHost />
+      </PaperProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1, overflow: 'hidden' } });

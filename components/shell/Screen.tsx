@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Card } from '@/components/ui/Card';
+import { Dock } from '@/components/ui/Dock';
+import { Frame } from '@/components/ui/Frame';
+import { Header } from '@/components/ui/Header';
+import { GAP, readableColumn } from '@/components/ui/theme';
+import { useAppSelector } from '@/hooks/store';
+import { selectLinkedBarId } from '@/redux/selectors';
+import { goBack } from '@/utils/navigation';
+
+import { StatusRow } from './StatusRow';
+import { SwitchOffKey } from './SwitchOffKey';
+
+export type ScreenProps = {
+  title: string;
+  subtitle: string;
+  /** Has no way back. */
+  root?: boolean;
+  /** The content runs under the home bar, and keeps clear of it by itself. */
+  reachesBottom?: boolean;
+  headerEnd?: ReactNode;
+  dock?: ReactNode;
+  children: ReactNode;
+};
+
+/** While a bar is linked, every screen shows its status and can switch it off. */
+export function Screen({
+  title,
+  subtitle,
+  root,
+  reachesBottom,
+  headerEnd,
+  dock,
+  children,
+}: ScreenProps) {
+  const linked = useAppSelector(selectLinkedBarId) !== null;
+  const { bottom } = useSafeAreaInsets();
+  const docked = linked || dock !== undefined;
+  return (
+    <Frame>
+      <Header title={title} subtitle={subtitle} onBack={root ? undefined : goBack}>
+        {headerEnd}
+      </Header>
+      {linked && (
+        <View style={styles.status}>
+          <Card flush>
+            <StatusRow />
+          </Card>
+        </View>
+      )}
+      <View style={[styles.body, !docked && !reachesBottom && { marginBottom: bottom }]}>
+        {children}
+      </View>
+      {docked && (
+        <Dock>
+          {dock}
+          {linked && <SwitchOffKey style={styles.body} />}
+        </Dock>
+      )}
+    </Frame>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { ...readableColumn, padding: GAP, paddingBottom: 0 },
+  body: { flex: 1 },
+});

@@ -1,0 +1,15 @@
+import { Stack } from 'expo-router';
+
+import { colors } from '@/components/ui/theme';
+
+const OPTIONS = {
+  headerShown: false,
+  animation: 'slide_from_right',
+  // Only a swipe from the edge goes back: one across the screen is a slider, or a bump in the field.
+  fullScreenGestureEnabled: false,
+  contentStyle: { backgroundColor: colors.field },
+} as const;
+
+export function SlidingStack() {
+  return <Stack screenOptions={OPTIONS} />;
+}

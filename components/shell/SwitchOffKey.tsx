@@ -1,0 +1,21 @@
+import { Key, type KeyProps } from '@/components/ui/Key';
+import { useAppDispatch, useAppSelector } from '@/hooks/store';
+import { switchOff } from '@/redux/controlThunks';
+import { selectCanSwitchOff, selectMayBeRunning } from '@/redux/selectors';
+
+export function SwitchOffKey({ style }: Pick<KeyProps, 'style'>) {
+  const dispatch = useAppDispatch();
+  const possible = useAppSelector(selectCanSwitchOff);
+  const mayBeRunning = useAppSelector(selectMayBeRunning);
+  const pending = useAppSelector(({ live }) => live.power.requested === 'off');
+  return (
+    <Key
+      icon="power"
+      label={mayBeRunning ? 'Switch off' : 'Bar is off'}
+      tone={pending ? 'pending' : 'outline'}
+      disabled={!possible}
+      style={style}
+      onPress={() => void dispatch(switchOff())}
+    />
+  );
+}
