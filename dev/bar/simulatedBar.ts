@@ -56,6 +56,10 @@ export class SimulatedBar {
     this.faultChanges.emit(this.faults);
   }
 
+  plugIn(addresses: number[]): void {
+    this.addresses = addresses;
+  }
+
   phoneConnected(): void {
     this.greeted = false;
     this.reportFrom(0);

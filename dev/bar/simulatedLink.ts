@@ -40,7 +40,9 @@ export class SimulatedLink implements BarLink {
   ) {
     bar.output.add((frame) => this.carry('bar', frame, () => this.frames.emit(frame)));
     bar.faultChanges.add((faults) => {
-      if (faults.outOfRange || this.radioFailure()) this.drop();
+      const failure = this.radioFailure();
+      if (failure) this.scanning?.end(new LinkError(failure));
+      if (failure || faults.outOfRange) this.drop();
     });
   }
 

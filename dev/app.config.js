@@ -1,0 +1,10 @@
+const { name, slug, version, scheme } = require('../app.json').expo;
+
+module.exports = {
+  name,
+  slug,
+  version,
+  scheme,
+  platforms: ['web', 'android', 'ios'],
+  web: { output: 'single', favicon: '../assets/images/favicon.png' },
+};
