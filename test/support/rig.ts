@@ -2,7 +2,6 @@ import { BarDatabase } from '@/db/barDatabase';
 import { SimulatedBar } from '@/dev/bar/simulatedBar';
 import { SIMULATED_DEVICE, SimulatedLink } from '@/dev/bar/simulatedLink';
 import { createSimulatedRadio } from '@/dev/bar/simulatedRadio';
-import { newBarConfig } from '@/domain/defaults';
 import type { BarConfig } from '@/domain/schemas';
 import { loadBars } from '@/redux/barThunks';
 import { connectBar } from '@/redux/connectThunks';
@@ -13,25 +12,9 @@ import { createAppStore } from '@/redux/store';
 
 import { FakeClock } from './fakeClock';
 import { MemoryStorage } from './memoryStorage';
+import { barWith } from './sampleConfigs';
 
-/** Module ids are `<id>-m1` and so on, by first position. */
-export function barWith(addresses: number[], id = 'north', name = 'North bar'): BarConfig {
-  const ids = [`${id}-m1`, id, ...addresses.map((_, index) => `${id}-m${index + 2}`)];
-  const details = {
-    name,
-    moduleCount: addresses.length,
-    foldingType: 'twoWing',
-    deviceId: null,
-    deviceName: null,
-  } as const;
-  const config = newBarConfig(details, () => ids.shift()!, '2027-07-01T08:00:00.000Z');
-  return {
-    ...config,
-    modules: config.modules.map((module, index) => ({ ...module, address: addresses[index]! })),
-  };
-}
-
-export const upTo = (count: number) => Array.from({ length: count }, (_, index) => index + 1);
+export { barWith, upTo } from './sampleConfigs';
 
 /** What a fresh launch would read. */
 export const readStored = (storage: MemoryStorage) =>

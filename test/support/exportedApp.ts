@@ -1,0 +1,26 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { join } from 'node:path';
+import serve from 'serve-handler';
+
+const SITE = {
+  public: join(__dirname, '../../dev/dist'),
+  rewrites: [{ source: '**', destination: '/index.html' }],
+};
+
+/** Serves what `npm run export:web` built, on a free local port. */
+export async function serveExportedApp() {
+  const server = createServer((request, response) => serve(request, response, SITE)).listen(
+    0,
+    '127.0.0.1',
+  );
+  await once(server, 'listening');
+  return {
+    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    stop() {
+      server.closeAllConnections();
+      server.close();
+    },
+  };
+}
