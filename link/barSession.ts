@@ -2,7 +2,7 @@ import type { BarConfig } from '@/domain/schemas';
 
 import { type BarLink, failureOf, type LinkFailure } from './barLink';
 import type { Delivery } from './batches';
-import { type Clock, Timer } from './clock';
+import { type Clock, stopwatch, Timer } from './clock';
 import { Connection } from './connection';
 import { type Emit, type LinkStatus, UNKNOWN_POWER } from './events';
 import { MAX_SEQUENCE, numbered, parseFrame, POWER_OFF } from './protocol';
@@ -11,8 +11,9 @@ const RECONNECT_WITHIN_MS = 5000;
 const RETRY_EVERY_MS = 5000;
 /** Time for the last Power off to leave the radio before it is disconnected. */
 const FAREWELL_MS = 300;
-/** After this long without PINGs, the bar may have stopped itself. */
+// After this long away, or between two PONGs, the bar may have stopped itself.
 const AWAY_LIMIT_MS = 6000;
+const SILENCE_LIMIT_MS = 8000;
 
 /** Keeps the app connected to one bar, through as many connections as that takes. */
 export class BarSession {
@@ -22,7 +23,8 @@ export class BarSession {
   private connection: Connection | null = null;
   /** Stands for the attempt under way, from the radio's connect to the bar's first PONG. */
   private attempt: object | null = null;
-  private away: { since: number; sinceWallTime: number } | null = null;
+  /** Tells how long the app has been off the screen. */
+  private away: (() => number) | null = null;
   private power = UNKNOWN_POWER;
   private sequence = 0;
   private nextTryAt = 0;
@@ -70,11 +72,11 @@ export class BarSession {
     this.emit({ type: 'power', report: this.power });
   }
 
-  /** Takes a configuration that has been stored. With `pinned`, a failure puts nothing back. */
-  async update(config: BarConfig, pinned = false): Promise<Delivery> {
+  /** Takes a configuration that has been stored. With `final`, a failure puts nothing back. */
+  async update(config: BarConfig, final = false): Promise<Delivery> {
     if (this.target?.config.bar.id !== config.bar.id) return 'pending';
     this.target.config = config;
-    return this.connection?.update(config, pinned) ?? 'pending';
+    return this.connection?.update(config, final) ?? 'pending';
   }
 
   /** Starts an attempt, unless one is under way: two at once would both fail. */
@@ -95,7 +97,7 @@ export class BarSession {
   }
 
   leaveScreen(): void {
-    this.away ??= { since: this.clock.now(), sinceWallTime: this.clock.wallTime() };
+    this.away ??= stopwatch(this.clock);
     this.retry.stop();
     if (this.bar) {
       this.setStatus('checking');
@@ -107,11 +109,7 @@ export class BarSession {
 
   returnToScreen(): void {
     if (!this.away) return;
-    // The monotonic clock can stand still while the phone sleeps, so the wall clock is asked too.
-    const awayMs = Math.max(
-      this.clock.now() - this.away.since,
-      this.clock.wallTime() - this.away.sinceWallTime,
-    );
+    const awayMs = this.away();
     this.away = null;
     if (this.bar && awayMs <= AWAY_LIMIT_MS) return this.bar.probe();
     if (this.bar || this.status === 'reconnecting') return this.reconnectAtOnce();
@@ -128,13 +126,14 @@ export class BarSession {
       config,
       power,
       nextSequence: () => this.nextSequence(),
-      onAnswered: () => {
+      onAnswered: (silentMs) => {
+        if (silentMs >= SILENCE_LIMIT_MS) return this.reconnectAtOnce();
         this.attempt = null;
         this.failure = null;
         this.retry.stop();
         this.setStatus('connected');
       },
-      onSilent: () => (this.attempt ? this.attemptFailed('unreachable') : this.barFellSilent()),
+      onSilent: () => this.barFellSilent(),
     });
     this.connection.probe();
   }
@@ -147,9 +146,12 @@ export class BarSession {
   }
 
   private barFellSilent(): void {
+    if (this.status === 'connecting') return this.close('unreachable');
+    if (this.attempt) this.failure = 'unreachable';
+    this.attempt = null;
     this.declareLost();
     this.endConnection();
-    // The bar may still hear us. Nothing depends on this write: the screen already warns.
+    // A bar that still hears us is kept running by our PINGs. The screen warns if this fails too.
     this.link.send(numbered(this.nextSequence(), POWER_OFF)).catch(() => {});
     this.farewell.start(FAREWELL_MS, () => this.hangUp());
   }
@@ -187,6 +189,8 @@ export class BarSession {
     this.connection = null;
     connection.close();
     this.power = connection.power.report;
+    // What the connection put back may not have been stored yet.
+    if (this.target) this.target.config = connection.config;
   }
 
   private nextSequence(): number {

@@ -17,6 +17,12 @@ export const systemClock: Clock = {
   },
 };
 
+/** Returns a reader of the time since now. The monotonic clock can stand still while a phone sleeps. */
+export function stopwatch(clock: Clock): () => number {
+  const [since, sinceWallTime] = [clock.now(), clock.wallTime()];
+  return () => Math.max(clock.now() - since, clock.wallTime() - sinceWallTime);
+}
+
 /** A timer that runs at most once at a time: starting it again replaces the earlier run. */
 export class Timer {
   private cancel: Cancel | null = null;

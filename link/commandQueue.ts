@@ -10,6 +10,8 @@ import {
   POWER_OFF,
 } from './protocol';
 
+export const EVERY_SLOT = '*';
+
 const REPLACEABLE_AFTER_MS = 300;
 const RETRY_AFTER_MS = 1500;
 const RETRIES = 2;
@@ -57,6 +59,7 @@ export class CommandQueue {
   private readonly live = new Map<string, Live>();
   private readonly waiting = new Map<string, Command>();
   private writesUnderWay = 0;
+  private judgedSlot = EVERY_SLOT;
   private closed = false;
 
   constructor(private readonly options: Options) {}
@@ -105,6 +108,12 @@ export class CommandQueue {
     live.timers.retry.stop();
     live.retryDue = false;
     return true;
+  }
+
+  /** Commands in other slots wait for their verdict: their answers may lie behind frozen timers. */
+  judgeSilenceIn(slot: string): void {
+    this.judgedSlot = slot;
+    this.live.forEach((live) => this.scheduleGiveUp(live));
   }
 
   liveIn(slot: string): { text: string; replaceable: boolean } | undefined {
@@ -173,9 +182,11 @@ export class CommandQueue {
 
   /** Counts from the oldest unanswered write, so that tapping on does not put off the verdict. */
   private scheduleGiveUp(live: Live): void {
+    if (![EVERY_SLOT, live.command.slot].includes(this.judgedSlot))
+      return live.timers.giveUp.stop();
     const now = this.options.clock.now();
     const silentFor = now - (live.unanswered[0]?.writtenAt ?? now);
-    live.timers.giveUp.start(GIVE_UP_AFTER_MS - silentFor, () =>
+    live.timers.giveUp.start(Math.max(0, GIVE_UP_AFTER_MS - silentFor), () =>
       this.settle(live, { type: 'unanswered', mayHaveApplied: true }),
     );
   }

@@ -1,14 +1,14 @@
-import type { FoldDirection } from '@/domain/choices';
+import type { FoldDirection, Mode } from '@/domain/choices';
 import type { BarConfig } from '@/domain/schemas';
 
 import type { BarLink } from './barLink';
 import type { Delivery } from './batches';
 import type { Clock } from './clock';
-import { CommandQueue } from './commandQueue';
+import { CommandQueue, EVERY_SLOT } from './commandQueue';
 import { type Emit, isPowerSurely, type PowerReport } from './events';
 import { Folding } from './folding';
 import { Heartbeat } from './heartbeat';
-import { Power } from './power';
+import { Power, POWER_SLOT } from './power';
 import { Presence } from './presence';
 import { type BarFrame, PING } from './protocol';
 import { SettingsSender } from './settingsSender';
@@ -20,7 +20,8 @@ type Options = {
   config: BarConfig;
   power: PowerReport;
   nextSequence(): number;
-  onAnswered(): void;
+  /** `silentMs` is the time since the previous PONG on this connection. */
+  onAnswered(silentMs: number): void;
   onSilent(): void;
 };
 
@@ -29,7 +30,6 @@ export class Connection {
   readonly power: Power;
 
   private state: 'new' | 'answering' | 'paused' | 'closed' = 'new';
-  private config: BarConfig;
   private volts: number | null = null;
   private readonly queue: CommandQueue;
   private readonly settings: SettingsSender;
@@ -39,7 +39,6 @@ export class Connection {
 
   constructor(private readonly options: Options) {
     const { link, clock, emit, config, nextSequence, onSilent } = options;
-    this.config = config;
     this.queue = new CommandQueue({
       link,
       clock,
@@ -54,9 +53,13 @@ export class Connection {
     this.heartbeat = new Heartbeat({
       clock,
       ping: () => this.queue.write(PING),
-      onAnswered: () => this.answered(),
+      onAnswered: (silentMs) => this.answered(silentMs),
       onSilent,
     });
+  }
+
+  get config(): BarConfig {
+    return this.settings.config;
   }
 
   probe(): void {
@@ -67,6 +70,8 @@ export class Connection {
   pause(): void {
     this.state = 'paused';
     this.heartbeat.stop();
+    // A false verdict on power only switches the bar off, and a late one could leave it running.
+    this.queue.judgeSilenceIn(POWER_SLOT);
     this.power.leaveScreen();
     this.folding.withdraw();
     this.presence.stop();
@@ -83,19 +88,20 @@ export class Connection {
     this.setVoltage(null);
   }
 
-  update(config: BarConfig, pinned: boolean): Promise<Delivery> {
-    this.config = config;
-    if (this.state === 'answering') this.watchModules();
+  update(config: BarConfig, final: boolean): Promise<Delivery> {
     if (config.bar.foldingType === 'none') this.folding.withdraw();
-    return this.settings.update(config, pinned);
+    const delivery = this.settings.update(config, final);
+    if (this.state === 'answering') this.watchModules();
+    return delivery;
   }
 
   resend(): void {
     if (this.ready) void this.sync();
   }
 
-  repeatMode(): void {
-    if (this.ready) this.settings.repeatMode();
+  /** Does nothing for a mode that is still being stored, which is sent once it is. */
+  repeatMode(mode: Mode): void {
+    if (this.ready && this.config.bar.mode === mode) this.settings.repeatMode();
   }
 
   switchOn(): void {
@@ -131,13 +137,14 @@ export class Connection {
     return this.state === 'answering' && this.settings.phase === 'working';
   }
 
-  private answered(): void {
+  private answered(silentMs: number): void {
     const first = this.state === 'new';
     this.state = 'answering';
+    this.queue.judgeSilenceIn(EVERY_SLOT);
     // The sync starts first, so that no control is ever enabled ahead of it.
     if (first) void this.sync();
     this.watchModules();
-    this.options.onAnswered();
+    this.options.onAnswered(silentMs);
   }
 
   private async sync(): Promise<void> {

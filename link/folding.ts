@@ -7,7 +7,10 @@ import { FOLD_COMMANDS } from './protocol';
 
 const SLOT = 'wings';
 const REPORT_WITHIN_MS = 30_000;
-const MOVEMENTS = { fold: 'folding', unfold: 'unfolding' } as const;
+const COURSES = {
+  fold: { moving: 'folding', settled: 'folded' },
+  unfold: { moving: 'unfolding', settled: 'unfolded' },
+} as const;
 
 /** Where the wings are. Only the bar's own report settles it. */
 export class Folding {
@@ -30,18 +33,23 @@ export class Folding {
       slot: SLOT,
       text: FOLD_COMMANDS[direction],
       onOutcome: (outcome) => {
-        if (outcome.type === 'acknowledged') return this.set(MOVEMENTS[direction]);
-        this.set(outcome.mayHaveApplied ? 'unknown' : state);
+        if (outcome.type === 'acknowledged') return this.set(COURSES[direction].moving);
+        this.set(outcome.mayHaveApplied ? 'unknown' : this.report.state);
         this.emit({ type: 'commandFailed', label: FUNCTION_LABELS[direction], failure: outcome });
       },
     });
   }
 
   barReported(state: FoldState): void {
-    const written = this.queue.liveIn(SLOT) !== undefined;
-    if (state === this.report.state && !written) return;
-    this.queue.cancel(SLOT);
-    this.set(state);
+    const written = this.queue.liveIn(SLOT) ? this.report.requested : null;
+    if (written && state !== COURSES[written].moving && state !== COURSES[written].settled) {
+      // It may have left the bar before the command got there, so the answer is still awaited.
+      this.queue.stopWriting(SLOT);
+      this.set(state, written);
+    } else if (written || state !== this.report.state) {
+      this.queue.cancel(SLOT);
+      this.set(state);
+    }
   }
 
   /** Power is going off: wings that were moving stop somewhere. */

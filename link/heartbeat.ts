@@ -1,4 +1,4 @@
-import { type Clock, Timer } from './clock';
+import { type Clock, stopwatch, Timer } from './clock';
 
 const PING_EVERY_MS = 2000;
 const MISSED_PONGS = 3;
@@ -7,12 +7,13 @@ const LAST_PONG_WITHIN_MS = 500;
 const PROBE_EVERY_MS = 500;
 const PROBE_FOR_MS = 5000;
 
-type Options = { clock: Clock; ping(): void; onAnswered(): void; onSilent(): void };
+type Options = { clock: Clock; ping(): void; onAnswered(silentMs: number): void; onSilent(): void };
 
 /** Tells whether the bar is there: first by a probe, then by a steady PING. */
 export class Heartbeat {
   private state: 'stopped' | 'probing' | 'beating' = 'stopped';
   private unanswered = 0;
+  private sinceLastPong = () => 0;
   private readonly nextPing: Timer;
   private readonly verdict: Timer;
 
@@ -29,12 +30,14 @@ export class Heartbeat {
 
   pong(): void {
     if (this.state === 'stopped') return;
+    const silentMs = this.sinceLastPong();
+    this.sinceLastPong = stopwatch(this.options.clock);
     this.unanswered = 0;
     this.verdict.stop();
     if (this.state === 'beating') return;
     this.state = 'beating';
     this.nextPing.start(PING_EVERY_MS, () => this.ping());
-    this.options.onAnswered();
+    this.options.onAnswered(silentMs);
   }
 
   stop(): void {

@@ -42,6 +42,7 @@ export class Ledger {
   confirm(setting: Setting): void {
     this.confirmed.set(setting.key, setting.value);
     this.fallbacks.set(setting.key, setting);
+    if (this.isHeld(setting.key)) this.fallBackToWanted(withPartners([setting.key]));
   }
 
   forget(key: string): void {
@@ -49,12 +50,9 @@ export class Ledger {
     this.fallbacks.delete(key);
   }
 
-  /** From now on a failure leaves these keys at their wanted values. */
-  pin(keys: string[]): void {
-    for (const key of keys) {
-      const setting = this.wanted.get(key);
-      if (setting) this.fallbacks.set(key, setting);
-    }
+  /** Until the bar confirms these keys, a failure leaves them at their wanted values. */
+  dropFallbacks(keys: string[]): void {
+    keys.forEach((key) => this.fallbacks.delete(key));
   }
 
   want(config: BarConfig): { changed: string[]; dropped: string[] } {
@@ -83,13 +81,28 @@ export class Ledger {
   /** Puts keys back to what the bar last confirmed. `moved` are the keys whose value that changed. */
   revert(keys: string[]): { undo: Edit | null; moved: string[] } {
     const restores = keys
-      .filter((key) => withPartners([key]).every((each) => this.fallbacks.has(each)))
+      .filter((key) => this.canGoBack(withPartners([key])))
       .flatMap((key) => this.fallbacks.get(key)?.restore ?? []);
     if (restores.length === 0) return { undo: null, moved: [] };
     const undo = inTurn(...restores);
     const moved = this.want(undo(this.config)).changed;
     // Otherwise a bar that refuses part of each profile would swing between the two for ever.
-    this.pin(moved);
+    this.fallBackToWanted(moved);
     return { undo, moved };
+  }
+
+  /** A fallback that leaves its own key as it is belongs to a module that has left that address. */
+  private canGoBack(partners: string[]): boolean {
+    const fallbacks = partners.flatMap((key) => this.fallbacks.get(key) ?? []);
+    const moves = ({ key, restore }: Setting) =>
+      settingsOf(restore(this.config)).get(key)?.value !== settingsOf(this.config).get(key)?.value;
+    return fallbacks.length === partners.length && fallbacks.some(moves);
+  }
+
+  private fallBackToWanted(keys: string[]): void {
+    for (const key of keys) {
+      const setting = this.wanted.get(key);
+      if (setting) this.fallbacks.set(key, setting);
+    }
   }
 }

@@ -3,7 +3,7 @@ import type { CommandQueue, Outcome } from './commandQueue';
 import { type Emit, isPowerSurely, type PowerReport, UNKNOWN_POWER } from './events';
 import { POWER_OFF, POWER_ON } from './protocol';
 
-const SLOT = 'power';
+export const POWER_SLOT = 'power';
 const REPEAT_OFF_MS = 5000;
 /** A tap this soon after switching off is the cab bouncing. */
 const BOUNCE_MS = 1000;
@@ -33,7 +33,7 @@ export class Power {
     if (!isPowerSurely(this.report, 'off') || this.bounce.running) return;
     this.set({ requested: 'on', wasOn: false });
     this.queue.enqueue({
-      slot: SLOT,
+      slot: POWER_SLOT,
       text: POWER_ON,
       onWrite: () => (this.mayBeOn = true),
       onOutcome: (outcome) => {
@@ -48,7 +48,7 @@ export class Power {
 
   /** The operator's Power off. Resolves with null if the link ends first. */
   switchOff(): Promise<Outcome | null> {
-    if (this.report.requested === 'on') this.queue.cancel(SLOT);
+    if (this.report.requested === 'on') this.queue.cancel(POWER_SLOT);
     this.set({ requested: 'off', wasOn: false });
     return this.ensureOff();
   }
@@ -63,7 +63,7 @@ export class Power {
 
   /** Nobody is watching, so Power on is not written again. */
   leaveScreen(): void {
-    if (this.report.requested === 'on' && !this.queue.stopWriting(SLOT))
+    if (this.report.requested === 'on' && !this.queue.stopWriting(POWER_SLOT))
       this.set({ requested: null });
   }
 
@@ -82,7 +82,7 @@ export class Power {
   private writeOff(): void {
     this.onStopping();
     this.queue.sendNow({
-      slot: SLOT,
+      slot: POWER_SLOT,
       text: POWER_OFF,
       onOutcome: (outcome) => this.offEnded(outcome),
     });

@@ -32,6 +32,10 @@ export class SettingsSender {
     this.forks = new ForkPair(this.ledger.isConfirmed);
   }
 
+  get config(): BarConfig {
+    return this.ledger.config;
+  }
+
   awaitPowerOff(): void {
     this.phase = 'awaitingPowerOff';
     this.publish();
@@ -53,11 +57,11 @@ export class SettingsSender {
     this.fail([...this.ledger.wanted.keys()], { label: 'Power off' }, failure);
   }
 
-  /** With `pinned`, a failure does not put the changed values back. */
-  update(config: BarConfig, pinned = false): Promise<Delivery> {
+  /** With `final`, a failure does not put the changed values back. */
+  update(config: BarConfig, final = false): Promise<Delivery> {
     const { changed, dropped } = this.ledger.want(config);
     if (changed.length + dropped.length === 0) return Promise.resolve('confirmed');
-    if (pinned) this.ledger.pin(changed);
+    if (final) this.ledger.dropFallbacks(changed);
     for (const key of dropped) {
       this.queue.cancel(key);
       this.failed.delete(key);

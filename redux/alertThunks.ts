@@ -1,3 +1,4 @@
+import type { BarModule } from '@/domain/schemas';
 import type { Failure } from '@/link/commandQueue';
 
 import { alertCleared, type AlertEvent, alertRaised } from './alertsSlice';
@@ -58,26 +59,32 @@ export function raiseFailure(
 export const reviewMissingModules =
   (): AppThunk =>
   (dispatch, getState, { clock, feedback, missingModules: { gathering, lastAlertAt } }) => {
+    const markTold = ({ address }: BarModule) => lastAlertAt.set(address, clock.now());
+    const tell = () => {
+      const stillMissing = selectMissingModules(getState());
+      stillMissing.forEach(markTold);
+      if (stillMissing.length > 0) feedback.toast('alarm', missingNotice(stillMissing).title);
+    };
+
     const missing = selectMissingModules(getState());
     for (const { id, moduleId } of selectOpenAlerts(getState())) {
       if (moduleId && !missing.some((module) => module.id === moduleId)) dispatch(alertCleared(id));
     }
     for (const module of missing) {
       if (openAlertOn(getState(), module.id)) continue;
-      const flickering = clock.now() - (lastAlertAt.get(module.address) ?? -Infinity) < FLICKER_MS;
-      lastAlertAt.set(module.address, clock.now());
+      const repeat = getState().alerts.events.some(
+        ({ subject, at }) => subject === module.id && clock.wallTime() - at < FLICKER_MS,
+      );
       const { title, advice } = missingNotice([module]);
       dispatch(
         record(
           { kind: 'moduleMissing', subject: module.id, moduleId: module.id, title, advice },
-          flickering,
+          repeat,
         ),
       );
-      if (flickering || gathering.running) continue;
-      gathering.start(GATHER_MISSING_MS, () => {
-        const stillMissing = selectMissingModules(getState());
-        if (stillMissing.length > 0) feedback.toast('alarm', missingNotice(stillMissing).title);
-      });
+      if (clock.now() - (lastAlertAt.get(module.address) ?? -Infinity) < FLICKER_MS)
+        markTold(module);
+      else if (!gathering.running) gathering.start(GATHER_MISSING_MS, tell);
     }
   };
 

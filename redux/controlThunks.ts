@@ -41,7 +41,7 @@ export const nudgeForkHeight =
 export const chooseMode =
   (mode: Mode): AppThunk =>
   (dispatch, getState, { session }) => {
-    if (selectLinkedConfig(getState())?.bar.mode === mode) session.bar?.repeatMode();
+    if (selectLinkedConfig(getState())?.bar.mode === mode) session.bar?.repeatMode(mode);
     else dispatch(operate(changeBar({ mode })));
   };
 

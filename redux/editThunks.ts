@@ -35,9 +35,17 @@ export const editBar =
     const result = await dispatch(storeConfig(after, isRevert));
 
     const [had, has] = [settingsOf(before), settingsOf(after)];
-    const concernsBar = had.size !== has.size || changedSettings(had, has).length > 0;
-    if (!concernsBar && result !== 'unsaved') return 'stored';
-    if (result === 'confirmed' && !isRevert) dispatch(clearAlert('command', state.alerts.lastId));
+    const changed = changedSettings(had, has);
+    const latest = selectConfig(getState(), barId);
+    if (result === 'unsaved' || !latest) return 'unsaved';
+    if (had.size === has.size && changed.length === 0) return 'stored';
+    if (result !== 'confirmed') return result;
+
+    // The link answers for the latest values, which a revert or a later edit may have changed.
+    if (changed.some(({ key, value }) => settingsOf(latest).get(key)?.value !== value))
+      return 'reverted';
+    if (changed.some(({ key }) => !isConfirmed(getState(), latest, key))) return 'incomplete';
+    if (!isRevert) dispatch(clearAlert('command', state.alerts.lastId));
     return result;
   };
 

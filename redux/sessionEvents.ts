@@ -1,6 +1,7 @@
 // The one way up: what the link reports becomes state, alerts and stored facts.
 import { changeBar, changeModule, inTurn } from '@/domain/edits';
 import type { Edit } from '@/domain/schemas';
+import type { Confirmed } from '@/domain/settings';
 import type { LinkReport, SessionEvent, SettingsReport } from '@/link/events';
 
 import { alertCleared } from './alertsSlice';
@@ -9,7 +10,7 @@ import { unpairOtherOwner } from './barThunks';
 import { editBar } from './editThunks';
 import { barReported, liveChanged, moduleReported } from './liveSlice';
 import { selectOpenAlerts } from './notices';
-import { isConfirmed, selectConfig } from './selectors';
+import { isConfirmed, selectLinkedConfig } from './selectors';
 import type { AppThunk } from './types';
 
 const isoTime = (wallTime: number) => new Date(wallTime).toISOString();
@@ -33,13 +34,15 @@ const followLink =
 
     if (link.status === 'connected') {
       dispatch(clearAlert('link'));
-      dispatch(unpairOtherOwner(device.id, barId));
-      const used = {
+      // Only the user's own connect pairs: the device may since have been given to another bar.
+      const pairing = before.status === 'connecting' && {
         deviceId: device.id,
         deviceName: device.name,
-        lastUsedAt: isoTime(clock.wallTime()),
       };
-      void dispatch(editBar(barId, changeBar(used)));
+      if (pairing) dispatch(unpairOtherOwner(device.id, barId));
+      void dispatch(
+        editBar(barId, changeBar({ ...pairing, lastUsedAt: isoTime(clock.wallTime()) })),
+      );
     } else if (link.status === 'lost') {
       const mayRun = power.wasOn || power.inDoubt || power.requested || power.confirmed === 'on';
       const advice = mayRun
@@ -52,20 +55,39 @@ const followLink =
     }
   };
 
+/** Keeps the stored flags true, for when the link ends: they go with an ACK, and come with a write. */
+const reviewPending =
+  (wasConfirmed: Confirmed): AppThunk =>
+  (dispatch, getState) => {
+    const state = getState();
+    const config = selectLinkedConfig(state);
+    if (!config) return;
+    const { link, settings } = state.live;
+    const overwritten = Object.keys(link.status === 'connected' ? wasConfirmed : {}).filter(
+      (key) => !(key in settings.confirmed) && !config.pending.includes(key),
+    );
+    if (overwritten.length === 0 && !config.pending.some((key) => isConfirmed(state, config, key)))
+      return;
+    // Any edit drops the flags of what is confirmed.
+    const pending = [...config.pending, ...overwritten];
+    void dispatch(editBar(config.bar.id, (latest) => ({ ...latest, pending })));
+  };
+
 const followSettings =
   (settings: SettingsReport): AppThunk =>
   (dispatch, getState) => {
-    const wasSyncing = getState().live.settings.syncing;
+    const { settings: before, unlisted } = getState().live;
+    const modules = selectLinkedConfig(getState())?.modules ?? [];
+    const stillUnlisted = unlisted.filter(
+      (each) => !modules.some(({ address }) => address === each),
+    );
     dispatch(liveChanged({ settings }));
+    if (stillUnlisted.length < unlisted.length) dispatch(liveChanged({ unlisted: stillUnlisted }));
     if (!settings.syncing && settings.failed.length === 0) {
       dispatch(clearAlert('sync'));
-      if (wasSyncing) dispatch(clearAlert('command'));
+      if (before.syncing) dispatch(clearAlert('command'));
     }
-    const state = getState();
-    const config = selectConfig(state, state.live.barId);
-    // Any edit drops the pending flags of what is confirmed, even an empty one.
-    if (config?.pending.some((key) => isConfirmed(state, config, key)))
-      void dispatch(editBar(config.bar.id, inTurn()));
+    dispatch(reviewPending(before.confirmed));
   };
 
 export const handleSessionEvent =

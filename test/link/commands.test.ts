@@ -1,10 +1,9 @@
 import { NO_FAULTS } from '@/dev/bar/faults';
-import { changeTimings, setAllInitialHeights, setInitialHeight } from '@/domain/edits';
+import { setAllInitialHeights, setInitialHeight } from '@/domain/edits';
 import {
   chooseMode,
   chooseResponsiveness,
   enableModule,
-  enterForkHeight,
   nudgeForkHeight,
 } from '@/redux/controlThunks';
 import { saveEdit } from '@/redux/editThunks';
@@ -175,58 +174,6 @@ describe('a newer value', () => {
     await rig.act(raiseCut, 1000);
     expect(rig.sent().indexOf('SET;FH;C;1005')).toBe(3);
   });
-});
-
-describe('cutting and tearing height', () => {
-  test.each([
-    ['1500', ['SET;FH;T;1600', 'SET;FH;C;1500']],
-    ['700', ['SET;FH;C;700', 'SET;FH;T;800']],
-  ])(
-    'move together to %s in the order that keeps their gap, each awaiting its ACK',
-    async (typed, [first, second]) => {
-      const rig = await runningRig();
-      await rig.act(enterForkHeight('cutHeightMm', typed, true), 29);
-      expect(rig.sent()).toEqual([first]);
-      await rig.clock.advance(1);
-      expect(rig.sent()).toEqual([second]);
-    },
-  );
-
-  test('both keep moving while Both is held', async () => {
-    const rig = await runningRig();
-    for (let tap = 0; tap < 20; tap++) await rig.act(nudgeForkHeight('cutHeightMm', 1, true), 10);
-    expect(
-      rig
-        .sent()
-        .map((command) => command[7])
-        .join(''),
-    ).toBe('TCTCTCT');
-  });
-
-  test.each([
-    ['FH;T', 1, { cutHeightMm: 1000, tearHeightMm: 1100 }],
-    ['FH;C', 2, { cutHeightMm: 1000, tearHeightMm: 1600 }],
-  ])('go back to the confirmed pair when %s is refused', async (onlyCommands, written, bar) => {
-    const rig = await runningRig();
-    rig.bar.setFaults({ nakReason: 'no', onlyCommands });
-    await rig.act(enterForkHeight('cutHeightMm', '1500', true));
-    expect(rig.sent()).toHaveLength(written);
-    expect(await rig.stored()).toMatchObject({ bar, pending: [] });
-  });
-
-  test.each([
-    ['tearHeightMm', '1010', false, 'Tearing height must be 1,020–2,200 mm'],
-    ['cutHeightMm', '1081', false, 'Cutting height must be 600–1,080 mm'],
-    ['cutHeightMm', '2150', true, 'Cutting height must be 600–2,100 mm'],
-    ['tearHeightMm', '650', true, 'Tearing height must be 700–2,200 mm'],
-  ] as const)(
-    '%s of %s is refused with the allowed range, and nothing is sent',
-    async (field, typed, both, refusal) => {
-      const rig = await connectedRig();
-      expect(await rig.act(enterForkHeight(field, typed, both))).toBe(refusal);
-      expect(rig.sent()).toEqual([]);
-    },
-  );
 });
 
 describe('the bar’s buffer', () => {

@@ -69,3 +69,27 @@ test.each([
   await rig.clock.advance(40_000);
   expect(rig.alerts().map(({ kind }) => kind)).not.toContain('foldTimeout');
 });
+
+test('a report of where the wings were before the command does not hide that they move', async () => {
+  const rig = await runningRig();
+  await rig.act(moveWings('unfold'), 5);
+  rig.hear('FOLD;folded');
+  await rig.clock.advance(100);
+  expect([rig.bar.foldState, rig.live().fold.state]).toEqual(['unfolding', 'unfolding']);
+});
+
+test('such a report ends the retries, and an unanswered command still alerts', async () => {
+  const rig = await runningRig();
+  rig.bar.setFaults({ ignoreCommands: true });
+  await rig.act(moveWings('unfold'));
+  rig.hear('FOLD;folded');
+  await rig.clock.advance(4000);
+  expect([rig.sent(), rig.feedback.toasts]).toEqual([['CMD;UNFOLD'], ['Bar did not respond']]);
+});
+
+test('folding type Manual keeps the commands, and hints to move the wings by hand', async () => {
+  const rig = await runningRig(changeBar({ foldingType: 'manual' })(barWith([1])));
+  await rig.act(moveWings('unfold'));
+  expect(rig.sent()).toEqual(['CMD;UNFOLD']);
+  expect(rig.status().advice).toContain('by hand');
+});

@@ -66,6 +66,16 @@ test('a flickering module makes one toast and one line of history', async () => 
   expect(rig.store.getState().alerts.events).toHaveLength(1);
 });
 
+test('a gap too short for a toast does not use up the toast of a lasting one', async () => {
+  const rig = await connectedRig();
+  rig.hear('STAT;7;0;0');
+  await rig.clock.advance(2000);
+  rig.bar.setFaults({ silentAddresses: [7] });
+  await rig.clock.advance(5000);
+  expect(rig.feedback.toasts).toEqual(['Module 2 is missing']);
+  expect(rig.store.getState().alerts.events).toHaveLength(1);
+});
+
 test('the history keeps the last 50 alerts, and never drops an open one', async () => {
   const rig = await connectedRig();
   rig.bar.setFaults({ silentAddresses: [7] });

@@ -2,7 +2,7 @@ import { NO_FAULTS } from '@/dev/bar/faults';
 import { changeTimings, setInitialHeight } from '@/domain/edits';
 import { removeModule } from '@/domain/modules';
 import { saveModule } from '@/redux/barThunks';
-import { chooseMode, resend, switchOn } from '@/redux/controlThunks';
+import { chooseMode, enableModule, resend, switchOn } from '@/redux/controlThunks';
 import { saveEdit } from '@/redux/editThunks';
 import { selectControlsReady } from '@/redux/selectors';
 
@@ -182,4 +182,29 @@ test('the old address of a removed or re-addressed module is switched off', asyn
   expect(rig.sent()).toEqual(['SET;EN;23;0']);
   await rig.act(saveModule(rig.barId, 'north-m2', { address: 9 }));
   expect(rig.sent()).toEqual(['SET;EN;7;0', 'SET;EN;9;1', 'SET;H0;9;300']);
+});
+
+test('a refusal at a module’s old address does not enable that module again', async () => {
+  const rig = await connectedRig();
+  rig.bar.setFaults({ nakReason: 'no such module', onlyCommands: 'EN;7' });
+  await rig.act(saveModule(rig.barId, 'north-m2', { address: 9 }));
+  await rig.act(enableModule('north-m2', false));
+  await rig.act(resend());
+  expect([rig.bar.held['EN;9'], (await rig.stored()).modules[1].enabled]).toEqual(['0', false]);
+});
+
+test('the notice on an unlisted address goes when a module takes that address', async () => {
+  const rig = await createRig();
+  rig.bar.addresses.push(30);
+  await rig.connect(3000);
+  await rig.act(saveModule(rig.barId, null, { address: 30 }));
+  expect([rig.bar.held['EN;30'], rig.status().tone]).toEqual(['1', 'calm']);
+});
+
+test('one dead module does not keep the bar from being switched on', async () => {
+  const rig = await createRig();
+  rig.bar.setFaults({ nakReason: 'jammed', onlyCommands: 'H0;7' });
+  await rig.connect();
+  await rig.act(switchOn());
+  expect([rig.bar.powered, rig.status().title]).toEqual([true, 'Sync incomplete']);
 });
