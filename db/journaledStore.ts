@@ -34,22 +34,20 @@ export class JournaledStore {
   /** One call at a time. If it rejects, every key keeps its committed value. */
   async change(entries: Entry[]): Promise<void> {
     const changed = entries.filter(([key, value]) => value !== (this.values.get(key) ?? null));
-    if (changed.length === 0) return;
-    if (this.unfinished) await this.writeAndCommit(this.unfinished);
-
-    if (changed.length === 1) {
-      await this.write(changed);
-    } else {
-      this.unfinished = changed.map(([key]) => [key, this.values.get(key) ?? null]);
-      await this.store.setItem(JOURNAL_KEY, encodeRecord(this.unfinished));
-      await this.writeAndCommit(changed);
-    }
-    this.remember(changed);
+    if (this.unfinished) await this.commit(this.unfinished, true);
+    await this.commit(changed, changed.length > 1);
   }
 
-  private async writeAndCommit(entries: Entry[]): Promise<void> {
-    await this.write([...entries, [JOURNAL_KEY, null]]);
+  /** A write that reports a failure may still have landed, so whatever fails is undone later. */
+  private async commit(entries: Entry[], journaled: boolean): Promise<void> {
+    this.unfinished = entries.map(([key]) => [key, this.values.get(key) ?? null]);
+    await this.write(
+      journaled
+        ? [[JOURNAL_KEY, encodeRecord(this.unfinished)], ...entries, [JOURNAL_KEY, null]]
+        : entries,
+    );
     this.unfinished = null;
+    this.remember(entries);
   }
 
   private async write(entries: Entry[]): Promise<void> {

@@ -1,0 +1,41 @@
+import { BarDatabase } from '@/db/barDatabase';
+import { SimulatedBar } from '@/dev/bar/simulatedBar';
+import { SimulatedLink } from '@/dev/bar/simulatedLink';
+import { createSimulatedRadio } from '@/dev/bar/simulatedRadio';
+import type { BarConfig } from '@/domain/schemas';
+import { loadBars } from '@/redux/barThunks';
+import { createAppStore } from '@/redux/store';
+
+import { FakeClock } from '../support/fakeClock';
+import { MemoryStorage } from '../support/memoryStorage';
+
+export async function storageWith(...configs: BarConfig[]) {
+  const storage = new MemoryStorage();
+  await new BarDatabase(storage).save(configs);
+  return new MemoryStorage(storage.values);
+}
+
+/** Opens the real store on what is stored. */
+export async function launch(storage: MemoryStorage) {
+  const clock = new FakeClock();
+  const bar = new SimulatedBar(clock);
+  const link = new SimulatedLink(clock, bar);
+  const toasts: string[] = [];
+  const feedback = { toast: (_tone, text: string) => void toasts.push(text), vibrateAlarm() {} };
+  const store = createAppStore({
+    link,
+    radio: createSimulatedRadio(bar),
+    storage,
+    clock,
+    feedback,
+  });
+  await store.dispatch(loadBars());
+  return {
+    clock,
+    link,
+    toasts,
+    store,
+    dispatch: store.dispatch,
+    bars: () => store.getState().bars,
+  };
+}

@@ -1,0 +1,95 @@
+// The two fixtures are what phones hold. Every later release must open them, so never edit them.
+import { changeTimings } from '@/domain/edits';
+import { saveEdit } from '@/redux/editThunks';
+import { selectPending } from '@/redux/selectors';
+
+import { MemoryStorage } from '../support/memoryStorage';
+import { launch } from './app';
+import unfinished from './format1-unfinished.json';
+import finished from './format1.json';
+
+const west = {
+  bar: {
+    id: 'west',
+    name: 'Côte ouest',
+    moduleCount: 3,
+    foldingType: 'threeSection',
+    deviceId: 'D1:22:9A:40:07:3C',
+    deviceName: 'BAR-073C',
+    mode: 'knife',
+    responsiveness: 'fast',
+    cutHeightMm: 1435,
+    tearHeightMm: 1610,
+    lastUsedAt: '2027-07-12T17:05:31.250Z',
+    createdAt: '2027-06-28T09:14:02.000Z',
+  },
+  modules: [
+    {
+      id: 'left',
+      position: 1,
+      label: 'Left wing',
+      address: 17,
+      enabled: false,
+      initialHeightTireMm: 345,
+      initialHeightKnifeMm: 420,
+      lastSeenAt: '2027-07-11T10:00:00.000Z',
+    },
+    {
+      id: 'middle',
+      position: 2,
+      label: '中央',
+      address: 32,
+      enabled: true,
+      initialHeightTireMm: 0,
+      initialHeightKnifeMm: 800,
+      lastSeenAt: '2027-07-12T18:30:09.000Z',
+    },
+    {
+      id: 'right',
+      position: 3,
+      label: 'Right wing',
+      address: 1,
+      enabled: false,
+      initialHeightTireMm: 515,
+      initialHeightKnifeMm: 95,
+      lastSeenAt: null,
+    },
+  ],
+  profiles: {
+    slow: { descentPct: 10, ascentPct: 25, reactionDelayMs: 410 },
+    normal: { descentPct: 55, ascentPct: 68, reactionDelayMs: 175 },
+    fast: { descentPct: 85, ascentPct: 100, reactionDelayMs: 0 },
+  },
+  timings: {
+    forkCloseMs: 240,
+    tearPulseMs: 135,
+    descentDelayMs: 80,
+    ascentDelayMs: 120,
+    foldStepMs: 10000,
+  },
+  assignments: { fold: 'right', unfold: 'middle', powerMaster: 'middle', heightRef: 'right' },
+  pending: ['initialHeight:17', 'enabled:1', 'foldStepMs'],
+};
+
+const holding = (fixture: Record<string, string>) =>
+  new MemoryStorage(new Map(Object.entries(fixture)));
+
+test.each([
+  ['as it was saved', finished],
+  ['killed while a new bar took over its device', unfinished],
+])('format 1 opens with no write, %s', async (_name, fixture) => {
+  const storage = holding(fixture);
+  const app = await launch(storage);
+  expect(app.bars()).toEqual({ phase: 'ready', configs: { west }, damaged: [] });
+  expect(selectPending(app.store.getState(), 'west', 'initialHeight:17')).toBe(true);
+  expect(storage.writes).toBe(0);
+});
+
+test('the first save after an unfinished change undoes that change, and keeps the pending flags', async () => {
+  const storage = holding(unfinished);
+  await (await launch(storage)).dispatch(saveEdit('west', changeTimings({ foldStepMs: 900 })));
+  expect([...storage.values.keys()]).toEqual(Object.keys(finished));
+  expect((await launch(storage)).bars().configs).toEqual({
+    west: { ...west, timings: { ...west.timings, foldStepMs: 900 } },
+  });
+});
