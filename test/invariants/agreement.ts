@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import { isPowerSurely } from '@/link/events';
-import { chooseMode, resend, switchOff } from '@/redux/controlThunks';
+import { resend, switchOff } from '@/redux/controlThunks';
 import { selectNotices } from '@/redux/notices';
 import { selectControlsReady, selectSyncIncomplete } from '@/redux/selectors';
 
@@ -52,10 +52,13 @@ export async function judgeAgreement(world: World) {
     `${bar.foldState} wings show as ${fold.state}`,
   );
 
-  for (const thunk of [switchOff(), resend(), chooseMode(world.shown.bar.mode)]) {
-    world.dispatch(thunk);
-    await clock.advance(700);
-  }
+  const act = (thunk) => (world.dispatch(thunk), clock.advance(700));
+  await act(switchOff());
+  demand(
+    selectSyncIncomplete(world.state) || differences(world).length === 0,
+    `an ACK did not bring back ${differences(world)[0]}`,
+  );
+  await act(resend());
   const listed = world.shown.modules.map(({ address }) => address);
   demand(differences(world).length === 0, `Resend left out ${differences(world)[0]}`);
   demand(!selectSyncIncomplete(world.state), 'Resend left the sync incomplete');
