@@ -6,5 +6,6 @@ module.exports = {
   version,
   scheme,
   platforms: ['web', 'android', 'ios'],
-  web: { output: 'single', favicon: '../assets/images/favicon.png' },
+  web: { output: 'single', favicon: require.resolve('../assets/images/favicon.png') },
+  plugins: [['expo-router', { sitemap: false }]],
 };

@@ -1,13 +1,26 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
-import { type FieldValues, useForm, type UseFormProps } from 'react-hook-form';
+import { type FieldValues, type Resolver, set, useForm, type UseFormProps } from 'react-hook-form';
 import type { z } from 'zod';
 
 import { goBack } from '@/utils/navigation';
 
 import { useConfirm } from './useConfirm';
+
+// The published zod resolver would make Metro bundle the form library twice.
+const resolverFor =
+  <Typed extends FieldValues, Valid>(
+    schema: z.ZodType<Valid, Typed>,
+  ): Resolver<Typed, unknown, Valid> =>
+  (typed) => {
+    const { data, error } = schema.safeParse(typed);
+    if (!error) return { values: data, errors: {} };
+    const errors = {};
+    for (const { path, code, message } of error.issues)
+      set(errors, path.join('.'), { type: code, message });
+    return { values: {}, errors };
+  };
 
 /** A form on one of the domain's schemas. Leaving it with unsaved changes asks first. */
 export function useEditor<Typed extends FieldValues, Valid extends FieldValues>(
@@ -15,7 +28,7 @@ export function useEditor<Typed extends FieldValues, Valid extends FieldValues>(
   initial: Pick<UseFormProps<Typed>, 'defaultValues' | 'values'>,
 ) {
   const form = useForm<Typed, unknown, Valid>({
-    resolver: zodResolver(schema),
+    resolver: resolverFor(schema),
     mode: 'onTouched',
     ...initial,
   });

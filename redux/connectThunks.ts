@@ -3,6 +3,7 @@ import type { RadioStatus, SystemSetting } from '@/link/radio';
 
 import { type Device, liveChanged } from './liveSlice';
 import { deviceFound, radioChanged, scanCleared, scanEnded, scanStarted } from './radioSlice';
+import { selectLinkedBarId } from './selectors';
 import type { AppThunk } from './types';
 
 export const SCAN_SECONDS = 10;
@@ -44,6 +45,7 @@ export const scanForBars =
 export const connectBar =
   (barId: string, device: Device, signal: AbortSignal): AppThunk<Promise<void>> =>
   async (dispatch, getState, { session, database }) => {
+    if (selectLinkedBarId(getState()) === barId) return;
     session.close();
     dispatch(liveChanged({ barId, device, unlisted: [] }));
     if (!(await dispatch(requestRadio())) || signal.aborted) return;

@@ -17,6 +17,10 @@ export const selectConfigs = createSelector([(state: RootState) => state.bars.co
   Object.values(configs).sort((a, b) => Date.parse(a.bar.createdAt) - Date.parse(b.bar.createdAt)),
 );
 
+export const selectBarIds = createSelector([selectConfigs], (configs) =>
+  configs.map(({ bar }) => bar.id),
+);
+
 /** The bar that the app has connected to, and still keeps or seeks a link with. */
 export const selectLinkedBarId = ({ live }: RootState): string | null =>
   live.link.status === 'idle' || live.link.status === 'connecting' ? null : live.barId;

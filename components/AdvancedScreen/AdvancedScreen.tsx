@@ -59,5 +59,5 @@ export function AdvancedScreen() {
 
 const styles = StyleSheet.create({
   choice: { padding: PADDING, paddingTop: 10 },
-  version: { flexDirection: 'row' },
+  version: { flexDirection: 'row', marginTop: 'auto', padding: 6 },
 });

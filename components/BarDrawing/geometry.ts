@@ -20,7 +20,7 @@ const BEAM_Y = 8;
 /** A module and its plant at scale 1. */
 const MODULE_WIDTH = 36;
 const FULL_HEIGHT = 105;
-export const PLANT_HEIGHT = 30;
+const PLANT_HEIGHT = 30;
 
 export function layOutBar(
   { moduleCount, foldingType, foldState }: BarShape,
@@ -46,8 +46,7 @@ export function layOutBar(
   };
 
   const plantsShown = lift === 0;
-  const reach =
-    height - BEAM_Y - lift - (plantsShown ? PLANT_HEIGHT * scale * 0.75 : 0) - 8 * scale;
+  const reach = height - BEAM_Y - lift - (plantsShown ? PLANT_HEIGHT * scale * 0.4 : 0) - 8 * scale;
   const [left, leftHinge, rightHinge, right] = [
     pointAt(0),
     pointAt(wing),

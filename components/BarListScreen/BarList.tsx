@@ -1,34 +1,46 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ComponentType, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
 import type { BarProps } from '@/components/shell/RouteParams';
 import { Page } from '@/components/ui/Page';
 import { colors, GAP, PADDING, readableColumn, shadows, targets } from '@/components/ui/theme';
 import { VersionLabel } from '@/components/ui/VersionLabel';
-import type { BarConfig } from '@/domain/schemas';
 import { useAppSelector } from '@/hooks/store';
 import type { DamagedBar } from '@/redux/barsSlice';
-import { selectConfigs } from '@/redux/selectors';
+import { selectBarIds, selectConfig } from '@/redux/selectors';
 
 import { DamagedBarCard } from './DamagedBarCard';
 import { AddBarKey, NoBarYet } from './NoBarYet';
 
-type Entry = BarConfig | DamagedBar;
+/** A sound bar is listed by its id, so that an edit redraws its card and not the list. */
+type Entry = string | DamagedBar;
 
-const idOf = (entry: Entry) => ('bar' in entry ? entry.bar.id : entry.id);
+type Props = { card: ComponentType<BarProps> };
 
-export function BarList({ card: BarCard }: { card: ComponentType<BarProps> }) {
-  const configs = useAppSelector(selectConfigs);
+const idOf = (entry: Entry) => (typeof entry === 'string' ? entry : entry.id);
+
+function SoundBar({ barId, card: BarCard }: Props & { barId: string }) {
+  const config = useAppSelector((state) => selectConfig(state, barId));
+  return config && <BarCard config={config} />;
+}
+
+export function BarList({ card }: Props) {
+  const barIds = useAppSelector(selectBarIds, shallowEqual);
   const damaged = useAppSelector(({ bars }) => bars.damaged);
-  const entries = [...configs, ...damaged];
+  const entries = [...barIds, ...damaged];
   const renderEntry = useCallback(
     ({ item }: { item: Entry }) => (
       <View style={styles.entry}>
-        {'bar' in item ? <BarCard config={item} /> : <DamagedBarCard bar={item} />}
+        {typeof item === 'string' ? (
+          <SoundBar barId={item} card={card} />
+        ) : (
+          <DamagedBarCard bar={item} />
+        )}
       </View>
     ),
-    [BarCard],
+    [card],
   );
   return (
     <>

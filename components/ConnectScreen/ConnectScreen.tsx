@@ -58,7 +58,7 @@ export function ConnectScreen({ config }: BarProps) {
   }
 
   return (
-    <Screen title={name} subtitle="Connect" reachesBottom>
+    <Screen title={name} subtitle="Connect" reachesBottom ownStatus={linked?.id === barId}>
       {linked?.id === barId && !syncing && (
         <Redirect href={{ pathname: '/control', params: { barId } }} />
       )}

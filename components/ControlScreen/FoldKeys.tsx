@@ -1,6 +1,8 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/ui/AppText';
 import { HOLD_HINT, HoldKey } from '@/components/ui/HoldKey';
+import { colors, GAP, radii } from '@/components/ui/theme';
 import { type FoldDirection, FUNCTION_LABELS } from '@/domain/choices';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { useBar } from '@/hooks/useBar';
@@ -8,7 +10,8 @@ import { moveWings } from '@/redux/controlThunks';
 import { selectFoldObstacle } from '@/redux/selectors';
 
 const DIRECTIONS: FoldDirection[] = ['fold', 'unfold'];
-const HINTS = { link: HOLD_HINT, power: 'Power on first', moving: 'Wait' };
+const ROOM_FOR_HINT = '\u00a0';
+const HINTS = { link: null, power: 'Power on first', moving: 'Wait for the wings' };
 
 export function FoldKeys({ barId }: { barId: string }) {
   const dispatch = useAppDispatch();
@@ -16,17 +19,42 @@ export function FoldKeys({ barId }: { barId: string }) {
   const obstacle = useAppSelector(selectFoldObstacle);
   const requested = useAppSelector(({ live }) => live.fold.requested);
   if (!folds) return null;
-  return DIRECTIONS.map((direction) => (
-    <HoldKey
-      key={direction}
-      label={FUNCTION_LABELS[direction]}
-      caption={obstacle ? HINTS[obstacle] : HOLD_HINT}
-      tone={requested === direction ? 'pending' : 'outline'}
-      disabled={obstacle !== null}
-      style={styles.key}
-      onHeld={() => dispatch(moveWings(direction))}
-    />
-  ));
+  const hint = obstacle && HINTS[obstacle];
+  return (
+    <View style={styles.pair}>
+      {DIRECTIONS.map((direction) => (
+        <HoldKey
+          key={direction}
+          label={FUNCTION_LABELS[direction]}
+          caption={hint ? ROOM_FOR_HINT : HOLD_HINT}
+          accessibilityHint={hint ?? HOLD_HINT}
+          tone={requested === direction ? 'pending' : 'outline'}
+          disabled={obstacle !== null}
+          style={styles.key}
+          onHeld={() => dispatch(moveWings(direction))}
+        />
+      ))}
+      {hint && (
+        <AppText variant="tag" snug centered style={styles.hint}>
+          {hint}
+        </AppText>
+      )}
+    </View>
+  );
 }
 
-const styles = StyleSheet.create({ key: { width: 88, paddingHorizontal: 0, gap: 0 } });
+const styles = StyleSheet.create({
+  pair: { flexDirection: 'row', gap: GAP },
+  key: { width: 80, paddingHorizontal: 0, gap: 0 },
+  hint: {
+    position: 'absolute',
+    left: 6,
+    right: 6,
+    bottom: 7,
+    paddingVertical: 1,
+    overflow: 'hidden',
+    borderRadius: radii.key,
+    backgroundColor: colors.card,
+    pointerEvents: 'none',
+  },
+});

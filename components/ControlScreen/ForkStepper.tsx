@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { NumberInput } from '@/components/ui/NumberInput';
@@ -29,6 +29,12 @@ export function ForkStepper({ barId, field, together, disabled, refused, onResul
   const [typed, setTyped] = useState<string | null>(null);
   const { label, unit } = LIMITS[field];
 
+  // Android's back button hides the keyboard and keeps the focus: that gives up the typed height.
+  useEffect(() => {
+    const hiding = Keyboard.addListener('keyboardDidHide', () => setTyped(null));
+    return () => hiding.remove();
+  }, []);
+
   // A typed height is sent when it is finished, never digit by digit.
   function finishTyping() {
     if (typed !== null) onResult(dispatch(enterForkHeight(field, typed, together)));
@@ -49,7 +55,7 @@ export function ForkStepper({ barId, field, together, disabled, refused, onResul
         maxFontSizeMultiplier={1}
         style={styles.label}
       >
-        {label}
+        {label.replace(' ', '\n')}
       </AppText>
       <View style={styles.stepper}>
         <Stepper label={label} disabled={disabled} onStep={step}>
@@ -72,6 +78,6 @@ export function ForkStepper({ barId, field, together, disabled, refused, onResul
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  label: { width: 56 },
-  stepper: { flex: 1 },
+  label: { minWidth: 56, flexGrow: 1, flexShrink: 0 },
+  stepper: { width: 216, flexGrow: 3, flexShrink: 1 },
 });

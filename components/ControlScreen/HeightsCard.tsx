@@ -41,7 +41,7 @@ export function HeightsCard({ barId }: { barId: string }) {
           style={[styles.both, together && styles.bothOn, !ready && styles.disabled]}
         >
           <Icon name={together ? 'link-variant' : 'link-variant-off'} color={bothInk} />
-          <AppText variant="tag" color={bothInk}>
+          <AppText snug variant="tag" color={bothInk}>
             Both
           </AppText>
         </Touch>
@@ -65,7 +65,7 @@ export function HeightsCard({ barId }: { barId: string }) {
         aria-live="polite"
         variant={refusal ? 'tag' : 'caption'}
         color={refusal ? colors.alarm : colors.soft}
-        maxFontSizeMultiplier={1.1}
+        snug
         centered
       >
         {refusal?.message ?? `Tearing stays ${FORK_GAP_MM} mm or more above cutting`}

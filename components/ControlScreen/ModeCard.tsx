@@ -43,5 +43,5 @@ export function ModeCard({ barId }: { barId: string }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', padding: GAP, paddingTop: 3, gap: 10 },
+  card: { flexDirection: 'row', padding: GAP, paddingTop: 3, gap: 6 },
 });

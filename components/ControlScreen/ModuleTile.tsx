@@ -35,16 +35,16 @@ export const ModuleTile = memo(function ModuleTile({ barId, module }: Props) {
         style={styles.readout}
       >
         <View style={styles.top}>
-          <AppText variant="title" color={ink} style={styles.position}>
+          <AppText snug variant="title" color={ink} style={styles.position}>
             {module.position}
           </AppText>
           {heightPending && <Icon name="clock-outline" size={16} color={colors.pending} />}
           <PresenceDot presence={report.presence} enabled={module.enabled} />
         </View>
-        <AppText variant="row" color={ink} numberOfLines={1} maxFontSizeMultiplier={1.1}>
+        <AppText variant="row" color={ink} snug>
           {heightMm ?? absence}
           {heightMm !== null && (
-            <AppText variant="caption" color={colors.soft} maxFontSizeMultiplier={1.1}>
+            <AppText variant="caption" color={colors.soft} maxFontSizeMultiplier={1}>
               {' mm'}
             </AppText>
           )}

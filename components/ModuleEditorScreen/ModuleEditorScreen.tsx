@@ -77,7 +77,7 @@ export function ModuleEditorScreen({ config, module }: BarProps & Partial<Module
           control={control}
           name="address"
           limit={LIMITS.address}
-          hint="The number that the bar knows it by."
+          hint="How the bar knows it."
         />
       </Card>
       <Card>

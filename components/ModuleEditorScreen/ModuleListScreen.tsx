@@ -37,7 +37,7 @@ export function ModuleListScreen({ config }: BarProps) {
       <Page>
         <RowCard>
           <AppText variant="caption" color={colors.soft} style={styles.hint}>
-            Position 1 is at the driver’s left. Tap a module to edit it.
+            Position 1 is at the driver’s left. Tap one to edit.
           </AppText>
           {modules.map((module) => (
             <ModuleRow key={module.id} config={config} module={module} />

@@ -23,6 +23,12 @@ type Props = {
 };
 
 const LABEL = 'Initial cylinder height';
+// The slider takes the thumb's size by one name on a phone and by another in a browser.
+const GLOVE_SIZED = {
+  thumbSize: 34,
+  thumbStyle: { width: 34, height: 34, borderRadius: 17 },
+  trackHeight: 10,
+};
 
 export function HeightEditor({ control, bar: { id: barId, mode }, module }: Props) {
   const {
@@ -74,10 +80,10 @@ export function HeightEditor({ control, bar: { id: barId, mode }, module }: Prop
         step={limit.step}
         value={heightMm}
         onValueChange={(slid) => slid !== heightMm && onChange(`${slid}`)}
-        thumbSize={32}
+        {...GLOVE_SIZED}
         thumbTintColor={colors.go}
         minimumTrackTintColor={colors.go}
-        maximumTrackTintColor={colors.idle}
+        maximumTrackTintColor={colors.line}
         style={styles.slider}
       />
       <View style={styles.line}>

@@ -55,7 +55,7 @@ export function NumberField<Typed extends FieldValues, Valid>({
       range={formatRange(limit) + (limit.step ? `, in steps of ${limit.step}` : '')}
       error={error?.message}
       pending={pending}
-      inputWidth={stepper ? 176 : 128}
+      inputWidth={stepper ? 180 : 128}
     >
       {stepper ? (
         <Stepper

@@ -1,6 +1,3 @@
-import { Barlow_500Medium } from '@expo-google-fonts/barlow/500Medium';
-import { Barlow_600SemiBold } from '@expo-google-fonts/barlow/600SemiBold';
-import { Barlow_700Bold } from '@expo-google-fonts/barlow/700Bold';
 import { useFonts } from 'expo-font';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
@@ -10,7 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider, Portal } from 'react-native-paper';
 
 import { iconFont } from '@/components/ui/Icon';
-import { paperTheme } from '@/components/ui/theme';
+import { fontFiles, paperTheme } from '@/components/ui/theme';
 import { useAppSelector } from '@/hooks/store';
 import { useAppLifecycle } from '@/hooks/useAppLifecycle';
 
@@ -18,12 +15,7 @@ import { ConfirmProvider } from './ConfirmProvider';
 import { ToastHost } from './ToastHost';
 
 export function AppProviders({ children }: { children: ReactNode }) {
-  const [fontsLoaded, fontError] = useFonts({
-    Barlow_500Medium,
-    Barlow_600SemiBold,
-    Barlow_700Bold,
-    ...iconFont,
-  });
+  const [fontsLoaded, fontError] = useFonts({ ...fontFiles, ...iconFont });
   const loading = useAppSelector(({ bars }) => bars.phase === 'loading');
   const ready = !loading && (fontsLoaded || fontError !== null);
   useAppLifecycle();

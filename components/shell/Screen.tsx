@@ -21,6 +21,8 @@ export type ScreenProps = {
   root?: boolean;
   /** The content runs under the home bar, and keeps clear of it by itself. */
   reachesBottom?: boolean;
+  /** The content tells the link's status itself. */
+  ownStatus?: boolean;
   headerEnd?: ReactNode;
   dock?: ReactNode;
   children: ReactNode;
@@ -32,6 +34,7 @@ export function Screen({
   subtitle,
   root,
   reachesBottom,
+  ownStatus,
   headerEnd,
   dock,
   children,
@@ -44,7 +47,7 @@ export function Screen({
       <Header title={title} subtitle={subtitle} onBack={root ? undefined : goBack}>
         {headerEnd}
       </Header>
-      {linked && (
+      {linked && !ownStatus && (
         <View style={styles.status}>
           <Card flush>
             <StatusRow />

@@ -27,10 +27,10 @@ export function StatusRow({ style }: { style?: StyleProp<ViewStyle> }) {
       >
         <Icon name={look.icon} color={look.accent} />
         <View testID="status" role={tone === 'alarm' ? 'alert' : undefined} style={styles.words}>
-          <AppText variant="row" color={look.ink} numberOfLines={1}>
+          <AppText variant="row" color={look.ink} snug>
             {title}
           </AppText>
-          <AppText variant="caption" color={look.ink} numberOfLines={1}>
+          <AppText variant="caption" color={look.ink} snug>
             {advice}
           </AppText>
         </View>
@@ -53,8 +53,8 @@ const styles = StyleSheet.create({
     height: targets.glove,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: GAP,
-    paddingHorizontal: 10,
+    gap: 6,
+    paddingHorizontal: GAP,
     borderRadius: radii.card,
   },
   words: { flex: 1 },

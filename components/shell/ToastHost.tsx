@@ -5,7 +5,15 @@ import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
 import { AppText } from '@/components/ui/AppText';
 import { HEADER_HEIGHT } from '@/components/ui/Header';
-import { colors, GAP, radii, READABLE_WIDTH, shadows, targets } from '@/components/ui/theme';
+import {
+  colors,
+  GAP,
+  radii,
+  READABLE_WIDTH,
+  shadows,
+  SNUG_TEXT_SCALE,
+  targets,
+} from '@/components/ui/theme';
 import { useAppSelector } from '@/hooks/store';
 import { selectRemedy } from '@/redux/selectors';
 
@@ -25,7 +33,12 @@ function ToastPill({ type, text1, isVisible }: ToastConfigParams<unknown>) {
       ]}
     >
       <View style={[styles.pill, !onDrawing && styles.overTitle, type === 'alarm' && styles.alarm]}>
-        <AppText variant="label" color={colors.card} centered>
+        <AppText
+          variant="label"
+          color={colors.card}
+          maxFontSizeMultiplier={SNUG_TEXT_SCALE}
+          centered
+        >
           {text1}
         </AppText>
       </View>

@@ -1,14 +1,29 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { colors, MAX_TEXT_SCALE, typography } from './theme';
+import { colors, MAX_TEXT_SCALE, SNUG_TEXT_SCALE, typography } from './theme';
 
-type Props = TextProps & { variant?: keyof typeof typography; color?: string; centered?: boolean };
+type Props = TextProps & {
+  variant?: keyof typeof typography;
+  color?: string;
+  centered?: boolean;
+  /** Stays on one line, since wrapping would move a control. */
+  snug?: boolean;
+};
 
-export function AppText({ variant = 'body', color = colors.ink, centered, style, ...rest }: Props) {
+export function AppText({
+  variant = 'body',
+  color = colors.ink,
+  centered,
+  snug,
+  style,
+  ...rest
+}: Props) {
+  // Running text sits in scrolling views, and can grow as far as the reader likes.
+  const mostScale = variant === 'body' ? undefined : MAX_TEXT_SCALE;
   return (
     <Text
-      // Running text sits in scrolling views, and can grow as far as the reader likes.
-      maxFontSizeMultiplier={variant === 'body' ? undefined : MAX_TEXT_SCALE}
+      numberOfLines={snug ? 1 : undefined}
+      maxFontSizeMultiplier={snug ? SNUG_TEXT_SCALE : mostScale}
       style={[styles.figures, variants[variant], { color }, centered && styles.centered, style]}
       {...rest}
     />

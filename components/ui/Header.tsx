@@ -29,7 +29,7 @@ export function Header({ title, subtitle, onBack, children }: Props) {
         <AppText role="heading" variant="title" numberOfLines={1}>
           {title}
         </AppText>
-        <AppText variant="caption" color={colors.soft} numberOfLines={1}>
+        <AppText variant="caption" color={colors.soft} snug>
           {subtitle}
         </AppText>
       </View>

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { colors, DISABLED_OPACITY, GAP, pendingLook, radii, targets } from './theme';
+import { colors, GAP, pendingLook, radii, targets } from './theme';
 import { Touch, type TouchProps } from './Touch';
 
 export type KeyTone = keyof typeof INK;
@@ -19,6 +19,7 @@ const INK = {
   primary: colors.card,
   outline: colors.ink,
   grey: colors.ink,
+  resting: colors.soft,
   pending: colors.pending,
   danger: colors.card,
 };
@@ -33,29 +34,25 @@ export function Key({
   children,
   ...rest
 }: KeyProps) {
-  const ink = INK[tone];
+  // A disabled key often says why, so it goes grey instead of fading.
+  const look = rest.disabled && tone !== 'pending' ? 'resting' : tone;
+  const ink = INK[look];
   return (
     <Touch
       aria-label={label}
       accessibilityHint={caption}
-      style={[
-        styles.key,
-        tones[tone],
-        iconAfter && styles.reversed,
-        rest.disabled && styles.disabled,
-        style,
-      ]}
+      style={[styles.key, tones[look], iconAfter && styles.reversed, style]}
       {...rest}
     >
       {children}
       {icon && <Icon name={icon} color={ink} size={label && !caption ? 22 : 28} />}
       {label !== undefined && (
         <View style={styles.words}>
-          <AppText variant="key" color={ink} centered={!icon}>
+          <AppText snug variant="key" color={ink} centered={!icon}>
             {label}
           </AppText>
           {caption !== undefined && (
-            <AppText variant="caption" color={ink} centered={!icon}>
+            <AppText snug variant="caption" color={ink} centered={!icon}>
               {caption}
             </AppText>
           )}
@@ -69,6 +66,7 @@ const tones = StyleSheet.create({
   primary: { backgroundColor: colors.go, borderColor: colors.go },
   outline: { backgroundColor: colors.card, borderColor: colors.outline },
   grey: { backgroundColor: colors.key, borderColor: colors.key },
+  resting: { backgroundColor: colors.resting, borderColor: colors.resting },
   pending: pendingLook,
   danger: { backgroundColor: colors.alarm, borderColor: colors.alarm },
 });
@@ -86,6 +84,6 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
   },
   reversed: { flexDirection: 'row-reverse' },
-  disabled: { opacity: DISABLED_OPACITY },
+
   words: { flexShrink: 1 },
 });

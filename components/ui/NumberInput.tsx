@@ -3,7 +3,7 @@ import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { inputLook } from './Field';
-import { colors, DISABLED_OPACITY, fonts, MAX_TEXT_SCALE, pendingLook, typography } from './theme';
+import { colors, fonts, MAX_TEXT_SCALE, pendingLook, typography } from './theme';
 
 type Props = TextInputProps & {
   ref?: Ref<TextInput>;
@@ -49,7 +49,7 @@ export function NumberInput({
           inputLook.text,
           styles.input,
           sizes[look],
-          look !== 'well' && !unit && styles.centered,
+          !unit && styles.centered,
           pending && styles.pending,
           disabled && styles.disabled,
         ]}
@@ -69,17 +69,19 @@ export function NumberInput({
   );
 }
 
+// Each is as wide as its longest value. It shares the rest with its unit, which centres the two.
 const sizes = StyleSheet.create({
-  well: { fontSize: typography.title.fontSize },
-  readout: { fontSize: typography.readout.fontSize },
-  hero: { fontSize: typography.hero.fontSize },
+  well: { flexBasis: 62, fontSize: typography.title.fontSize },
+  readout: { flexBasis: 72, fontSize: typography.readout.fontSize },
+  hero: { flexBasis: 92, fontSize: typography.hero.fontSize },
 });
 
 const styles = StyleSheet.create({
   box: { flexDirection: 'row', alignItems: 'center', gap: 2, paddingHorizontal: 10 },
   bare: { paddingHorizontal: 1, backgroundColor: colors.card, borderColor: colors.card },
   input: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minWidth: 0,
     paddingHorizontal: 0,
     fontFamily: fonts.bold,
@@ -88,7 +90,7 @@ const styles = StyleSheet.create({
   },
   centered: { textAlign: 'center' },
   pending: { color: colors.pending },
-  disabled: { opacity: DISABLED_OPACITY },
-  unit: { minWidth: '22%', paddingTop: 7 },
-  heroUnit: { minWidth: '28%', paddingTop: 26, fontSize: typography.row.fontSize },
+  disabled: { color: colors.soft },
+  unit: { flexGrow: 1, paddingTop: 7 },
+  heroUnit: { flexGrow: 1, paddingTop: 26, fontSize: typography.row.fontSize },
 });

@@ -42,7 +42,7 @@ export function Page({ centered, children }: Props) {
       ref={scroller}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={50}
-      contentContainerStyle={centered && styles.centered}
+      contentContainerStyle={styles.content}
       onScroll={({ nativeEvent }) => (viewport.current.top = nativeEvent.contentOffset.y)}
       onContentSizeChange={reveal}
       onLayout={({ nativeEvent }) => {
@@ -50,7 +50,7 @@ export function Page({ centered, children }: Props) {
         reveal();
       }}
     >
-      <View ref={column} collapsable={false} style={styles.column}>
+      <View ref={column} collapsable={false} style={[styles.column, centered && styles.centered]}>
         <KeepInView value={keepInView}>{children}</KeepInView>
       </View>
     </ScrollView>
@@ -58,6 +58,7 @@ export function Page({ centered, children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  centered: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 12 },
-  column: { ...readableColumn, padding: GAP, gap: GAP },
+  content: { flexGrow: 1 },
+  column: { ...readableColumn, flexGrow: 1, padding: GAP, gap: GAP },
+  centered: { justifyContent: 'center', paddingHorizontal: 20 },
 });

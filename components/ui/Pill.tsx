@@ -22,7 +22,7 @@ export function Pill({ label, tone, icon, slim }: PillProps) {
   return (
     <View style={[styles.pill, slim && styles.slim, { backgroundColor: ground }]}>
       {icon && <Icon name={icon} size={16} color={ink} />}
-      <AppText variant="tag" color={ink}>
+      <AppText snug variant="tag" color={ink}>
         {label}
       </AppText>
     </View>

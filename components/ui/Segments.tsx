@@ -7,7 +7,7 @@ import { AppText } from './AppText';
 import {
   colors,
   DISABLED_OPACITY,
-  MAX_TEXT_SCALE,
+  SNUG_TEXT_SCALE,
   pendingLook,
   radii,
   targets,
@@ -41,7 +41,7 @@ export function Segments<Value extends string>({
       aria-busy={pending}
       style={{ flex: options.length }}
     >
-      <AppText variant="caption" color={colors.soft} style={styles.caption}>
+      <AppText snug variant="caption" color={colors.soft} style={styles.caption}>
         {label}
       </AppText>
       <SegmentedButtons
@@ -55,7 +55,7 @@ export function Segments<Value extends string>({
           value: option,
           label: labels[option],
           disabled,
-          labelMaxFontSizeMultiplier: MAX_TEXT_SCALE,
+          labelMaxFontSizeMultiplier: SNUG_TEXT_SCALE,
           style: [styles.segment, option === value && (pending ? pendingLook : styles.chosen)],
           labelStyle: [styles.label, { color: option === value ? chosenInk : colors.ink }],
         }))}
@@ -76,6 +76,8 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderEndWidth: 1,
     borderColor: colors.well,
+    // Paper squares the inner corners, some by the shorthand and some one by one.
+    borderRadius: radii.key,
     borderTopLeftRadius: radii.key,
     borderTopRightRadius: radii.key,
     borderBottomLeftRadius: radii.key,

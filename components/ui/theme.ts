@@ -1,4 +1,5 @@
-import { configureFonts, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+// Paper's Babel plugin does not know `MD3LightTheme`, and would bundle all of Paper for it.
+import { configureFonts, DefaultTheme } from 'react-native-paper';
 
 import { colors } from './palette';
 
@@ -9,6 +10,12 @@ export const fonts = {
   semibold: 'Barlow_600SemiBold',
   bold: 'Barlow_700Bold',
 } as const;
+
+export const fontFiles: Record<string, number> = {
+  [fonts.medium]: require('@/assets/fonts/Barlow_500Medium.ttf'),
+  [fonts.semibold]: require('@/assets/fonts/Barlow_600SemiBold.ttf'),
+  [fonts.bold]: require('@/assets/fonts/Barlow_700Bold.ttf'),
+};
 
 export const typography = {
   caption: { fontFamily: fonts.medium, fontSize: 14, lineHeight: 18 },
@@ -24,6 +31,8 @@ export const typography = {
 
 /** The type is large already, and Control has to fit one screen. */
 export const MAX_TEXT_SCALE = 1.3;
+/** For a line whose room is fixed. */
+export const SNUG_TEXT_SCALE = 1.1;
 export const radii = { card: 10, key: 8, toast: 12, sheet: 20, round: 999 } as const;
 export const GAP = 8;
 export const PADDING = 14;
@@ -50,15 +59,15 @@ export const pendingLook = {
   borderStyle: 'dashed',
 } as const;
 
-export const paperTheme: MD3Theme = {
-  ...MD3LightTheme,
+export const paperTheme: typeof DefaultTheme = {
+  ...DefaultTheme,
   // Paper multiplies it by 5 for buttons and segments.
   roundness: radii.key / 5,
   fonts: configureFonts({
     config: { fontFamily: fonts.semibold, fontWeight: 'normal', letterSpacing: 0 },
   }),
   colors: {
-    ...MD3LightTheme.colors,
+    ...DefaultTheme.colors,
     primary: colors.go,
     secondaryContainer: colors.go,
     onSecondaryContainer: colors.card,

@@ -1,5 +1,5 @@
-// Makes the generated files under assets/: the images, from assets/artwork/, and the manual's fonts.
-import { readFileSync, writeFileSync } from 'node:fs';
+// Makes assets/images/ from the drawings in assets/artwork/.
+import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { chromium, type Page } from '@playwright/test';
@@ -34,7 +34,7 @@ const PICTURES: Picture[] = [
   { file: 'splash.png', source: 'mark', size: 1024, share: 0.88 },
   { file: 'favicon.png', source: 'mark', size: 48, share: 0.92, background: colors.well },
   { file: 'mark.png', source: 'mark', size: 144 },
-  { file: 'backdrop.jpg', source: 'backdrop', size: 1200 },
+  { file: 'backdrop.jpg', source: 'backdrop', size: 600 },
 ];
 
 const asset = (...path: string[]) => join(__dirname, '../../assets', ...path);
@@ -48,23 +48,8 @@ async function render(page: Page, picture: Picture) {
       svg { width: ${share * 100}%; filter: ${silhouette ? 'brightness(0)' : 'none'} }
     </style>
     ${readFileSync(asset('artwork', `${source}.svg`), 'utf8')}`);
-  const format = file.endsWith('.jpg') ? { quality: 88 } : { omitBackground: true };
+  const format = file.endsWith('.jpg') ? { quality: 84 } : { omitBackground: true };
   await page.screenshot({ path: asset('images', file), ...format });
-}
-
-function barlowDataUri(weight: number): string {
-  const file = require.resolve(`@fontsource/barlow/files/barlow-latin-${weight}-normal.woff2`);
-  return `data:font/woff2;base64,${readFileSync(file, 'base64')}`;
-}
-
-/** A WebView cannot see the app's fonts, so the manual carries its own. */
-function writeManualFonts() {
-  const fonts = {
-    license: readFileSync(require.resolve('@fontsource/barlow/LICENSE'), 'utf8'),
-    regular: barlowDataUri(500),
-    bold: barlowDataUri(700),
-  };
-  writeFileSync(asset('manual', 'fonts.json'), `${JSON.stringify(fonts, null, 2)}\n`);
 }
 
 async function renderPictures() {
@@ -77,5 +62,4 @@ async function renderPictures() {
   }
 }
 
-writeManualFonts();
 void renderPictures();
