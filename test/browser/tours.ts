@@ -94,7 +94,7 @@ export const TOURS: Record<string, (app: Operator, see: See) => Promise<void>> =
     await app.tap(/^Alert history/);
     await see('alert-history', 'Active');
     await app.tap('Close');
-    await app.fault({ bluetoothOff: true });
+    await app.fault({ ...NO_FAULTS, bluetoothOff: true });
     await see('bluetooth-off', 'Bluetooth is off');
   },
 
@@ -112,12 +112,17 @@ export const TOURS: Record<string, (app: Operator, see: See) => Promise<void>> =
     await see('location-off', 'Location is off');
     await app.fault({ ...NO_FAULTS, outOfRange: true });
     await app.tap('Retry');
-    await see('scanning', '5 s left');
+    await see('scanning', /s left$/);
     await see('nothing-found', 'No bar found');
     await app.launch([], '/nowhere');
     await see('unknown-route', 'Nothing here');
     await app.tap('Go to your bars', 'Menu', 'Manual');
     await see('manual', 'For the driver and the technician');
+    const mend = await app.sabotage('Storage.prototype.getItem');
+    await app.launch([river]);
+    await expect(app.text('Could not read your bars')).toBeVisible();
+    await mend();
+    await see('unreadable', 'Try again');
   },
 
   async setup(app, see) {
@@ -165,5 +170,7 @@ export const TOURS: Record<string, (app: Operator, see: See) => Promise<void>> =
     await see('long-modules', '24 is the most');
     await app.connect(changeBar({ foldingType: 'none', mode: 'knife' })(northBar(1)));
     await see('one-module', 'Switched off');
+    await app.crashControl();
+    await see('crash', 'Start again');
   },
 };

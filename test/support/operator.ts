@@ -113,6 +113,22 @@ export class Operator {
     return this.page.evaluate(() => ({ ...localStorage }) as Record<string, string>);
   }
 
+  /** Makes one of the browser's own methods throw, also after a reload. Returns what mends it. */
+  async sabotage(method: string) {
+    const script = `globalThis.intact = ${method}; ${method} = () => { throw new Error('sabotaged'); }; null`;
+    await this.page.addInitScript(script);
+    await this.page.evaluate(script);
+    return () => this.page.evaluate(`${method} = intact; null`);
+  }
+
+  /** Makes Control's drawing throw once. */
+  async crashControl() {
+    const mend = await this.sabotage('Math.sign');
+    await this.switch('Module 1 enabled').click();
+    await expect(this.text('Something went wrong')).toBeVisible();
+    await mend();
+  }
+
   /** As when the user switches to another app, or back. */
   setOnScreen(shown: boolean) {
     return this.page.evaluate(
