@@ -138,19 +138,24 @@ export const changedSettings = (before: Settings, after: Settings): Setting[] =>
 /** What the bar has acknowledged on this connection, by key. A key is absent while in doubt. */
 export type Confirmed = Readonly<Record<string, SettingValue>>;
 
+/** Keeps only the keys of settings that the bar has. */
+export function withPending(config: BarConfig, keys: string[]): BarConfig {
+  const settings = settingsOf(config);
+  const flagged = { ...config, pending: keys.filter((key) => settings.has(key)) };
+  listed.set(flagged, settings);
+  return flagged;
+}
+
 /** Flags what an edit changed as pending, and drops the flags of what is confirmed or gone. */
 export function flagPending(
   before: BarConfig,
   after: BarConfig,
   isConfirmed: (key: string) => boolean,
 ): BarConfig {
-  const settings = settingsOf(after);
-  const changed = changedSettings(settingsOf(before), settings).map(({ key }) => key);
+  const changed = changedSettings(settingsOf(before), settingsOf(after)).map(({ key }) => key);
   const keys = [...new Set([...after.pending, ...changed])];
-  const flagged = {
-    ...after,
-    pending: keys.filter((key) => settings.has(key) && !isConfirmed(key)),
-  };
-  listed.set(flagged, settings);
-  return flagged;
+  return withPending(
+    after,
+    keys.filter((key) => !isConfirmed(key)),
+  );
 }

@@ -1,24 +1,34 @@
+import { shallowEqual } from 'react-redux';
+
 import type { BarModule } from '@/domain/schemas';
 import { moduleSettingKey } from '@/domain/settings';
-import { selectPresence } from '@/redux/selectors';
+import { selectConfig, selectPending, selectPresence } from '@/redux/selectors';
 
 import { useAppSelector } from './store';
-import { usePending } from './usePending';
 
-export function useModuleState(barId: string, { address, enabled }: BarModule) {
-  const report = useAppSelector((state) => selectPresence(state, barId, address));
-  const switchPending = usePending(barId, moduleSettingKey('enabled', address));
+export type WorkingModule = Pick<BarModule, 'id' | 'position' | 'address' | 'enabled'>;
 
-  function look() {
-    if (report.presence === 'missing' && enabled) return 'alarming';
+/** As much of a module as Control shows, so that storing a height or a date redraws no tile. */
+export const useWorkingModule = (barId: string, index: number): WorkingModule | undefined =>
+  useAppSelector((state) => {
+    const module = selectConfig(state, barId)?.modules[index];
+    if (!module) return undefined;
+    const { id, position, address, enabled } = module;
+    return { id, position, address, enabled };
+  }, shallowEqual);
+
+export const useModuleHeight = (barId: string, address: number): number | null =>
+  useAppSelector((state) => {
+    const report = selectPresence(state, barId, address);
+    return report.presence === 'present' ? report.heightMm : null;
+  });
+
+export const useModuleLook = (barId: string, { address, enabled }: WorkingModule) =>
+  useAppSelector((state) => {
+    const { presence } = selectPresence(state, barId, address);
+    if (presence !== 'present') return presence === 'missing' && enabled ? 'alarming' : 'idle';
     // A module goes grey only once the bar has confirmed that it is off.
-    return report.presence === 'present' && (enabled || switchPending) ? 'working' : 'idle';
-  }
-
-  return {
-    report,
-    switchPending,
-    heightMm: report.presence === 'present' ? report.heightMm : null,
-    look: look(),
-  } as const;
-}
+    return enabled || selectPending(state, barId, moduleSettingKey('enabled', address))
+      ? 'working'
+      : 'idle';
+  });

@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction, prepareAutoBatched } from '@reduxjs/toolkit';
 
 import type { DamagedBar } from '@/db/barDatabase';
 import type { BarConfig } from '@/domain/schemas';
@@ -13,6 +13,10 @@ type BarsState = {
 };
 
 const initialState: BarsState = { phase: 'loading', configs: {}, damaged: [] };
+
+function replaceConfig(state: BarsState, { payload }: PayloadAction<BarConfig>) {
+  state.configs[payload.bar.id] = payload;
+}
 
 export const barsSlice = createSlice({
   name: 'bars',
@@ -29,9 +33,9 @@ export const barsSlice = createSlice({
     barsUnreadable(state) {
       state.phase = 'unreadable';
     },
-    barsChanged(state, { payload }: PayloadAction<BarConfig[]>) {
-      for (const config of payload) state.configs[config.bar.id] = config;
-    },
+    barChanged: replaceConfig,
+    // ACKs come in bursts, so the screen takes their flags in batches.
+    flagsChanged: { prepare: prepareAutoBatched<BarConfig>(), reducer: replaceConfig },
     barRemoved(state, { payload: barId }: PayloadAction<string>) {
       delete state.configs[barId];
       state.damaged = state.damaged.filter(({ id }) => id !== barId);
@@ -39,4 +43,5 @@ export const barsSlice = createSlice({
   },
 });
 
-export const { barsLoaded, barsUnreadable, barsChanged, barRemoved } = barsSlice.actions;
+export const { barsLoaded, barsUnreadable, barChanged, flagsChanged, barRemoved } =
+  barsSlice.actions;

@@ -3,7 +3,7 @@ import { type BarConfig, barConfigSchema, type Edit, firstProblem } from '@/doma
 import { changedSettings, flagPending, settingsOf } from '@/domain/settings';
 
 import { clearAlert, reviewMissingModules } from './alertThunks';
-import { barRemoved, barsChanged } from './barsSlice';
+import { barRemoved, barChanged } from './barsSlice';
 import type { WriteResult } from './barWriter';
 import { isConfirmed, selectConfig } from './selectors';
 import type { AppThunk } from './types';
@@ -19,7 +19,7 @@ export const storeConfig =
       feedback.toast('alarm', firstProblem(error));
       return 'unsaved';
     }
-    dispatch(barsChanged([config]));
+    dispatch(barChanged(config));
     dispatch(reviewMissingModules());
     return writer.save(config, isRevert);
   };
@@ -55,7 +55,7 @@ export const restoreStored =
   (dispatch, _getState, { database, session, feedback }) => {
     for (const barId of barIds) {
       const stored = database.read(barId);
-      dispatch('bar' in stored ? barsChanged([stored]) : barRemoved(barId));
+      dispatch('bar' in stored ? barChanged(stored) : barRemoved(barId));
       if ('bar' in stored) void session.update(stored, true);
     }
     dispatch(reviewMissingModules());

@@ -56,7 +56,7 @@ export const liveSlice = createSlice({
   initialState,
   reducers: {
     liveChanged: merge,
-    // The bar sets the pace of these two, so the screen takes them in once a frame at most.
+    // The bar sets the pace of these two, so the screen takes them in batches.
     barReported: { prepare: prepareAutoBatched<Partial<LiveState>>(), reducer: merge },
     moduleReported: {
       prepare: prepareAutoBatched<ModuleNews>(),

@@ -1,11 +1,12 @@
 // The one way up: what the link reports becomes state, alerts and stored facts.
 import { changeBar, changeModule, inTurn } from '@/domain/edits';
 import type { Edit } from '@/domain/schemas';
-import type { Confirmed } from '@/domain/settings';
+import { type Confirmed, withPending } from '@/domain/settings';
 import type { LinkReport, SessionEvent, SettingsReport } from '@/link/events';
 
 import { alertCleared } from './alertsSlice';
 import { clearAlert, raiseAlert, raiseFailure, reviewMissingModules } from './alertThunks';
+import { flagsChanged } from './barsSlice';
 import { unpairOtherOwner } from './barThunks';
 import { editBar } from './editThunks';
 import { barReported, liveChanged, moduleReported } from './liveSlice';
@@ -58,7 +59,7 @@ const followLink =
 /** Keeps the stored flags true, for when the link ends: they go with an ACK, and come with a write. */
 const reviewPending =
   (wasConfirmed: Confirmed): AppThunk =>
-  (dispatch, getState) => {
+  (dispatch, getState, { writer }) => {
     const state = getState();
     const config = selectLinkedConfig(state);
     if (!config) return;
@@ -66,11 +67,11 @@ const reviewPending =
     const overwritten = Object.keys(link.status === 'connected' ? wasConfirmed : {}).filter(
       (key) => !(key in settings.confirmed) && !config.pending.includes(key),
     );
-    if (overwritten.length === 0 && !config.pending.some((key) => isConfirmed(state, config, key)))
-      return;
-    // Any edit drops the flags of what is confirmed.
-    const pending = [...config.pending, ...overwritten];
-    void dispatch(editBar(config.bar.id, (latest) => ({ ...latest, pending })));
+    const unconfirmed = config.pending.filter((key) => !isConfirmed(state, config, key));
+    if (overwritten.length === 0 && unconfirmed.length === config.pending.length) return;
+    const flagged = withPending(config, [...unconfirmed, ...overwritten]);
+    dispatch(flagsChanged(flagged));
+    void writer.save(flagged, false);
   };
 
 const followSettings =
@@ -81,7 +82,7 @@ const followSettings =
     const stillUnlisted = unlisted.filter(
       (each) => !modules.some(({ address }) => address === each),
     );
-    dispatch(liveChanged({ settings }));
+    dispatch(barReported({ settings }));
     if (stillUnlisted.length < unlisted.length) dispatch(liveChanged({ unlisted: stillUnlisted }));
     if (!settings.syncing && settings.failed.length === 0) {
       dispatch(clearAlert('sync'));

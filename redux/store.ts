@@ -10,6 +10,9 @@ import { restoreStored } from './editThunks';
 import { handleSessionEvent } from './sessionEvents';
 import { type AppThunk, rootReducer, type Services, type ThunkTools } from './types';
 
+/** What the bar reports is drawn in batches. Gestures and alerts are drawn at once. */
+const REPORTS_DRAWN_EVERY_MS = 100;
+
 export function createAppStore(services: Services) {
   const { link, radio, storage, clock } = services;
   const run = (thunk: AppThunk): void => store.dispatch(thunk);
@@ -27,6 +30,8 @@ export function createAppStore(services: Services) {
     // The two checks walk the whole state on every STAT, which makes a development build lag.
     middleware: (defaults) =>
       defaults({ thunk: { extraArgument }, immutableCheck: false, serializableCheck: false }),
+    enhancers: (defaults) =>
+      defaults({ autoBatch: { type: 'timer', timeout: REPORTS_DRAWN_EVERY_MS } }),
   });
   radio.onChange((status) => run(followRadio(status)));
   return store;

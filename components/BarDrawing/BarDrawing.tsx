@@ -1,17 +1,11 @@
-import { type ReactNode, useState } from 'react';
-import {
-  type LayoutRectangle,
-  type StyleProp,
-  StyleSheet,
-  View,
-  type ViewStyle,
-} from 'react-native';
+import { memo, type ReactNode, useMemo, useState } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
 import { colors } from '@/components/ui/theme';
 import { isMoving } from '@/domain/choices';
 
-import { type BarShape, layOutBar, type Place, type Point } from './geometry';
+import { type BarShape, layOutBar, type Place, type Point, type Size } from './geometry';
 
 type Props = BarShape & {
   dimmed?: boolean;
@@ -26,8 +20,12 @@ const TASSEL = 'M0 -19V-29M0 -20L-5 -27M0 -20L5 -27';
 const line = ([from, to]: readonly [Point, Point]) => `M${from.x} ${from.y}L${to.x} ${to.y}`;
 
 export function BarDrawing({ dimmed, style, renderModule, ...shape }: Props) {
-  const [size, setSize] = useState<LayoutRectangle>();
-  const bar = size && layOutBar(shape, size.width, size.height);
+  const [size, setSize] = useState<Size>();
+  const { moduleCount, foldingType, foldState } = shape;
+  const bar = useMemo(
+    () => size && layOutBar({ moduleCount, foldingType, foldState }, size),
+    [moduleCount, foldingType, foldState, size],
+  );
   const beam = dimmed ? colors.outline : colors.ink;
   return (
     // A screen that is covered reports no size, and is drawn the same when it shows again.
@@ -36,33 +34,18 @@ export function BarDrawing({ dimmed, style, renderModule, ...shape }: Props) {
       style={style}
       onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setSize(layout)}
     >
-      {bar?.plantsShown && (
-        // A layer of its own, so that a moving module does not redraw the crop.
-        <Svg width={size?.width} height={size?.height} style={StyleSheet.absoluteFill}>
-          {bar.places.map(({ x, scale }) => (
-            <G
-              key={x}
-              transform={`translate(${x} ${size?.height}) scale(${scale})`}
-              fill="none"
-              strokeLinecap="round"
-            >
-              <Path d={LEAVES} stroke={dimmed ? colors.line : colors.leaf} strokeWidth={2.5} />
-              <Path d={TASSEL} stroke={dimmed ? colors.line : colors.tassel} strokeWidth={2} />
-            </G>
-          ))}
-        </Svg>
-      )}
+      {bar?.plantsShown && <Crop places={bar.places} size={bar.size} dimmed={dimmed} />}
       {bar && (
-        <Svg width={size.width} height={size.height} style={StyleSheet.absoluteFill}>
+        <Svg width={bar.size.width} height={bar.size.height} style={StyleSheet.absoluteFill}>
           {bar.places.map((place, index) => renderModule(index, place))}
           <Path d={line(bar.middle)} stroke={beam} strokeWidth={8} strokeLinecap="round" />
           {bar.wings.map((wing, side) => (
             <Path
               key={side}
               d={line(wing)}
-              stroke={isMoving(shape.foldState) ? colors.pendingLine : beam}
+              stroke={isMoving(foldState) ? colors.pendingLine : beam}
               strokeWidth={8}
-              {...(shape.foldState === 'unknown'
+              {...(foldState === 'unknown'
                 ? { strokeDasharray: '9 4' }
                 : { strokeLinecap: 'round' })}
             />
@@ -75,7 +58,7 @@ export function BarDrawing({ dimmed, style, renderModule, ...shape }: Props) {
               r={4.5}
               stroke={beam}
               strokeWidth={2}
-              fill={shape.foldingType === 'manual' ? colors.tassel : colors.card}
+              fill={foldingType === 'manual' ? colors.tassel : colors.card}
             />
           ))}
         </Svg>
@@ -83,3 +66,24 @@ export function BarDrawing({ dimmed, style, renderModule, ...shape }: Props) {
     </View>
   );
 }
+
+type CropProps = { places: Place[]; size: Size; dimmed?: boolean };
+
+/** A layer of its own, so that a moving module does not redraw it. */
+const Crop = memo(function Crop({ places, size, dimmed }: CropProps) {
+  return (
+    <Svg width={size.width} height={size.height} style={StyleSheet.absoluteFill}>
+      {places.map(({ x, scale }) => (
+        <G
+          key={x}
+          transform={`translate(${x} ${size.height}) scale(${scale})`}
+          fill="none"
+          strokeLinecap="round"
+        >
+          <Path d={LEAVES} stroke={dimmed ? colors.line : colors.leaf} strokeWidth={2.5} />
+          <Path d={TASSEL} stroke={dimmed ? colors.line : colors.tassel} strokeWidth={2} />
+        </G>
+      ))}
+    </Svg>
+  );
+});

@@ -1,5 +1,6 @@
 import { type FoldingType, type FoldState, isMoving } from '@/domain/choices';
 
+export type Size = { width: number; height: number };
 export type Point = { x: number; y: number };
 
 /** Where a module hangs, how large it is drawn, and how far down its tool can reach. */
@@ -22,11 +23,8 @@ const MODULE_WIDTH = 36;
 const FULL_HEIGHT = 105;
 const PLANT_HEIGHT = 30;
 
-export function layOutBar(
-  { moduleCount, foldingType, foldState }: BarShape,
-  width: number,
-  height: number,
-) {
+export function layOutBar({ moduleCount, foldingType, foldState }: BarShape, size: Size) {
+  const { width, height } = size;
   const length = width - 2 * MARGIN;
   const scale = Math.min(1.15, length / moduleCount / MODULE_WIDTH, height / FULL_HEIGHT);
   const share = WING_SHARE[foldingType];
@@ -54,6 +52,7 @@ export function layOutBar(
     pointAt(1),
   ];
   return {
+    size,
     middle: [leftHinge, rightHinge] as const,
     /** Each from its hinge to its tip. */
     wings:

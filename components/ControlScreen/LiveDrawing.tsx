@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { BarDrawing } from '@/components/BarDrawing/BarDrawing';
@@ -6,41 +6,51 @@ import type { Place } from '@/components/BarDrawing/geometry';
 import { ModuleFigure } from '@/components/BarDrawing/ModuleFigure';
 import { colors } from '@/components/ui/theme';
 import { type Mode, MODES } from '@/domain/choices';
-import type { BarModule } from '@/domain/schemas';
 import { useAppSelector } from '@/hooks/store';
 import { useBar } from '@/hooks/useBar';
-import { useModuleState } from '@/hooks/useModuleState';
+import {
+  useModuleHeight,
+  useModuleLook,
+  useWorkingModule,
+  type WorkingModule,
+} from '@/hooks/useModuleState';
 
 export function LiveDrawing({ barId }: { barId: string }) {
-  const modules = useBar(barId, (config) => config.modules);
+  const moduleCount = useBar(barId, ({ bar }) => bar.moduleCount);
   const foldingType = useBar(barId, ({ bar }) => bar.foldingType);
   const foldState = useAppSelector(({ live }) => live.fold.state);
   const connected = useAppSelector(({ live }) => live.link.status === 'connected');
-  const mode = useAppSelector(
+  const confirmedMode = useAppSelector(
     ({ live }) => MODES.find((each) => each === live.settings.confirmed.mode) ?? null,
   );
-  if (!modules || !foldingType) return null;
+  // Redrawing every tool can wait until the tapped segment has been drawn.
+  const mode = useDeferredValue(confirmedMode);
+  if (!moduleCount || !foldingType) return null;
   return (
     <BarDrawing
-      moduleCount={modules.length}
+      moduleCount={moduleCount}
       foldingType={foldingType}
       foldState={foldState}
       dimmed={!connected}
       style={StyleSheet.absoluteFill}
-      renderModule={(index, place) =>
-        modules[index] && (
-          <LiveFigure key={index} barId={barId} module={modules[index]} mode={mode} {...place} />
-        )
-      }
+      renderModule={(index, place) => (
+        <ModuleAt key={index} barId={barId} index={index} mode={mode} place={place} />
+      )}
     />
   );
 }
 
-type Props = Place & { barId: string; module: BarModule; mode: Mode | null };
+type Props = { barId: string; mode: Mode | null; place: Place };
 
 const FIGURE_COLORS = { working: colors.go, idle: colors.idle, alarming: colors.alarm };
 
-const LiveFigure = memo(function LiveFigure({ barId, module, ...figure }: Props) {
-  const { heightMm, look } = useModuleState(barId, module);
-  return <ModuleFigure heightMm={heightMm} color={FIGURE_COLORS[look]} {...figure} />;
-});
+function ModuleAt({ index, ...figure }: Props & { index: number }) {
+  const module = useWorkingModule(figure.barId, index);
+  return module && <LiveFigure module={module} {...figure} />;
+}
+
+function LiveFigure({ barId, module, mode, place }: Props & { module: WorkingModule }) {
+  const heightMm = useModuleHeight(barId, module.address);
+  const look = useModuleLook(barId, module);
+  return <ModuleFigure mode={mode} heightMm={heightMm} color={FIGURE_COLORS[look]} {...place} />;
+}

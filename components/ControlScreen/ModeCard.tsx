@@ -10,35 +10,51 @@ import { usePending } from '@/hooks/usePending';
 import { chooseMode, chooseResponsiveness } from '@/redux/controlThunks';
 import { selectControlsReady } from '@/redux/selectors';
 
+type Props = { barId: string; disabled: boolean };
+
 export function ModeCard({ barId }: { barId: string }) {
-  const dispatch = useAppDispatch();
   const disabled = !useAppSelector(selectControlsReady);
-  const mode = useBar(barId, ({ bar }) => bar.mode);
-  const level = useBar(barId, ({ bar }) => bar.responsiveness);
-  const modePending = usePending(barId, 'mode');
-  const levelPending = usePending(barId, ...PROFILE_FIELDS);
-  if (!mode || !level) return null;
   return (
     <Card style={styles.card}>
-      <Segments
-        label="Mode"
-        options={MODES}
-        labels={MODE_LABELS}
-        value={mode}
-        pending={modePending}
-        disabled={disabled}
-        onChoose={(chosen) => dispatch(chooseMode(chosen))}
-      />
-      <Segments
-        label="Responsiveness"
-        options={LEVELS}
-        labels={LEVEL_LABELS}
-        value={level}
-        pending={levelPending}
-        disabled={disabled}
-        onChoose={(chosen) => dispatch(chooseResponsiveness(chosen))}
-      />
+      <ModeChoice barId={barId} disabled={disabled} />
+      <LevelChoice barId={barId} disabled={disabled} />
     </Card>
+  );
+}
+
+function ModeChoice({ barId, disabled }: Props) {
+  const dispatch = useAppDispatch();
+  const mode = useBar(barId, ({ bar }) => bar.mode);
+  const pending = usePending(barId, 'mode');
+  if (!mode) return null;
+  return (
+    <Segments
+      label="Mode"
+      options={MODES}
+      labels={MODE_LABELS}
+      value={mode}
+      pending={pending}
+      disabled={disabled}
+      onChoose={(chosen) => dispatch(chooseMode(chosen))}
+    />
+  );
+}
+
+function LevelChoice({ barId, disabled }: Props) {
+  const dispatch = useAppDispatch();
+  const level = useBar(barId, ({ bar }) => bar.responsiveness);
+  const pending = usePending(barId, ...PROFILE_FIELDS);
+  if (!level) return null;
+  return (
+    <Segments
+      label="Responsiveness"
+      options={LEVELS}
+      labels={LEVEL_LABELS}
+      value={level}
+      pending={pending}
+      disabled={disabled}
+      onChoose={(chosen) => dispatch(chooseResponsiveness(chosen))}
+    />
   );
 }
 

@@ -2,14 +2,14 @@ import { memo } from 'react';
 
 import { Toggle } from '@/components/ui/Toggle';
 import { moduleName } from '@/domain/modules';
-import type { BarModule } from '@/domain/schemas';
 import { moduleSettingKey } from '@/domain/settings';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
+import type { WorkingModule } from '@/hooks/useModuleState';
 import { usePending } from '@/hooks/usePending';
 import { enableModule } from '@/redux/controlThunks';
 import { selectControlsReady } from '@/redux/selectors';
 
-type Props = { barId: string; module: BarModule };
+type Props = { barId: string; module: WorkingModule };
 
 export const ModuleSwitch = memo(function ModuleSwitch({ barId, module }: Props) {
   const dispatch = useAppDispatch();

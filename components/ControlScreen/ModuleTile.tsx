@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -7,43 +6,54 @@ import { Icon } from '@/components/ui/Icon';
 import { colors, GAP, radii, targets } from '@/components/ui/theme';
 import { Touch } from '@/components/ui/Touch';
 import { moduleName } from '@/domain/modules';
-import type { BarModule } from '@/domain/schemas';
 import { moduleSettingKey } from '@/domain/settings';
-import { useModuleState } from '@/hooks/useModuleState';
-import { usePending } from '@/hooks/usePending';
+import { useAppSelector } from '@/hooks/store';
+import {
+  useModuleHeight,
+  useModuleLook,
+  useWorkingModule,
+  type WorkingModule,
+} from '@/hooks/useModuleState';
+import { selectPending, selectPresence } from '@/redux/selectors';
 import { open } from '@/utils/navigation';
 
 import { ModuleSwitch } from './ModuleSwitch';
 import { PresenceDot } from './PresenceDot';
 
-type Props = { barId: string; module: BarModule };
+type Props = { barId: string; module: WorkingModule };
 
 const HALF_HEIGHT = targets.least + 2;
 export const TILE_PITCH = 2 * HALF_HEIGHT + GAP;
 
-export const ModuleTile = memo(function ModuleTile({ barId, module }: Props) {
-  const { report, heightMm, look } = useModuleState(barId, module);
-  const heightPending = usePending(barId, moduleSettingKey('initialHeight', module.address));
-  const ink = { working: colors.ink, idle: colors.soft, alarming: colors.alarm }[look];
-  const absence = report.presence === 'missing' ? 'Missing' : '–';
+const INKS = { working: colors.ink, idle: colors.soft, alarming: colors.alarm };
+
+export function ModuleTile({ barId, index }: { barId: string; index: number }) {
+  const module = useWorkingModule(barId, index);
+  return module && <Tile barId={barId} module={module} />;
+}
+
+// The height and the pending mark change most often, so each redraws by itself.
+function Tile({ barId, module }: Props) {
+  const presence = useAppSelector((state) => selectPresence(state, barId, module.address).presence);
+  const look = useModuleLook(barId, module);
   return (
     <Card flush testID={`tile-${module.position}`} style={[styles.tile, grounds[look]]}>
       <Touch
         aria-label={`${moduleName(module)} details`}
-        accessibilityHint={heightMm === null ? report.presence : `${heightMm} mm`}
+        accessibilityHint={presence}
         onPress={() => open('/module', { barId, moduleId: module.id })}
         style={styles.readout}
       >
         <View style={styles.top}>
-          <AppText snug variant="title" color={ink} style={styles.position}>
+          <AppText snug variant="title" color={INKS[look]} style={styles.position}>
             {module.position}
           </AppText>
-          {heightPending && <Icon name="clock-outline" size={16} color={colors.pending} />}
-          <PresenceDot presence={report.presence} enabled={module.enabled} />
+          <HeightPendingMark barId={barId} module={module} />
+          <PresenceDot presence={presence} enabled={module.enabled} />
         </View>
-        <AppText variant="row" color={ink} snug>
-          {heightMm ?? absence}
-          {heightMm !== null && (
+        <AppText snug variant="row" color={INKS[look]}>
+          {presence === 'missing' ? 'Missing' : <Height barId={barId} module={module} />}
+          {presence === 'present' && (
             <AppText variant="caption" color={colors.soft} maxFontSizeMultiplier={1}>
               {' mm'}
             </AppText>
@@ -55,7 +65,20 @@ export const ModuleTile = memo(function ModuleTile({ barId, module }: Props) {
       </View>
     </Card>
   );
-});
+}
+
+function Height({ barId, module }: Props) {
+  return useModuleHeight(barId, module.address) ?? '–';
+}
+
+function HeightPendingMark({ barId, module }: Props) {
+  const key = moduleSettingKey('initialHeight', module.address);
+  // While the mode itself is pending, its own mark speaks for all the heights.
+  const pending = useAppSelector(
+    (state) => selectPending(state, barId, key) && !selectPending(state, barId, 'mode'),
+  );
+  return pending && <Icon name="clock-outline" size={16} color={colors.pending} />;
+}
 
 const grounds = StyleSheet.create({
   working: {},

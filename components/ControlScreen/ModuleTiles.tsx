@@ -1,10 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { colors, GAP, radii } from '@/components/ui/theme';
-import type { BarModule } from '@/domain/schemas';
 import { useBar } from '@/hooks/useBar';
 
 import { ModuleTile, TILE_PITCH } from './ModuleTile';
@@ -22,17 +21,17 @@ const FOOTER_HEIGHT = 100;
 /** This much overflow is only margin. */
 const HIDES_NOTHING = 2 * GAP;
 
-const idOf = ({ id }: BarModule) => id;
-
 export function ModuleTiles({ barId, fill, footer }: Props) {
-  const modules = useBar(barId, (config) => config.modules) ?? [];
+  const count = useBar(barId, ({ bar }) => bar.moduleCount) ?? 0;
+  // Each tile reads its own module, so that switching one does not redraw the list.
+  const indexes = useMemo(() => Array.from({ length: count }, (_, index) => index), [count]);
   const [room, setRoom] = useState({ width: 0, height: Infinity });
   const [atEnd, setAtEnd] = useState(false);
   const fitting = Math.max(LEAST_COLUMNS, Math.floor(room.width / TILE_WIDTH));
-  const columns = Math.max(1, Math.min(fitting, modules.length));
-  const height = Math.ceil(modules.length / columns) * TILE_PITCH + (footer ? FOOTER_HEIGHT : 0);
+  const columns = Math.max(1, Math.min(fitting, count));
+  const height = Math.ceil(count / columns) * TILE_PITCH + (footer ? FOOTER_HEIGHT : 0);
   const renderTile = useCallback(
-    ({ item }: { item: BarModule }) => <ModuleTile barId={barId} module={item} />,
+    ({ item }: { item: number }) => <ModuleTile barId={barId} index={item} />,
     [barId],
   );
   return (
@@ -41,9 +40,10 @@ export function ModuleTiles({ barId, fill, footer }: Props) {
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setRoom(layout)}
     >
       <FlashList
-        data={modules}
+        data={indexes}
+        drawDistance={TILE_PITCH / 2}
         numColumns={columns}
-        keyExtractor={idOf}
+
         renderItem={renderTile}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}

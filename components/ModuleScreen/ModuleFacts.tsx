@@ -7,13 +7,14 @@ import { RowCard } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { GAP } from '@/components/ui/theme';
 import type { BarModule } from '@/domain/schemas';
-import { useModuleState } from '@/hooks/useModuleState';
+import { useAppSelector } from '@/hooks/store';
+import { selectPresence } from '@/redux/selectors';
 import { formatMoment } from '@/utils/dates';
 
 const PRESENCE_LABELS = { present: 'Present', missing: 'Missing', unknown: 'Presence unknown' };
 
 export function ModuleFacts({ barId, module }: { barId: string; module: BarModule }) {
-  const { report, heightMm } = useModuleState(barId, module);
+  const report = useAppSelector((state) => selectPresence(state, barId, module.address));
   const seenAt = (report.presence === 'missing' ? report.seenAt : null) ?? module.lastSeenAt;
   const earlier = seenAt === null ? 'Never seen' : `Last seen: ${formatMoment(seenAt)}`;
   const lastSeen = report.presence === 'present' ? 'Last seen just now' : earlier;
@@ -28,7 +29,7 @@ export function ModuleFacts({ barId, module }: { barId: string; module: BarModul
       >
         <View style={styles.reading}>
           <PresenceDot presence={report.presence} enabled={module.enabled} />
-          {heightMm !== null && <AppText variant="row">{heightMm} mm</AppText>}
+          {report.presence === 'present' && <AppText variant="row">{report.heightMm} mm</AppText>}
         </View>
       </Row>
     </RowCard>

@@ -14,6 +14,8 @@ import { useAppLifecycle } from '@/hooks/useAppLifecycle';
 import { ConfirmProvider } from './ConfirmProvider';
 import { ToastHost } from './ToastHost';
 
+const NO_RIPPLE = { rippleEffectEnabled: false };
+
 export function AppProviders({ children }: { children: ReactNode }) {
   const [fontsLoaded, fontError] = useFonts({ ...fontFiles, ...iconFont });
   const loading = useAppSelector(({ bars }) => bars.phase === 'loading');
@@ -26,7 +28,7 @@ export function AppProviders({ children }: { children: ReactNode }) {
   if (!ready) return null;
   return (
     <GestureHandlerRootView style={styles.root}>
-      <PaperProvider theme={paperTheme}>
+      <PaperProvider theme={paperTheme} settings={NO_RIPPLE}>
         <StatusBar style="dark" />
         {/* A host of their own keeps sheets under the toasts. */}
         <Portal.Host>

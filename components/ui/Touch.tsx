@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
-import type { PressableProps, StyleProp, ViewStyle } from 'react-native';
+import { type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 import { vibrateTap } from '@/utils/haptics';
-
-import { colors } from './theme';
 
 type Labelling = Pick<
   PressableProps,
@@ -29,14 +27,13 @@ export type TouchProps = Labelling & {
 /** How far a finger may slide off in a bouncing cab before the press ends. */
 const SLIDE_ALLOWANCE = 32;
 
-/** Everything that can be pressed. It vibrates, since a glove hides the ripple. */
-export function Touch({ children, onPressIn, role = 'button', ...rest }: TouchProps) {
+/** Everything that can be pressed. It dims whole and vibrates, since a glove would hide a ripple. */
+export function Touch({ children, style, onPressIn, role = 'button', ...rest }: TouchProps) {
   return (
     <TouchableRipple
       borderless
       role={role}
-      rippleColor={colors.pressed}
-      underlayColor={colors.pressed}
+      style={({ pressed }) => [style, pressed && styles.pressed]}
       pressRetentionOffset={SLIDE_ALLOWANCE}
       onPressIn={() => {
         vibrateTap();
@@ -48,3 +45,5 @@ export function Touch({ children, onPressIn, role = 'button', ...rest }: TouchPr
     </TouchableRipple>
   );
 }
+
+const styles = StyleSheet.create({ pressed: { opacity: 0.6 } });

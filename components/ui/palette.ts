@@ -22,6 +22,7 @@ export const colors = {
   outline: '#737C6D',
   scrim: 'rgba(27, 36, 22, 0.5)',
   pressed: 'rgba(27, 36, 22, 0.16)',
+
   // Artwork only.
   leaf: '#6A9F35',
   tassel: '#E0A21B',

@@ -75,7 +75,7 @@ test('check 5, module toggle', async ({ app, page }) => {
   expect(await app.received()).toEqual(['SET;EN;5;0']);
   await expect(app.part('tile-5')).toHaveCSS('background-color', WHITE);
 
-  await page.clock.runFor(100);
+  await page.clock.runFor(200);
   await expect(app.part('tile-5')).toHaveCSS('background-color', 'rgb(232, 235, 228)');
 });
 
@@ -128,7 +128,7 @@ test('check 8, module missing', async ({ app, page }) => {
   await expect(page.getByRole('alert')).toContainText('Module 2 is missing');
 
   await app.fault(NO_FAULTS);
-  await page.clock.runFor(1100);
+  await page.clock.runFor(1200);
   await expect(page.getByRole('alert')).toHaveCount(0);
 });
 
