@@ -17,7 +17,7 @@ const CYLINDER_LENGTH = 17;
 const SHORTEST_ROD = 8;
 const TOOLS = {
   tire: 'M-1.5 0a4.7 4.7 0 1 0 -9.4 0a4.7 4.7 0 1 0 9.4 0M1.5 0a4.7 4.7 0 1 0 9.4 0a4.7 4.7 0 1 0 -9.4 0',
-  knife: 'M0 0L-11 -2.5L-8 1.5ZM0 0L11 2.5L8 -1.5Z',
+  knife: 'M0 0L-12 -3L-9 2.5ZM0 0L12 -3L9 2.5Z',
 };
 
 export function ModuleFigure({ x, y, scale, reach, mode, heightMm, color = colors.go }: Props) {

@@ -7,6 +7,7 @@ import { StatusRow } from '@/components/shell/StatusRow';
 import { Card } from '@/components/ui/Card';
 import { Dock } from '@/components/ui/Dock';
 import { GAP, targets } from '@/components/ui/theme';
+import { useBar } from '@/hooks/useBar';
 
 import { FoldKeys } from './FoldKeys';
 import { HeightsCard } from './HeightsCard';
@@ -19,16 +20,23 @@ const TABLET_WIDTH = 720;
 /** Below this, Mode scrolls with the tiles. The heights, which take most taps, always stay in view. */
 const ROOMY_HEIGHT = 720;
 const SIDE_WIDTH = 384;
+const TILES_BESIDE_CONTROLS = 18;
 
 export const ControlPanel = memo(function ControlPanel({ barId }: { barId: string }) {
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const roomy = window.height - insets.top - insets.bottom >= ROOMY_HEIGHT;
+  const tablet = window.width >= TABLET_WIDTH;
+  const fewTiles = useBar(barId, ({ bar }) => bar.moduleCount <= TILES_BESIDE_CONTROLS);
 
   const overview = (
     <Card
       flush
-      style={[styles.overview, (roomy || window.width >= TABLET_WIDTH) && styles.roomyOverview]}
+      style={[
+        styles.overview,
+        (roomy || tablet) && styles.roomyOverview,
+        tablet && fewTiles && styles.tallOverview,
+      ]}
     >
       <StatusRow style={styles.status} />
       <View style={styles.drawing}>
@@ -45,7 +53,7 @@ export const ControlPanel = memo(function ControlPanel({ barId }: { barId: strin
     </>
   );
 
-  if (window.width >= TABLET_WIDTH) {
+  if (tablet) {
     return (
       <View style={[styles.panel, { paddingBottom: GAP + insets.bottom }]}>
         {overview}
@@ -87,6 +95,7 @@ const styles = StyleSheet.create({
     marginBottom: GAP / 2,
   },
   roomyOverview: { flexBasis: targets.glove + 76 },
+  tallOverview: { maxHeight: 380 },
   status: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   drawing: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
   remedy: { minWidth: 228 },

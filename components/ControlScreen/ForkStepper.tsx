@@ -78,6 +78,6 @@ export function ForkStepper({ barId, field, together, disabled, refused, onResul
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  label: { minWidth: 56, flexGrow: 1, flexShrink: 0 },
+  label: { flexBasis: 56, flexGrow: 1, flexShrink: 0 },
   stepper: { width: 216, flexGrow: 3, flexShrink: 1 },
 });

@@ -28,8 +28,9 @@ export function ModuleTiles({ barId, fill, footer }: Props) {
   const [room, setRoom] = useState({ width: 0, height: Infinity });
   const [atEnd, setAtEnd] = useState(false);
   const fitting = Math.max(LEAST_COLUMNS, Math.floor(room.width / TILE_WIDTH));
-  const columns = Math.max(1, Math.min(fitting, count));
-  const height = Math.ceil(count / columns) * TILE_PITCH + (footer ? FOOTER_HEIGHT : 0);
+  const rows = Math.ceil(count / fitting);
+  const columns = Math.ceil(count / rows) || 1;
+  const height = rows * TILE_PITCH + (footer ? FOOTER_HEIGHT : 0);
   const renderTile = useCallback(
     ({ item }: { item: number }) => <ModuleTile barId={barId} index={item} />,
     [barId],

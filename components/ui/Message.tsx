@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
-import { colors, GAP, radii } from './theme';
+import { colors, GAP, radii, tints } from './theme';
 
 export type MessageText = {
   title: string;
   text: string;
   icon?: IconName;
-  tone?: keyof typeof TONES;
+  tone?: keyof typeof tints;
 };
 
 type Props = MessageText & {
@@ -21,15 +21,9 @@ type Props = MessageText & {
   children?: ReactNode;
 };
 
-const TONES = {
-  go: { ground: colors.goTint, ink: colors.go },
-  pending: { ground: colors.pendingTint, ink: colors.pending },
-  alarm: { ground: colors.alarmTint, ink: colors.alarm },
-};
-
 /** An empty, waiting or failed state: what is the case, and what to do next. */
 export function Message({ title, text, icon, tone = 'go', picture, bare, children }: Props) {
-  const { ground, ink } = TONES[tone];
+  const { ground, ink } = tints[tone];
   const Ground = bare ? View : Card;
   return (
     <Ground style={[styles.stack, !bare && styles.card]}>

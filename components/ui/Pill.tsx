@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { colors, radii } from './theme';
+import { colors, radii, tints } from './theme';
 
 export type PillProps = {
   label: string;
@@ -11,11 +11,7 @@ export type PillProps = {
   slim?: boolean;
 };
 
-const TONES = {
-  go: { ground: colors.goTint, ink: colors.go },
-  pending: { ground: colors.pendingTint, ink: colors.pending },
-  alarm: { ground: colors.alarm, ink: colors.card },
-};
+const TONES = { ...tints, alarm: { ground: colors.alarm, ink: colors.card } };
 
 export function Pill({ label, tone, icon, slim }: PillProps) {
   const { ground, ink } = TONES[tone];

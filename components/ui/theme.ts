@@ -52,6 +52,12 @@ export const readableColumn = {
   alignSelf: 'center',
 } as const;
 
+export const tints = {
+  go: { ground: colors.goTint, ink: colors.go },
+  pending: { ground: colors.pendingTint, ink: colors.pending },
+  alarm: { ground: colors.alarmTint, ink: colors.alarm },
+} as const;
+
 /** How every value that the bar has not confirmed is drawn. */
 export const pendingLook = {
   backgroundColor: colors.pendingTint,

@@ -8,6 +8,7 @@ import { createAppStore } from '@/redux/store';
 
 import { FakeClock } from '../support/fakeClock';
 import { MemoryStorage } from '../support/memoryStorage';
+import { recordedFeedback } from '../support/recordedFeedback';
 
 export async function storageWith(...configs: BarConfig[]) {
   const storage = new MemoryStorage();
@@ -20,8 +21,7 @@ export async function launch(storage: MemoryStorage) {
   const clock = new FakeClock();
   const bar = new SimulatedBar(clock);
   const link = new SimulatedLink(clock, bar);
-  const toasts: string[] = [];
-  const feedback = { toast: (_tone, text: string) => void toasts.push(text), vibrateAlarm() {} };
+  const feedback = recordedFeedback();
   const store = createAppStore({
     link,
     radio: createSimulatedRadio(bar),
@@ -33,7 +33,7 @@ export async function launch(storage: MemoryStorage) {
   return {
     clock,
     link,
-    toasts,
+    toasts: feedback.toasts,
     store,
     dispatch: store.dispatch,
     bars: () => store.getState().bars,

@@ -11,6 +11,7 @@ import { type AppStore, createAppStore } from '@/redux/store';
 
 import { FakeClock } from '../support/fakeClock';
 import { MemoryStorage } from '../support/memoryStorage';
+import { seededRandom } from '../support/random';
 import { barWith } from '../support/rig';
 import { type Air, CLEAR_AIR, flakyLink } from './flakyLink';
 import { Phone } from './phone';
@@ -21,10 +22,6 @@ export const BAR_ID = 'north';
 /** Unlike their positions, and such that a position sent as an address hits the wrong module. */
 export const ADDRESSES = [11, 3, 1];
 export const SOUND_DISK = { writeMs: 0, failures: 0 };
-
-export function seededRandom(seed: number) {
-  return () => (seed = (Math.imul(seed, 1_664_525) + 1_013_904_223) >>> 0) / 2 ** 32;
-}
 
 /** A bar, a phone with the real store on it, all that can go wrong between them, and the judges. */
 export class World {

@@ -12,6 +12,7 @@ import { createAppStore } from '@/redux/store';
 
 import { FakeClock } from './fakeClock';
 import { MemoryStorage } from './memoryStorage';
+import { recordedFeedback } from './recordedFeedback';
 import { barWith } from './sampleConfigs';
 
 export { barWith, upTo } from './sampleConfigs';
@@ -30,12 +31,7 @@ export async function createRig(config = barWith([11, 7, 23])) {
     config.modules.map(({ address }) => address),
   );
   const link = new SimulatedLink(clock, bar);
-  const feedback = {
-    toasts: [] as string[],
-    vibrations: 0,
-    toast: (_tone, text: string) => void feedback.toasts.push(text),
-    vibrateAlarm: () => void (feedback.vibrations += 1),
-  };
+  const feedback = recordedFeedback();
   await new BarDatabase(storage).save([config]);
   const store = createAppStore({
     link,
