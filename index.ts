@@ -1,9 +1,17 @@
 import '@expo/metro-runtime';
 
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 
 import { createBluetooth } from '@/ble';
-import { createApp } from '@/boot/createApp';
+import { createApp, systemClock } from '@/boot/createApp';
 import { SealedWebView } from '@/boot/SealedWebView';
 
-registerRootComponent(createApp({ createBluetooth, HtmlViewer: SealedWebView }));
+registerRootComponent(
+  createApp({
+    ...createBluetooth(systemClock),
+    clock: systemClock,
+    storage: AsyncStorage,
+    HtmlViewer: SealedWebView,
+  }),
+);

@@ -1,5 +1,6 @@
 import '@expo/metro-runtime';
 
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 import type { PropsWithChildren } from 'react';
 import { Platform } from 'react-native';
@@ -13,14 +14,19 @@ import { SimulatedLink } from './bar/simulatedLink';
 import { createSimulatedRadio } from './bar/simulatedRadio';
 import { FrameViewer } from './FrameViewer';
 import { Workbench } from './panel/Workbench';
+import { separateStorage } from './separateStorage';
 
+const inBrowser = Platform.OS === 'web';
 const link = new SimulatedLink(systemClock, new SimulatedBar(systemClock));
 Object.assign(globalThis, { standIn: link });
 
 registerRootComponent(
   createApp({
-    createBluetooth: () => ({ link, radio: createSimulatedRadio(link.bar) }),
-    HtmlViewer: Platform.OS === 'web' ? FrameViewer : SealedWebView,
+    link,
+    radio: createSimulatedRadio(link.bar),
+    clock: systemClock,
+    storage: inBrowser ? AsyncStorage : separateStorage(AsyncStorage),
+    HtmlViewer: inBrowser ? FrameViewer : SealedWebView,
     Surround: ({ children }: PropsWithChildren) => <Workbench link={link}>{children}</Workbench>,
   }),
 );

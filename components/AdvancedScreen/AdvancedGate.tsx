@@ -28,6 +28,7 @@ export function AdvancedGate({ children }: { children: ReactNode }) {
             onHeld={enter}
             accessibilityActions={SCREEN_READER_ACTIONS}
             onAccessibilityAction={enter}
+            onAccessibilityTap={enter}
           />
         </Message>
       </Page>

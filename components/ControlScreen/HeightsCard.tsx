@@ -9,6 +9,7 @@ import { Touch } from '@/components/ui/Touch';
 import type { ForkField } from '@/domain/choices';
 import { FORK_GAP_MM } from '@/domain/limits';
 import { useAppSelector } from '@/hooks/store';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { selectControlsReady } from '@/redux/selectors';
 
 import { ForkStepper } from './ForkStepper';
@@ -22,6 +23,7 @@ export function HeightsCard({ barId }: { barId: string }) {
   const [refusal, setRefusal] = useState<{ field: ForkField; message: string } | null>(null);
   const bothInk = together ? colors.card : colors.ink;
 
+  useAnnouncement(refusal?.message);
   useEffect(() => {
     if (!refusal) return;
     const fading = setTimeout(() => setRefusal(null), REFUSAL_SHOWN_MS);
@@ -62,7 +64,7 @@ export function HeightsCard({ barId }: { barId: string }) {
       {/* The line is always there, so that a refusal moves nothing. */}
       <AppText
         role={refusal ? 'alert' : undefined}
-        aria-live="polite"
+
         variant={refusal ? 'tag' : 'caption'}
         color={refusal ? colors.alarm : colors.soft}
         snug

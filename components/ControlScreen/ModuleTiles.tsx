@@ -37,7 +37,7 @@ export function ModuleTiles({ barId, fill, footer }: Props) {
   );
   return (
     <View
-      style={fill ? styles.fill : [styles.rows, { flexBasis: height }]}
+      style={fill ? styles.fill : [styles.rows, { height }]}
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setRoom(layout)}
     >
       <FlashList
@@ -46,7 +46,7 @@ export function ModuleTiles({ barId, fill, footer }: Props) {
         numColumns={columns}
 
         renderItem={renderTile}
-        keyboardShouldPersistTaps="handled"
+
         contentContainerStyle={styles.content}
         ListFooterComponent={footer}
         ListFooterComponentStyle={styles.footer}

@@ -1,6 +1,7 @@
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { Key, type KeyProps } from '@/components/ui/Key';
+import { useExtraFingerTap } from '@/hooks/stage';
 import { useAppSelector, useAppStore } from '@/hooks/store';
 import { useConfirm } from '@/hooks/useConfirm';
 import { switchOff, switchOn } from '@/redux/controlThunks';
@@ -32,7 +33,12 @@ export function PowerKey() {
   const canSwitchOff = useAppSelector(selectCanSwitchOff);
   const ready = useAppSelector(selectControlsReady);
 
+  const stop = () => void store.dispatch(switchOff());
+  const key = useExtraFingerTap(() => canSwitchOff && stop());
+
   async function start() {
+    // This sends a height that was typed but not yet finished.
+    Keyboard.dismiss();
     const { failed } = store.getState().live.settings;
     const text = `The bar has not confirmed: ${listOf(failed, 6)}. It may work with other values than the screen shows.`;
     if (
@@ -45,6 +51,7 @@ export function PowerKey() {
 
   return (
     <Key
+      ref={key}
       role="switch"
       aria-label="Power"
       aria-checked={power.confirmed === 'on'}
@@ -52,7 +59,7 @@ export function PowerKey() {
       icon="power"
       disabled={!ready && !canSwitchOff}
       style={styles.key}
-      onPress={canSwitchOff ? () => store.dispatch(switchOff()) : start}
+      onPress={canSwitchOff ? stop : start}
       {...faceOf(power, canSwitchOff)}
     />
   );

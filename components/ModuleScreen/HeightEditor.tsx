@@ -1,6 +1,6 @@
 import Slider from '@react-native-community/slider';
 import { type Control, useController } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { FieldError } from '@/components/ui/Field';
@@ -71,7 +71,7 @@ export function HeightEditor({ control, bar: { id: barId, mode }, module }: Prop
         </Stepper>
       </View>
       <Slider
-        aria-label="Height slider"
+        accessibilityLabel="Height slider"
         aria-valuemin={limit.min}
         aria-valuemax={limit.max}
         aria-valuenow={heightMm}
@@ -111,5 +111,6 @@ const styles = StyleSheet.create({
   entry: { gap: 12 },
   line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: GAP },
   middle: { flex: 1 },
-  slider: { height: targets.glove },
+  // On Android, only a row stretches the strip that takes the touch to this height.
+  slider: { height: targets.glove, flexDirection: Platform.select({ android: 'row' }) },
 });

@@ -4,14 +4,14 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { PaperProvider, Portal } from 'react-native-paper';
+import { PaperProvider } from 'react-native-paper';
 
 import { iconFont } from '@/components/ui/Icon';
 import { fontFiles, paperTheme } from '@/components/ui/theme';
 import { useAppSelector } from '@/hooks/store';
 import { useAppLifecycle } from '@/hooks/useAppLifecycle';
 
-import { ConfirmProvider } from './ConfirmProvider';
+import { Stage } from './Stage';
 import { ToastHost } from './ToastHost';
 
 const NO_RIPPLE = { rippleEffectEnabled: false };
@@ -30,10 +30,7 @@ export function AppProviders({ children }: { children: ReactNode }) {
     <GestureHandlerRootView style={styles.root}>
       <PaperProvider theme={paperTheme} settings={NO_RIPPLE}>
         <StatusBar style="dark" />
-        {/* A host of their own keeps sheets under the toasts. */}
-        <Portal.Host>
-          <ConfirmProvider>{children}</ConfirmProvider>
-        </Portal.Host>
+        <Stage>{children}</Stage>
         <ToastHost />
       </PaperProvider>
     </GestureHandlerRootView>

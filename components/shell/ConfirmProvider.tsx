@@ -5,6 +5,7 @@ import { Dialog, Portal } from 'react-native-paper';
 import { AppText } from '@/components/ui/AppText';
 import { Key } from '@/components/ui/Key';
 import { colors, GAP, radii } from '@/components/ui/theme';
+import { useCoversScreens } from '@/hooks/stage';
 import { useAppSelector } from '@/hooks/store';
 import { ConfirmContext, type Question } from '@/hooks/useConfirm';
 import { selectLinkedBarId } from '@/redux/selectors';
@@ -42,6 +43,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
 function Prompt({ question, onAnswer }: { question: Question; onAnswer(agreed: boolean): void }) {
   const { title, text, confirmLabel, cancelLabel = 'Cancel', danger, interrupts } = question;
   const linked = useAppSelector(selectLinkedBarId) !== null;
+  useCoversScreens();
   const decline = () => onAnswer(false);
   const body = (
     <View style={styles.stack}>

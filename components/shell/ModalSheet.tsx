@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Dock } from '@/components/ui/Dock';
 import { Sheet, type SheetProps } from '@/components/ui/Sheet';
 import { colors, readableColumn } from '@/components/ui/theme';
+import { useCoversScreens } from '@/hooks/stage';
 import { useAppSelector } from '@/hooks/store';
 import { selectMayBeRunning } from '@/redux/selectors';
 
@@ -17,6 +18,7 @@ export function ModalSheet({ onClose, ...sheet }: SheetProps & { onClose(): void
   // Decided once, so that the sheet's keys do not move under a thumb.
   const [docked] = useState(useAppSelector(selectMayBeRunning));
 
+  useCoversScreens();
   useEffect(() => Keyboard.dismiss(), []);
   useEffect(() => {
     if (Platform.OS !== 'android') return;

@@ -1,6 +1,8 @@
 import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+
 import { AppText } from './AppText';
 import { PendingMark } from './Pill';
 import { colors, fonts, GAP, radii, targets, typography } from './theme';
@@ -46,9 +48,10 @@ export function Field({ ref, label, hint, range, error, pending, inputWidth, chi
 }
 
 export function FieldError({ message }: { message: string | undefined }) {
+  useAnnouncement(message);
   if (!message) return null;
   return (
-    <AppText role="alert" aria-live="polite" variant="tag" color={colors.alarm}>
+    <AppText role="alert" variant="tag" color={colors.alarm}>
       {message}
     </AppText>
   );
@@ -57,6 +60,7 @@ export function FieldError({ message }: { message: string | undefined }) {
 export const inputLook = StyleSheet.create({
   box: {
     borderWidth: 1.5,
+    borderStyle: 'solid',
     borderRadius: radii.key,
     borderColor: colors.outline,
     backgroundColor: colors.well,

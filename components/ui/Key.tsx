@@ -82,6 +82,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 12,
     borderRadius: radii.key,
     borderWidth: 1.5,
+    borderStyle: 'solid',
   },
   reversed: { flexDirection: 'row-reverse' },
 

@@ -74,6 +74,7 @@ const styles = StyleSheet.create({
   segment: {
     minWidth: targets.glove,
     borderWidth: 1,
+    borderStyle: 'solid',
     borderEndWidth: 1,
     borderColor: colors.well,
     // Paper squares the inner corners, some by the shorthand and some one by one.

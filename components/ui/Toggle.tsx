@@ -1,8 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 
 import { colors, DISABLED_OPACITY, pendingLook, radii, targets } from './theme';
 import { Touch } from './Touch';
+import { unreachable } from './unreachable';
 
 type Props = {
   label: string;
@@ -12,9 +13,7 @@ type Props = {
   onChange(value: boolean): void;
 };
 
-// The area around the switch takes the touch and the focus, since a glove would miss the switch.
-const DECORATION = { 'aria-hidden': true, inert: true };
-
+/** The area around the switch takes the touch and the focus, since a glove would miss the switch. */
 export function Toggle({ label, value, pending, disabled, onChange }: Props) {
   const settledTrack = value ? colors.go : colors.outline;
   const track = pending ? colors.pendingTint : settledTrack;
@@ -30,7 +29,7 @@ export function Toggle({ label, value, pending, disabled, onChange }: Props) {
       style={styles.area}
     >
       <View
-        {...DECORATION}
+        {...unreachable}
         style={[
           styles.track,
           { backgroundColor: track, borderColor: track },
@@ -58,7 +57,14 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.key,
   },
-  track: { padding: 2, borderWidth: 2, borderRadius: radii.round, pointerEvents: 'none' },
-  switch: { height: 27 },
+  track: {
+    padding: 2,
+    borderWidth: 2,
+    borderStyle: 'solid',
+    borderRadius: radii.round,
+    pointerEvents: 'none',
+  },
+  // A phone's switch has a size of its own.
+  switch: { height: Platform.select({ web: 27 }) },
   disabled: { opacity: DISABLED_OPACITY },
 });

@@ -1,5 +1,11 @@
-import type { ReactNode } from 'react';
-import { type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import type { ReactNode, Ref } from 'react';
+import {
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type View,
+  type ViewStyle,
+} from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 import { vibrateTap } from '@/utils/haptics';
@@ -13,9 +19,11 @@ type Labelling = Pick<
   | 'accessibilityHint'
   | 'accessibilityActions'
   | 'onAccessibilityAction'
+  | 'onAccessibilityTap'
 >;
 
 export type TouchProps = Labelling & {
+  ref?: Ref<View>;
   children?: ReactNode;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;

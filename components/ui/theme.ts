@@ -58,7 +58,10 @@ export const tints = {
   alarm: { ground: colors.alarmTint, ink: colors.alarm },
 } as const;
 
-/** How every value that the bar has not confirmed is drawn. */
+/**
+ * How every value that the bar has not confirmed is drawn. The style under it must say `solid`, or
+ * Android keeps the dashes.
+ */
 export const pendingLook = {
   backgroundColor: colors.pendingTint,
   borderColor: colors.pendingLine,

@@ -197,3 +197,35 @@ test('on a small phone the tiles scroll, and the heights and the dock stay in vi
   }
   await expect(app.part('more-below')).toHaveCount(0);
 });
+
+test('Power off works while another finger rests on a tile', async ({ app, page, context }) => {
+  await app.connect();
+  await app.powerOn();
+  const fingerOn = async (control, id) => {
+    const { x, y } = await control.boundingBox();
+    return { id, x: x + 20, y: y + 20 };
+  };
+  const [thumb, finger] = [
+    await fingerOn(app.part('tile-1'), 0),
+    await fingerOn(app.switch('Power'), 1),
+  ];
+  const screen = await context.newCDPSession(page);
+  await screen.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [thumb] });
+  await screen.send('Input.dispatchTouchEvent', {
+    type: 'touchStart',
+    touchPoints: [thumb, finger],
+  });
+  await screen.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [finger] });
+  await expect(app.switch('Power')).toContainText('Power is off');
+});
+
+test('a sheet hides the controls behind it from screen readers, and brings Switch off along', async ({
+  app,
+}) => {
+  await app.connect();
+  await app.powerOn();
+  await app.tap('Menu');
+  await expect(app.button('Unfold')).toHaveCount(0);
+  await app.tap('Switch off', 'Close');
+  await expect(app.switch('Power')).toContainText('Power is off');
+});

@@ -46,6 +46,8 @@ test('a STAT renders only what it changes, and a stepper renders no module', asy
   const hear = (frame) => () => page.evaluate((line) => standIn.frames.emit(line), frame);
 
   expect(await rendersOf(hear('STAT;3;1;300'), 5000)).toEqual([]);
+  await app.fault({ silentAddresses: [3] });
+  await page.clock.runFor(50);
   expect(await rendersOf(hear('STAT;3;1;415'), 1100)).toEqual(['figure-3', 'tile-3']);
   const afterTap = await rendersOf(
     () => app.button('Raise cutting height').dispatchEvent('click'),

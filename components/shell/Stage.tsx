@@ -1,0 +1,48 @@
+import { type ReactNode, useMemo, useState } from 'react';
+import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+
+import { unreachable } from '@/components/ui/unreachable';
+import { type FingerListener, StageContext, type StageServices } from '@/hooks/stage';
+
+import { ConfirmProvider } from './ConfirmProvider';
+
+/** Holds the screens, and above them the sheets and dialogs. */
+export function Stage({ children }: { children: ReactNode }) {
+  const [covers, setCovers] = useState(0);
+  const [listeners] = useState(() => new Set<FingerListener>());
+  const services = useMemo(
+    (): StageServices => ({
+      cover() {
+        setCovers((count) => count + 1);
+        return () => setCovers((count) => count - 1);
+      },
+      onExtraFingerLifted(listener) {
+        listeners.add(listener);
+        return () => void listeners.delete(listener);
+      },
+    }),
+    [listeners],
+  );
+
+  function fingerLifted({ nativeEvent: { touches, changedTouches } }: GestureResponderEvent) {
+    if (touches.length === 0) return;
+    for (const finger of changedTouches) listeners.forEach((listener) => listener(finger));
+  }
+
+  return (
+    <StageContext value={services}>
+      <View style={styles.fill} onTouchEnd={fingerLifted}>
+        <Portal.Host>
+          <ConfirmProvider>
+            <View collapsable={false} style={styles.fill} {...(covers > 0 && unreachable)}>
+              {children}
+            </View>
+          </ConfirmProvider>
+        </Portal.Host>
+      </View>
+    </StageContext>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });
