@@ -23,6 +23,8 @@ export function numberWithin(limit: Limit) {
 const shortText = (label: string) =>
   z
     .string()
+    // Pasted text can carry zero-width spaces, which trimming leaves.
+    .overwrite((text) => text.replace(/\u200b/g, ''))
     .trim()
     .normalize()
     .refine(

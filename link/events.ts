@@ -37,6 +37,8 @@ export type PowerReport = {
 export const isPowerSurely = (power: PowerReport, state: 'on' | 'off'): boolean =>
   power.confirmed === state && power.requested === null && !power.inDoubt;
 
+export const POWER_OFF_LABEL = 'Power off';
+
 export type FoldReport = { state: FoldState; requested: FoldDirection | null };
 
 export type SettingsReport = {
@@ -44,6 +46,8 @@ export type SettingsReport = {
   confirmed: Confirmed;
   /** What a Resend would send, in the operator's words. */
   failed: string[];
+  /** Likewise what was put back after silence, and so may differ on the bar. */
+  doubtful: string[];
 };
 
 export type PresenceReport =
@@ -59,7 +63,12 @@ export const UNKNOWN_POWER: PowerReport = {
   wasOn: false,
 };
 export const UNKNOWN_FOLD: FoldReport = { state: 'unknown', requested: null };
-export const NOTHING_CONFIRMED: SettingsReport = { syncing: false, confirmed: {}, failed: [] };
+export const NOTHING_CONFIRMED: SettingsReport = {
+  syncing: false,
+  confirmed: {},
+  failed: [],
+  doubtful: [],
+};
 export const UNKNOWN_PRESENCE: PresenceReport = { presence: 'unknown' };
 
 export type SessionEvent =

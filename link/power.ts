@@ -1,6 +1,12 @@
 import { type Clock, Timer } from './clock';
 import type { CommandQueue, Outcome } from './commandQueue';
-import { type Emit, isPowerSurely, type PowerReport, UNKNOWN_POWER } from './events';
+import {
+  type Emit,
+  isPowerSurely,
+  POWER_OFF_LABEL,
+  type PowerReport,
+  UNKNOWN_POWER,
+} from './events';
 import { POWER_OFF, POWER_ON } from './protocol';
 
 export const POWER_SLOT = 'power';
@@ -111,7 +117,7 @@ export class Power {
       if (!this.repeat.running) this.repeatOff();
     }
     if (requested && outcome.type !== 'acknowledged') {
-      this.emit({ type: 'commandFailed', label: 'Power off', failure: outcome });
+      this.emit({ type: 'commandFailed', label: POWER_OFF_LABEL, failure: outcome });
     }
     this.resolveOff(outcome);
   }

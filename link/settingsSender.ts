@@ -3,7 +3,7 @@ import type { Setting } from '@/domain/settings';
 
 import { Batches, type Delivery } from './batches';
 import type { Command, CommandQueue, Failure } from './commandQueue';
-import { type Emit, NOTHING_CONFIRMED } from './events';
+import { type Emit, NOTHING_CONFIRMED, POWER_OFF_LABEL } from './events';
 import { ForkPair } from './forkPair';
 import { isForkHeight, Ledger, withPartners } from './ledger';
 import { settingCommand } from './protocol';
@@ -54,7 +54,7 @@ export class SettingsSender {
 
   abandonSync(failure: Failure): void {
     this.phase = 'working';
-    this.fail([...this.ledger.wanted.keys()], { label: 'Power off' }, failure);
+    this.fail([...this.ledger.wanted.keys()], { label: POWER_OFF_LABEL }, failure);
   }
 
   /** With `final`, a failure does not put the changed values back. */
@@ -181,13 +181,14 @@ export class SettingsSender {
       if (stuck.includes(key)) this.failed.set(key, asked);
       this.batches.settle(key, stuck.includes(key) ? 'incomplete' : 'reverted');
     }
+    const silent = failure.type === 'unanswered';
+    if (silent) moved.forEach((key) => this.parked.add(key));
     this.publish();
     if (undo) this.emit({ type: 'reverted', undo });
     const type = stuck.length > 0 && moved.length === 0 ? 'syncFailed' : 'commandFailed';
     this.emit({ type, label: culprit.label, failure });
 
-    if (failure.type === 'unanswered') moved.forEach((key) => this.parked.add(key));
-    else this.send(moved);
+    if (!silent) this.send(moved);
   }
 
   private heightKeys(): string[] {
@@ -198,13 +199,18 @@ export class SettingsSender {
 
   private publish(): void {
     const { confirmed, wanted, isConfirmed } = this.ledger;
-    const failed = [...this.failed.keys()].flatMap((key) => wanted.get(key) ?? []);
+    const labelsOf = (keys: Iterable<string>) =>
+      [...keys]
+        .flatMap((key) => wanted.get(key) ?? [])
+        .filter((setting) => !isConfirmed(setting))
+        .map(({ label }) => label);
     this.emit({
       type: 'settings',
       report: {
         syncing: this.phase !== 'working',
         confirmed: Object.fromEntries(confirmed),
-        failed: failed.filter((setting) => !isConfirmed(setting)).map(({ label }) => label),
+        failed: labelsOf(this.failed.keys()),
+        doubtful: labelsOf(this.parked),
       },
     });
   }

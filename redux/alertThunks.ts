@@ -1,5 +1,6 @@
 import type { BarModule } from '@/domain/schemas';
 import type { Failure } from '@/link/commandQueue';
+import { POWER_OFF_LABEL } from '@/link/events';
 
 import { alertCleared, type AlertEvent, alertRaised } from './alertsSlice';
 import { liveChanged } from './liveSlice';
@@ -45,14 +46,15 @@ export function raiseFailure(
 ): AppThunk {
   const refused = failure.type === 'refused';
   const cause = `${label}: ${refused ? failure.reason || 'no reason given' : 'no answer'}.`;
-  const text =
-    subject === 'sync'
-      ? { title: 'Sync incomplete', advice: `${cause} Tap Resend.` }
-      : {
-          title: refused ? 'Bar refused a command' : 'Bar did not respond',
-          advice: `${cause} Check the bar, then retry.`,
-        };
-  return raiseAlert({ kind: 'commandRejected', subject, ...text });
+  const raise = (title: string, advice: string) =>
+    raiseAlert({ kind: 'commandRejected', subject, title, advice });
+  if (subject === 'sync') return raise('Sync incomplete', `${cause} Tap Resend.`);
+  const stopFailed = label === POWER_OFF_LABEL;
+  const refusal = stopFailed ? 'Bar refused to switch off' : 'Bar refused a command';
+  return raise(
+    refused ? refusal : 'Bar did not respond',
+    stopFailed ? `Use the machine’s own stop. ${cause}` : `${cause} Try again.`,
+  );
 }
 
 /** Keeps one alert open for each enabled module that is missing, and for no other. */
@@ -84,7 +86,7 @@ export const reviewMissingModules =
       );
       if (clock.now() - (lastAlertAt.get(module.address) ?? -Infinity) < FLICKER_MS)
         markTold(module);
-      else if (!gathering.running) gathering.start(GATHER_MISSING_MS, tell);
+      else gathering.start(GATHER_MISSING_MS, tell);
     }
   };
 

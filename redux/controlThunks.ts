@@ -6,14 +6,14 @@ import { HEIGHT_STEP_MM } from '@/domain/limits';
 import { type Edit, firstProblem } from '@/domain/schemas';
 import { typedNumber } from '@/domain/typedNumber';
 
-import { editBar } from './editThunks';
+import { editOrResend } from './editThunks';
 import { selectControlsReady, selectLinkedConfig } from './selectors';
 import type { AppThunk } from './types';
 
 const operate =
   (edit: Edit): AppThunk =>
   (dispatch, getState) => {
-    if (selectControlsReady(getState())) void dispatch(editBar(getState().live.barId, edit));
+    if (selectControlsReady(getState())) void dispatch(editOrResend(getState().live.barId, edit));
   };
 
 /** Returns why the height is refused, or null if it is on its way. */

@@ -5,11 +5,11 @@ import { changedSettings, flagPending, settingsOf } from '@/domain/settings';
 import { clearAlert, reviewMissingModules } from './alertThunks';
 import { barRemoved, barChanged } from './barsSlice';
 import type { WriteResult } from './barWriter';
-import { isConfirmed, selectConfig } from './selectors';
+import { isConfirmed, selectConfig, selectRemedy } from './selectors';
 import type { AppThunk } from './types';
 
 /** `stored`: the edit holds nothing that the bar needs to know. */
-export type EditResult = WriteResult | 'stored';
+export type EditResult = WriteResult | 'stored' | 'resending';
 
 export const storeConfig =
   (config: BarConfig, isRevert = false): AppThunk<Promise<WriteResult>> =>
@@ -49,6 +49,17 @@ export const editBar =
     return result;
   };
 
+/** Someone who enters the value that already shows is trying again, if the bar lacks anything. */
+export const editOrResend =
+  (barId: string | null, edit: Edit): AppThunk<Promise<EditResult>> =>
+  async (dispatch, getState, { session }) => {
+    const result = await dispatch(editBar(barId, edit));
+    const lacking = getState().live.barId === barId && selectRemedy(getState()) === 'resend';
+    if (result !== 'stored' || !lacking) return result;
+    session.bar?.resend();
+    return 'resending';
+  };
+
 /** After a failed write, the screen and the link go back to what is stored. */
 export const restoreStored =
   (barIds: string[]): AppThunk =>
@@ -64,6 +75,7 @@ export const restoreStored =
 
 const SAVE_MESSAGES: Partial<Record<EditResult, string>> = {
   stored: 'Saved.',
+  resending: 'Saved. Resending what the bar has not confirmed.',
   confirmed: 'Saved. The bar has confirmed it.',
   pending: 'Saved. It will be sent on the next connection.',
 };
@@ -82,4 +94,4 @@ export const announceSave =
 export const saveEdit =
   (barId: string, edit: Edit): AppThunk<Promise<boolean>> =>
   (dispatch) =>
-    dispatch(announceSave(dispatch(editBar(barId, edit))));
+    dispatch(announceSave(dispatch(editOrResend(barId, edit))));

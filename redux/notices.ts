@@ -15,6 +15,8 @@ export type Notice = {
   title: string;
   advice: string;
   dismissible?: boolean;
+  /** Calm, but not all is known. */
+  unsure?: boolean;
 };
 
 const FOLD_LABELS: Record<FoldState, string> = {
@@ -76,9 +78,10 @@ export const selectNotices = createSelector(
     ({ live }: RootState) => live.power,
     ({ live }: RootState) => live.settings.syncing,
     ({ live }: RootState) => listOf(live.settings.failed, 4),
+    ({ live }: RootState) => listOf(live.settings.doubtful, 4),
     ({ live }: RootState) => listOf(live.unlisted),
   ],
-  (alerts, missing, status, power, syncing, failed, unlisted): Notice[] => {
+  (alerts, missing, status, power, syncing, failed, doubtful, unlisted): Notice[] => {
     const newestMissing = alerts.find(({ moduleId }) => moduleId);
     const alarms = (...subjects: (string | undefined)[]) =>
       alerts
@@ -102,6 +105,7 @@ export const selectNotices = createSelector(
         caution('Checking the link…', 'Controls return when the bar answers'),
       syncing && caution('Syncing…', 'Sending this phone’s settings to the bar'),
       failed !== '' && caution('Sync incomplete', `Not set: ${failed}`),
+      doubtful !== '' && caution('Not confirmed', `May differ on the bar: ${doubtful}`),
       power.wasOn &&
         power.confirmed === 'off' &&
         caution('Switched off after reconnecting', 'Check the bar, then switch it on again', true),
@@ -120,7 +124,7 @@ function calmStatus(state: RootState): Notice {
   const { power, fold, settings, modules: reports } = state.live;
   const { bar, modules = [] } = selectLinkedConfig(state) ?? {};
   const enabled = modules.filter(
-    ({ address }) => settings.confirmed[moduleSettingKey('enabled', address)] !== 0,
+    ({ address }) => settings.confirmed[moduleSettingKey('enabled', address)] === 1,
   );
   const reporting = modules.filter(
     ({ address }) => reports[address]?.presence === 'present',
@@ -130,6 +134,7 @@ function calmStatus(state: RootState): Notice {
     : { on: 'Running', off: 'Switched off', unknown: 'Power unknown' }[power.confirmed];
   return {
     tone: 'calm',
+    ...(bar?.foldingType !== 'none' && fold.state === 'unknown' && { unsure: true }),
     title: bar?.foldingType === 'none' ? powerLabel : `${powerLabel} · ${FOLD_LABELS[fold.state]}`,
     advice:
       bar?.foldingType === 'manual' && fold.state !== 'unfolded'

@@ -58,7 +58,7 @@ export const selectSyncIncomplete = ({ live }: RootState): boolean =>
 
 export function selectRemedy(state: RootState): 'reconnect' | 'resend' | null {
   if (state.live.link.status === 'lost') return 'reconnect';
-  return selectSyncIncomplete(state) ? 'resend' : null;
+  return selectSyncIncomplete(state) || state.live.settings.doubtful.length > 0 ? 'resend' : null;
 }
 
 /** Why Fold and Unfold cannot be used, or null if they can. */

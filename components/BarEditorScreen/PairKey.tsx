@@ -6,6 +6,7 @@ import { ScanMessage } from '@/components/ConnectScreen/ScanMessage';
 import { ModalSheet } from '@/components/shell/ModalSheet';
 import { Key } from '@/components/ui/Key';
 import { useAppSelector } from '@/hooks/store';
+import { useConfirm } from '@/hooks/useConfirm';
 import { usePairingConsent } from '@/hooks/usePairingConsent';
 import { useDisconnect } from '@/hooks/usePowerOffFirst';
 import type { Device } from '@/redux/liveSlice';
@@ -13,17 +14,27 @@ import { selectLinkedBarId } from '@/redux/selectors';
 
 type Props = { barId: string | null; onPaired(device: Device): void };
 
+const END_LINK = {
+  title: 'Disconnect to pair?',
+  text: 'The present link has to end before the app can look for another device.',
+  confirmLabel: 'Disconnect',
+};
+
 export function PairKey({ barId, onPaired }: Props) {
   const [scanning, setScanning] = useState(false);
   const mayPair = usePairingConsent(barId);
+  const confirm = useConfirm();
   const disconnect = useDisconnect();
   // The attempts to regain a lost link would cut each scan short.
   const linkInTheWay = useAppSelector(
-    (state) => selectLinkedBarId(state) === barId || state.live.link.status === 'lost',
+    (state) =>
+      (barId !== null && selectLinkedBarId(state) === barId) || state.live.link.status === 'lost',
   );
 
   async function scan() {
-    if (!linkInTheWay || (await disconnect('pair another device'))) setScanning(true);
+    if (linkInTheWay && !((await confirm(END_LINK)) && (await disconnect('pair another device'))))
+      return;
+    setScanning(true);
   }
 
   async function choose(device: Device) {

@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
   top: { minHeight: 30 },
   facts: { flex: 1, flexWrap: 'wrap', rowGap: 4 },
   device: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 2 },
-  grow: { flex: 1 },
+  grow: { flex: 1, minWidth: 0 },
   shrink: { flexShrink: 1 },
   beam: { height: 5, borderRadius: radii.round, backgroundColor: colors.ink },
   modules: { flexDirection: 'row', justifyContent: 'space-around' },

@@ -44,6 +44,9 @@ export function BarList({ card }: Props) {
   );
   return (
     <>
+      <View style={styles.version}>
+        <VersionLabel />
+      </View>
       {entries.length === 0 ? (
         <Page centered>
           <NoBarYet />
@@ -56,10 +59,7 @@ export function BarList({ card }: Props) {
           contentContainerStyle={styles.list}
         />
       )}
-      <View style={styles.foot}>
-        <VersionLabel />
-        {entries.length > 0 && <AddBarKey style={styles.floating} />}
-      </View>
+      {entries.length > 0 && <AddBarKey style={styles.floating} />}
     </>
   );
 }
@@ -67,15 +67,13 @@ export function BarList({ card }: Props) {
 const styles = StyleSheet.create({
   list: { paddingBottom: targets.glove + 2 * PADDING },
   entry: { ...readableColumn, padding: GAP, paddingBottom: 0 },
-  foot: {
+  version: { position: 'absolute', left: PADDING, bottom: PADDING },
+  floating: {
     position: 'absolute',
-    left: PADDING,
     right: PADDING,
     bottom: PADDING,
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    justifyContent: 'space-between',
-    pointerEvents: 'box-none',
+    paddingHorizontal: 18,
+    borderColor: colors.card,
+    boxShadow: shadows.floating,
   },
-  floating: { paddingHorizontal: 18, borderColor: colors.card, boxShadow: shadows.floating },
 });

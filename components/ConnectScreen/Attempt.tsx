@@ -5,12 +5,13 @@ import { Key } from '@/components/ui/Key';
 import { Message } from '@/components/ui/Message';
 import { Progress } from '@/components/ui/Progress';
 import { settingsOf } from '@/domain/settings';
-import { useAppDispatch, useAppSelector } from '@/hooks/store';
+import { useAppSelector } from '@/hooks/store';
+import { useDisconnect } from '@/hooks/usePowerOffFirst';
 import { useRadioTask } from '@/hooks/useRadioTask';
-import { connectBar, disconnect } from '@/redux/connectThunks';
+import { connectBar } from '@/redux/connectThunks';
 import type { Device } from '@/redux/liveSlice';
 import { selectRadioProblem } from '@/redux/selectors';
-import { goBack } from '@/utils/navigation';
+import { goHome } from '@/utils/navigation';
 import { deviceLabel } from '@/utils/words';
 
 import { ProblemMessage } from './ProblemMessage';
@@ -19,7 +20,7 @@ type Props = BarProps & { device: Device; onPairAnother(): void };
 
 /** Connects for as long as it shows, and tells how that is going. */
 export function Attempt({ config, device, onPairAnother }: Props) {
-  const dispatch = useAppDispatch();
+  const disconnect = useDisconnect();
   const barId = config.bar.id;
   const retry = useRadioTask(
     useCallback((signal) => connectBar(barId, device, signal), [barId, device]),
@@ -38,10 +39,7 @@ export function Attempt({ config, device, onPairAnother }: Props) {
       </ProblemMessage>
     );
   }
-  const cancel = () => {
-    dispatch(disconnect());
-    goBack();
-  };
+  const cancel = async () => (await disconnect('cancel')) && goHome();
   return (
     <Message
       icon={syncing ? 'sync' : 'bluetooth-connect'}

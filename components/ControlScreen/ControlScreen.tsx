@@ -1,5 +1,5 @@
-import { Redirect, useFocusEffect } from 'expo-router';
-import { memo, useCallback, useState } from 'react';
+import { Redirect } from 'expo-router';
+import { memo } from 'react';
 
 import { ProblemMessage } from '@/components/ConnectScreen/ProblemMessage';
 import { LinkBadge } from '@/components/shell/LinkBadge';
@@ -10,20 +10,16 @@ import { Frame } from '@/components/ui/Frame';
 import { Header } from '@/components/ui/Header';
 import { Page } from '@/components/ui/Page';
 import { useAppSelector } from '@/hooks/store';
+import { useHomeOnceGone } from '@/hooks/useHomeOnceGone';
 import { selectLinkedBarId, selectRadioProblem } from '@/redux/selectors';
-import { goBack, goHome } from '@/utils/navigation';
+import { goBack } from '@/utils/navigation';
 import { pairingLabel } from '@/utils/words';
 
 import { ControlPanel } from './ControlPanel';
 
 export function ControlScreen({ config: { bar } }: BarProps) {
   const linked = useAppSelector((state) => selectLinkedBarId(state) === bar.id);
-  const [openedLinked] = useState(linked);
-  useFocusEffect(
-    useCallback(() => {
-      if (openedLinked && !linked) goHome();
-    }, [openedLinked, linked]),
-  );
+  const openedLinked = useHomeOnceGone(linked);
   if (!openedLinked) return <Redirect href={{ pathname: '/connect', params: { barId: bar.id } }} />;
   return <Control barId={bar.id} name={bar.name} device={pairingLabel(bar)} />;
 }

@@ -2,8 +2,8 @@ import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
-import { colors, GAP, radii } from '@/components/ui/theme';
+import { AppText } from '@/components/ui/AppText';
+import { GAP } from '@/components/ui/theme';
 import { useBar } from '@/hooks/useBar';
 
 import { ModuleTile, TILE_PITCH } from './ModuleTile';
@@ -55,10 +55,10 @@ export function ModuleTiles({ barId, fill, footer }: Props) {
         }
       />
       {/* The rows can end exactly at the edge, and then nothing else says that more follow. */}
-      {room.height < height - HIDES_NOTHING && !atEnd && (
-        <View testID="more-below" style={styles.more}>
-          <Icon name="chevron-double-down" size={18} color={colors.card} />
-        </View>
+      {room.height < height - HIDES_NOTHING && (
+        <AppText snug variant="tag" centered style={styles.more}>
+          Swipe {atEnd ? 'down' : 'up'} for more
+        </AppText>
       )}
     </View>
   );
@@ -67,16 +67,8 @@ export function ModuleTiles({ barId, fill, footer }: Props) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   // The tiles give way long before the drawing does.
-  rows: { zIndex: 1, flexGrow: 1, flexShrink: 1000 },
+  rows: { flexGrow: 1, flexShrink: 1000 },
   content: { paddingHorizontal: GAP / 2 },
   footer: { padding: GAP / 2 },
-  more: {
-    position: 'absolute',
-    bottom: -10,
-    alignSelf: 'center',
-    paddingHorizontal: 14,
-    borderRadius: radii.round,
-    backgroundColor: colors.ink,
-    pointerEvents: 'none',
-  },
+  more: { marginBottom: -GAP / 2 },
 });

@@ -59,6 +59,7 @@ export function PowerKey() {
       icon="power"
       disabled={!ready && !canSwitchOff}
       style={styles.key}
+      eager={canSwitchOff}
       onPress={canSwitchOff ? stop : start}
       {...faceOf(power, canSwitchOff)}
     />

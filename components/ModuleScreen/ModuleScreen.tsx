@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { EditorScreen } from '@/components/forms/EditorScreen';
 import { LinkBadge } from '@/components/shell/LinkBadge';
+import { MenuKey } from '@/components/shell/MenuKey';
 import type { ModuleProps } from '@/components/shell/RouteParams';
 import { Card } from '@/components/ui/Card';
 import { Key } from '@/components/ui/Key';
@@ -11,6 +12,7 @@ import { HEIGHT_FIELDS, MODE_LABELS } from '@/domain/choices';
 import { setAllInitialHeights, setInitialHeight } from '@/domain/edits';
 import { heightForm } from '@/domain/forms';
 import { moduleName } from '@/domain/modules';
+import type { Edit } from '@/domain/schemas';
 import { useAppDispatch } from '@/hooks/store';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useEditor } from '@/hooks/useEditor';
@@ -23,12 +25,17 @@ export function ModuleScreen({ config: { bar, modules }, module }: ModuleProps) 
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const { form, saveWith } = useEditor(heightForm(bar.mode), {
-    values: { heightMm: `${module[HEIGHT_FIELDS[bar.mode]]}` },
+    defaultValues: { heightMm: `${module[HEIGHT_FIELDS[bar.mode]]}` },
   });
+
+  async function store(heightMm: number, edit: Edit) {
+    const kept = await dispatch(saveEdit(bar.id, edit));
+    if (kept) form.reset({ heightMm: `${heightMm}` });
+  }
 
   // Saving stays here, since the next step is often the next module.
   async function save({ heightMm }: { heightMm: number }) {
-    await dispatch(saveEdit(bar.id, setInitialHeight(module.id, bar.mode, heightMm)));
+    await store(heightMm, setInitialHeight(module.id, bar.mode, heightMm));
     return false;
   }
 
@@ -38,7 +45,7 @@ export function ModuleScreen({ config: { bar, modules }, module }: ModuleProps) 
       text: `This replaces and saves each module’s ${MODE_LABELS[bar.mode]} height. The other mode keeps its own.`,
       confirmLabel: 'Copy',
     });
-    if (agreed) await dispatch(saveEdit(bar.id, setAllInitialHeights(bar.mode, heightMm)));
+    if (agreed) await store(heightMm, setAllInitialHeights(bar.mode, heightMm));
   });
 
   function neighbourKey(offset: 1 | -1) {
@@ -66,7 +73,12 @@ export function ModuleScreen({ config: { bar, modules }, module }: ModuleProps) 
     <EditorScreen
       title={moduleName(module)}
       subtitle={module.label ? `${bar.name} · ${module.label}` : bar.name}
-      headerEnd={<LinkBadge barId={bar.id} />}
+      headerEnd={
+        <>
+          <LinkBadge barId={bar.id} />
+          <MenuKey />
+        </>
+      }
       {...saveWith(save)}
     >
       <Card style={styles.card}>

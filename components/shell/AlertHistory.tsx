@@ -42,7 +42,7 @@ export function AlertHistory({ onClose }: { onClose(): void }) {
         <Row
           badge="check"
           title="No alerts"
-          details={['Nothing has gone wrong since the app was opened.']}
+          details={['None has been raised since the app was opened.']}
           style={sheetRow}
         />
       )}

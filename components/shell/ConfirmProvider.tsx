@@ -9,6 +9,7 @@ import { useCoversScreens } from '@/hooks/stage';
 import { useAppSelector } from '@/hooks/store';
 import { ConfirmContext, type Question } from '@/hooks/useConfirm';
 import { selectLinkedBarId } from '@/redux/selectors';
+import { unlessBounced } from '@/utils/bounce';
 
 import { ModalSheet } from './ModalSheet';
 import { SwitchOffKey } from './SwitchOffKey';
@@ -68,7 +69,7 @@ function Prompt({ question, onAnswer }: { question: Question; onAnswer(agreed: b
   }
   return (
     <Portal>
-      <Dialog visible onDismiss={decline} style={styles.dialog}>
+      <Dialog visible onDismiss={unlessBounced(decline)} style={styles.dialog}>
         <Dialog.Content role="dialog" aria-label={title} style={styles.stack}>
           <AppText role="heading" variant="title">
             {title}

@@ -9,6 +9,7 @@ import { colors, readableColumn } from '@/components/ui/theme';
 import { useCoversScreens } from '@/hooks/stage';
 import { useAppSelector } from '@/hooks/store';
 import { selectMayBeRunning } from '@/redux/selectors';
+import { unlessBounced } from '@/utils/bounce';
 
 import { SwitchOffKey } from './SwitchOffKey';
 
@@ -39,7 +40,12 @@ export function ModalSheet({ onClose, ...sheet }: SheetProps & { onClose(): void
         style={styles.scrim}
       >
         <View style={styles.room}>
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={unlessBounced(onClose)}
+            style={StyleSheet.absoluteFill}
+          />
           <Sheet onClose={onClose} {...sheet} />
         </View>
         {docked ? (

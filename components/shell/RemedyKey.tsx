@@ -33,9 +33,10 @@ function ReconnectKey({ style }: Props) {
 
 function ResendKey({ style }: Props) {
   const dispatch = useAppDispatch();
-  const caption = useAppSelector(
-    ({ live }) => `${countOf(live.settings.failed.length, 'setting')} not set`,
+  const count = useAppSelector(
+    ({ live: { settings } }) => settings.failed.length + settings.doubtful.length,
   );
+  const caption = `${countOf(count, 'setting')} not confirmed`;
   return (
     <Key
       tone="primary"

@@ -4,8 +4,13 @@ import { Portal } from 'react-native-paper';
 
 import { unreachable } from '@/components/ui/unreachable';
 import { type FingerListener, StageContext, type StageServices } from '@/hooks/stage';
+import { noteTouch } from '@/utils/bounce';
 
 import { ConfirmProvider } from './ConfirmProvider';
+
+function fingerLanded({ nativeEvent }: GestureResponderEvent) {
+  for (const finger of nativeEvent.changedTouches) noteTouch(finger);
+}
 
 /** Holds the screens, and above them the sheets and dialogs. */
 export function Stage({ children }: { children: ReactNode }) {
@@ -32,7 +37,7 @@ export function Stage({ children }: { children: ReactNode }) {
 
   return (
     <StageContext value={services}>
-      <View style={styles.fill} onTouchEnd={fingerLifted}>
+      <View style={styles.fill} onTouchStart={fingerLanded} onTouchEnd={fingerLifted}>
         <Portal.Host>
           <ConfirmProvider>
             <View collapsable={false} style={styles.fill} {...(covers > 0 && unreachable)}>

@@ -14,7 +14,7 @@ import { NOTICE_LOOKS } from './noticeLooks';
 
 /** Keeps its height when it turns into the red banner, so that nothing under it moves. */
 export function StatusRow({ style }: { style?: StyleProp<ViewStyle> }) {
-  const { tone, title, advice } = useAppSelector(selectStatus, shallowEqual);
+  const { tone, title, advice, unsure } = useAppSelector(selectStatus, shallowEqual);
   const others = useAppSelector((state) => selectNotices(state).length - 1);
   const [historyOpen, setHistoryOpen] = useState(false);
   const look = NOTICE_LOOKS[tone];
@@ -25,7 +25,10 @@ export function StatusRow({ style }: { style?: StyleProp<ViewStyle> }) {
         onPress={() => setHistoryOpen(true)}
         style={[styles.row, { backgroundColor: look.ground }, style]}
       >
-        <Icon name={look.icon} color={look.accent} />
+        <Icon
+          name={unsure ? 'help-circle-outline' : look.icon}
+          color={unsure ? look.ink : look.accent}
+        />
         <View testID="status" role={tone === 'alarm' ? 'alert' : undefined} style={styles.words}>
           <AppText variant="row" color={look.ink} snug>
             {title}

@@ -70,6 +70,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.goDeep,
     boxShadow: shadows.floating,
   },
-  overTitle: { alignSelf: 'stretch' },
+  overTitle: { width: '100%' },
   alarm: { backgroundColor: colors.alarm },
 });

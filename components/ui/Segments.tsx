@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { SegmentedButtons } from 'react-native-paper';
 
+import { unlessBounced } from '@/utils/bounce';
 import { vibrateTap } from '@/utils/haptics';
 
 import { AppText } from './AppText';
@@ -48,7 +49,7 @@ export function Segments<Value extends string>({
         value={value}
         onValueChange={(chosen) => {
           vibrateTap();
-          onChoose(chosen);
+          unlessBounced(() => onChoose(chosen))();
         }}
         style={[styles.track, disabled && styles.disabled]}
         buttons={options.map((option) => ({

@@ -47,6 +47,7 @@ function StepKey({ direction, label, large, disabled, onStep }: Props & { direct
       tone={direction > 0 ? 'primary' : 'grey'}
       style={large && styles.large}
       disabled={disabled}
+      eager
       onPressIn={() => {
         repeated.current = false;
         press();

@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
+import { unlessBounced } from '@/utils/bounce';
 import { vibrateTap } from '@/utils/haptics';
 
 type Labelling = Pick<
@@ -26,6 +27,8 @@ export type TouchProps = Labelling & {
   ref?: Ref<View>;
   children?: ReactNode;
   disabled?: boolean;
+  /** Also takes a tap that looks like a bounce. */
+  eager?: boolean;
   style?: StyleProp<ViewStyle>;
   onPress?(): void;
   onPressIn?(): void;
@@ -36,13 +39,22 @@ export type TouchProps = Labelling & {
 const SLIDE_ALLOWANCE = 32;
 
 /** Everything that can be pressed. It dims whole and vibrates, since a glove would hide a ripple. */
-export function Touch({ children, style, onPressIn, role = 'button', ...rest }: TouchProps) {
+export function Touch({
+  children,
+  style,
+  eager,
+  onPress,
+  onPressIn,
+  role = 'button',
+  ...rest
+}: TouchProps) {
   return (
     <TouchableRipple
       borderless
       role={role}
       style={({ pressed }) => [style, pressed && styles.pressed]}
       pressRetentionOffset={SLIDE_ALLOWANCE}
+      onPress={eager || !onPress ? onPress : unlessBounced(onPress)}
       onPressIn={() => {
         vibrateTap();
         onPressIn?.();

@@ -12,7 +12,8 @@ export const test = base.extend<{ app: Operator }>({
     page.on('console', (message) => {
       // React logs each error that it catches, also one that a test has caused on purpose.
       if (message.text().startsWith('Error: sabotaged')) return;
-      if (['error', 'warning'].includes(message.type())) complaints.push(message.text());
+      if (['error', 'warning'].includes(message.type()))
+        complaints.push(`${message.text()} (${message.location().url})`);
     });
     page.on('pageerror', (error) => complaints.push(error.message));
     page.on('request', (request) => {

@@ -10,7 +10,7 @@ const unpaired = barWith(upTo(8));
 const ALERTS = {
   'Link lost': { faults: { stopPong: true }, afterMs: 6500 },
   'Module 2 is missing': { faults: { silentAddresses: [2] }, afterMs: 4000 },
-  'Bar refused a command': {
+  'Bar refused to switch off': {
     faults: { nakReason: '<b>hot</b>' },
     press: 'Switch off',
     afterMs: 100,
@@ -194,4 +194,16 @@ test('the simulator’s panel loads sample bars, sets a fault and shows the traf
   await app.switch('Stop STAT for address 4').click();
   await expect(app.part('status')).toContainText('Module 4 is missing');
   await expect(app.text(/#1 SET;PWR;ALL;0|SET;FH;T;1100/)).toBeVisible();
+});
+
+test('cancelling a sync warns if the bar has not confirmed Power off', async ({ app, page }) => {
+  await page.clock.install();
+  await app.launch([northBar()]);
+  await app.fault({ ignoreCommands: true });
+  await app.tap(/^North bar/);
+  await expect(app.text('Syncing settings…')).toBeVisible();
+  await app.tap('Cancel', 'Switch off and go on');
+  await page.clock.runFor(4500);
+  await app.answer('Go on anyway');
+  await expect(app.text('Your bars')).toBeVisible();
 });

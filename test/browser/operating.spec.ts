@@ -183,7 +183,7 @@ test('on a small phone the tiles scroll, and the heights and the dock stay in vi
 }) => {
   await app.connect(northBar(24));
   await page.setViewportSize({ width: 360, height: 640 });
-  await expect(app.part('more-below')).toBeVisible();
+  await expect(app.text('Swipe up for more')).toBeVisible();
   await app.part('tile-1').hover();
   await page.mouse.wheel(0, 2000);
   for (const control of [
@@ -195,7 +195,7 @@ test('on a small phone the tiles scroll, and the heights and the dock stay in vi
   ]) {
     await expect(control).toBeInViewport({ ratio: 0.99 });
   }
-  await expect(app.part('more-below')).toHaveCount(0);
+  await expect(app.text('Swipe down for more')).toBeVisible();
 });
 
 test('Power off works while another finger rests on a tile', async ({ app, page, context }) => {
@@ -228,4 +228,15 @@ test('a sheet hides the controls behind it from screen readers, and brings Switc
   await expect(app.button('Unfold')).toHaveCount(0);
   await app.tap('Switch off', 'Close');
   await expect(app.switch('Power')).toContainText('Power is off');
+});
+
+test('a module’s height that the bar refuses stays in its field', async ({ app }) => {
+  await app.connect();
+  await app.tap('Module 3 details');
+  await app.fault({ nakReason: 'jammed' });
+  await app.field('Initial cylinder height').fill('500');
+  await app.tap('Save');
+  await expect(app.part('status')).toContainText('Module 3 height: jammed');
+  await expect(app.text(/^Saved: 300 mm/)).toBeVisible();
+  await expect(app.field('Initial cylinder height')).toHaveValue('500');
 });

@@ -169,6 +169,8 @@ test('re-addressing or deleting a running bar switches it off first', async ({ a
   await expect(app.text('No bar yet')).toBeVisible();
   expect(await page.evaluate(() => standIn.connected)).toBe(false);
   expect(await app.stored()).toEqual({});
+  await app.tap('Back', 'Back');
+  await expect(app.text('Your bars')).toBeVisible();
 });
 
 test('a save that the bar refuses keeps what was typed', async ({ app }) => {

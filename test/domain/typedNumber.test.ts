@@ -55,5 +55,10 @@ test('names are trimmed, and keep accents and other scripts', () => {
 
 test('a name has 1 to 30 characters, however many code units each takes', () => {
   const accepted = (name) => barSchema.shape.name.safeParse(name).success;
-  expect(['🌽'.repeat(30), 'x'.repeat(31), '   '].map(accepted)).toEqual([true, false, false]);
+  expect(['🌽'.repeat(30), 'x'.repeat(31), '   ', '\u200b'].map(accepted)).toEqual([
+    true,
+    false,
+    false,
+    false,
+  ]);
 });

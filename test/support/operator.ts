@@ -124,7 +124,8 @@ export class Operator {
   /** Makes Control's drawing throw once. */
   async crashControl() {
     const mend = await this.sabotage('Math.sign');
-    await this.switch('Module 1 enabled').click();
+    const { width, height } = this.page.viewportSize()!;
+    await this.page.setViewportSize({ width: width + 1, height });
     await expect(this.text('Something went wrong')).toBeVisible();
     await mend();
   }

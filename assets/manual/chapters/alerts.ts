@@ -18,6 +18,12 @@ export const alerts: Chapter = {
     ),
     banner(
       'alarm',
+      'Bar refused to switch off',
+      'The bar got Power off and said no.',
+      'Use the machine’s own stop. Keep everyone clear.',
+    ),
+    banner(
+      'alarm',
       'Link lost',
       'The bar has stopped answering, and the controls are locked. The bar may still be running.',
       `Stop driving and check the bar. Use the machine’s own stop if it runs. The app tries again
@@ -54,6 +60,12 @@ export const alerts: Chapter = {
       'Sync incomplete',
       'The bar did not confirm some settings, so it may hold old values. The banner names them.',
       'Tap <b>Resend</b>. You can still switch on, but the app asks you first.',
+    ),
+    banner(
+      'pending',
+      'Not confirmed',
+      'A change got no answer, so the bar may hold another value than the screen shows.',
+      'Tap <b>Resend</b> to give the bar the value on the screen.',
     ),
     banner(
       'pending',
