@@ -26,7 +26,12 @@ const PLANT_HEIGHT = 30;
 export function layOutBar({ moduleCount, foldingType, foldState }: BarShape, size: Size) {
   const { width, height } = size;
   const length = width - 2 * MARGIN;
-  const scale = Math.min(1.15, length / moduleCount / MODULE_WIDTH, height / FULL_HEIGHT);
+  // A tall drawing spends most of its height on the rods, whose length is what it shows.
+  const scale = Math.min(
+    Math.max(1.15, height / 170),
+    length / moduleCount / MODULE_WIDTH,
+    height / FULL_HEIGHT,
+  );
   const share = WING_SHARE[foldingType];
   // A hinge stands between two modules, where there are enough of them.
   const wing =

@@ -48,13 +48,13 @@ const styles = StyleSheet.create({
   key: { width: 80, paddingHorizontal: 0, gap: 0 },
   hint: {
     position: 'absolute',
-    left: 6,
-    right: 6,
-    bottom: 7,
-    paddingVertical: 1,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingVertical: 4,
     overflow: 'hidden',
     borderRadius: radii.key,
-    backgroundColor: colors.card,
+    backgroundColor: colors.line,
     pointerEvents: 'none',
   },
 });

@@ -70,14 +70,14 @@ export function ModuleEditorScreen({ config, module }: BarProps & Partial<Module
           control={control}
           name="position"
           limit={positionLimit(others)}
-          hint="From the driver’s left."
+          hint="Counted from the driver’s left."
           stepper
         />
         <NumberField
           control={control}
           name="address"
           limit={LIMITS.address}
-          hint="How the bar knows it."
+          hint="The number that the bar knows it by."
         />
       </Card>
       <Card>

@@ -31,19 +31,22 @@ export function Field({ ref, label, hint, range, error, pending, inputWidth, chi
             <AppText variant="row">{label}</AppText>
             {pending && <PendingMark />}
           </View>
-          {[hint, range].map(
-            (line) =>
-              line !== undefined && (
-                <AppText key={line} variant="caption" color={colors.soft}>
-                  {line}
-                </AppText>
-              ),
-          )}
+          <Note text={beside ? range : hint} />
         </View>
         <View style={{ width: inputWidth }}>{children}</View>
       </View>
+      {beside && <Note text={hint} />}
       <FieldError message={error} />
     </View>
+  );
+}
+
+function Note({ text }: { text: string | undefined }) {
+  if (!text) return null;
+  return (
+    <AppText variant="caption" color={colors.soft}>
+      {text}
+    </AppText>
   );
 }
 
