@@ -1,33 +1,43 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { AppState } from 'react-native';
 
-type Options = { afterMs: number; thenEveryMs?: number; disabled?: boolean; onHeld(): void };
+import { useStableCallback } from './useStableCallback';
+
+type Options = {
+  afterMs: number;
+  thenEveryMs?: number;
+  disabled?: boolean;
+  onHeld(): void;
+  onEnd?(): void;
+};
 
 /** Times a held key. The hold ends for good if the key is disabled or the app leaves the screen. */
-export function useHold({ afterMs, thenEveryMs, disabled, onHeld }: Options) {
-  // Each press is its own object, so that a quick second one starts from zero.
-  const [press, setPress] = useState<object | null>(null);
-  if (press && disabled) setPress(null);
-  const act = useEffectEvent(onHeld);
+export function useHold({ afterMs, thenEveryMs, disabled, onHeld, onEnd }: Options) {
+  const first = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const repeating = useRef<ReturnType<typeof setInterval>>(undefined);
+  const act = useStableCallback(onHeld);
+  const release = useStableCallback(() => {
+    clearTimeout(first.current);
+    clearInterval(repeating.current);
+    onEnd?.();
+  });
 
   useEffect(() => {
-    if (!press) return;
-    let repeating: ReturnType<typeof setInterval> | undefined;
-    const first = setTimeout(() => {
-      if (thenEveryMs) repeating = setInterval(() => act(), thenEveryMs);
+    if (disabled) return;
+    const watching = AppState.addEventListener('change', release);
+    return () => {
+      watching.remove();
+      release();
+    };
+  }, [disabled, release]);
+
+  function press() {
+    release();
+    first.current = setTimeout(() => {
+      if (thenEveryMs) repeating.current = setInterval(act, thenEveryMs);
       act();
     }, afterMs);
-    const stop = () => {
-      clearTimeout(first);
-      clearInterval(repeating);
-      watching.remove();
-    };
-    const watching = AppState.addEventListener('change', () => {
-      stop();
-      setPress(null);
-    });
-    return stop;
-  }, [press, afterMs, thenEveryMs]);
+  }
 
-  return { held: press !== null, press: () => setPress({}), release: () => setPress(null) };
+  return { press, release };
 }

@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { useIsFocused } from 'expo-router';
 import { type ComponentType, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
@@ -22,7 +23,12 @@ type Props = { card: ComponentType<BarProps> };
 const idOf = (entry: Entry) => (typeof entry === 'string' ? entry : entry.id);
 
 function SoundBar({ barId, card: BarCard }: Props & { barId: string }) {
-  const config = useAppSelector((state) => selectConfig(state, barId));
+  const focused = useIsFocused();
+  // The list lies under Control all day, and catches up when it shows again.
+  const config = useAppSelector(
+    (state) => selectConfig(state, barId),
+    (before, after) => !focused || before === after,
+  );
   return config && <BarCard config={config} />;
 }
 

@@ -24,7 +24,7 @@ type Props = {
 export function Field({ ref, label, hint, range, error, pending, inputWidth, children }: Props) {
   const beside = inputWidth !== undefined;
   return (
-    <View ref={ref} collapsable={false} style={styles.stack}>
+    <View ref={ref} collapsable={false} style={beside && hint ? styles.hinted : styles.stack}>
       <View style={beside ? styles.row : styles.stack}>
         <View style={beside && styles.words}>
           <View style={styles.title}>
@@ -81,6 +81,7 @@ export const inputLook = StyleSheet.create({
 
 const styles = StyleSheet.create({
   stack: { gap: 4 },
+  hinted: { marginBottom: GAP },
   row: { flexDirection: 'row', alignItems: 'center', gap: GAP },
   words: { flex: 1 },
   title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: GAP },

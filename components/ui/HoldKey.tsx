@@ -3,6 +3,7 @@ import Animated, {
   Easing,
   ReduceMotion,
   useAnimatedStyle,
+  useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
 
@@ -21,21 +22,26 @@ const FILLING = { duration: HOLD_MS, easing: Easing.linear, reduceMotion: Reduce
 
 /** Acts only when held to the end. A screen reader offers the same as a named action. */
 export function HoldKey({ onHeld, ...key }: Props) {
-  const { held, press, release } = useHold({
+  const filled = useSharedValue(0);
+  const { press, release } = useHold({
     afterMs: HOLD_MS,
     disabled: key.disabled,
+    onEnd: () => filled.set(0),
     onHeld() {
       vibrateDone();
       onHeld();
     },
   });
   const fill = useAnimatedStyle(() => ({
-    transform: [{ scaleX: held ? withTiming(1, FILLING) : 0 }],
+    transform: [{ scaleX: filled.get() }],
   }));
   return (
     <Key
       caption={HOLD_HINT}
-      onPressIn={press}
+      onPressIn={() => {
+        press();
+        filled.set(withTiming(1, FILLING));
+      }}
       onPressOut={release}
       accessibilityActions={key.disabled ? [] : [{ name: 'hold', label: key.label }]}
       onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'hold' && onHeld()}

@@ -1,7 +1,8 @@
-import { type ReactNode, useRef } from 'react';
+import { memo, type ReactNode, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useHold } from '@/hooks/useHold';
+import { useStableCallback } from '@/hooks/useStableCallback';
 import { vibrateTap } from '@/utils/haptics';
 
 import { Key } from './Key';
@@ -18,7 +19,8 @@ const REPEAT_AFTER_MS = 400;
 const REPEAT_EVERY_MS = 100;
 
 /** Minus and plus around a value. */
-export function Stepper({ children, ...keys }: Props & { children: ReactNode }) {
+export function Stepper({ children, onStep, ...look }: Props & { children: ReactNode }) {
+  const keys = { ...look, onStep: useStableCallback(onStep) };
   return (
     <View style={styles.row}>
       <StepKey direction={-1} {...keys} />
@@ -28,7 +30,13 @@ export function Stepper({ children, ...keys }: Props & { children: ReactNode }) 
   );
 }
 
-function StepKey({ direction, label, large, disabled, onStep }: Props & { direction: 1 | -1 }) {
+const StepKey = memo(function StepKey({
+  direction,
+  label,
+  large,
+  disabled,
+  onStep,
+}: Props & { direction: 1 | -1 }) {
   const repeated = useRef(false);
   const { press, release } = useHold({
     afterMs: REPEAT_AFTER_MS,
@@ -60,7 +68,7 @@ function StepKey({ direction, label, large, disabled, onStep }: Props & { direct
       }}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 3 },

@@ -7,8 +7,8 @@ import serve from 'serve-handler';
 const SITE = {
   public: join(__dirname, '../../dev/dist'),
   rewrites: [{ source: '**', destination: '/index.html' }],
-  // Otherwise Chromium asks for the favicon again on each screen, also when it is offline.
-  headers: [{ source: '**', headers: [{ key: 'Cache-Control', value: 'max-age=3600' }] }],
+  // A phone has the images in its bundle, and does not ask for one again on each screen.
+  headers: [{ source: 'assets/**', headers: [{ key: 'Cache-Control', value: 'max-age=3600' }] }],
 };
 
 /** Serves what `npm run export:web` built, on a free local port. */
