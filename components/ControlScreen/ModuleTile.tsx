@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import { colors, GAP, radii, targets } from '@/components/ui/theme';
+import { colors, GAP, radii, SNUG_TEXT_SCALE, targets } from '@/components/ui/theme';
 import { Touch } from '@/components/ui/Touch';
 import { moduleName } from '@/domain/modules';
 import { moduleSettingKey } from '@/domain/settings';
@@ -45,7 +45,12 @@ function Tile({ barId, module }: Props) {
         style={styles.readout}
       >
         <View style={styles.top}>
-          <AppText snug variant="title" color={INKS[look]} style={styles.position}>
+          <AppText
+            maxFontSizeMultiplier={SNUG_TEXT_SCALE}
+            variant="title"
+            color={INKS[look]}
+            style={styles.position}
+          >
             {module.position}
           </AppText>
           <HeightPendingMark barId={barId} module={module} />

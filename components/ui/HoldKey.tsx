@@ -21,7 +21,7 @@ export const HOLD_HINT = `Hold ${HOLD_MS / 1000} s`;
 const FILLING = { duration: HOLD_MS, easing: Easing.linear, reduceMotion: ReduceMotion.Never };
 
 /** Acts only when held to the end. A screen reader offers the same as a named action. */
-export function HoldKey({ onHeld, ...key }: Props) {
+export function HoldKey({ onHeld, style, ...key }: Props) {
   const filled = useSharedValue(0);
   const { press, release } = useHold({
     afterMs: HOLD_MS,
@@ -38,6 +38,7 @@ export function HoldKey({ onHeld, ...key }: Props) {
   return (
     <Key
       caption={HOLD_HINT}
+      style={[styles.key, style]}
       onPressIn={() => {
         press();
         filled.set(withTiming(1, FILLING));
@@ -53,5 +54,6 @@ export function HoldKey({ onHeld, ...key }: Props) {
 }
 
 const styles = StyleSheet.create({
+  key: { overflow: 'hidden' },
   fill: { backgroundColor: colors.goFill, transformOrigin: 'left' },
 });

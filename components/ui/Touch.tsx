@@ -50,7 +50,6 @@ export function Touch({
 }: TouchProps) {
   return (
     <TouchableRipple
-      borderless
       role={role}
       style={({ pressed }) => [style, pressed && styles.pressed]}
       pressRetentionOffset={SLIDE_ALLOWANCE}
