@@ -1,11 +1,10 @@
 import { defineConfig } from '@playwright/test';
 
-import { chromiumOptions } from './test/support/chromium';
+import { chromiumOptions } from './support/chromium';
 
 export default defineConfig({
-  testDir: 'test',
   testMatch: '**/*.spec.ts',
-  globalSetup: './test/browser/serve.ts',
+  globalSetup: './browser/serve.ts',
   fullyParallel: true,
   workers: 2,
   timeout: 90_000,
