@@ -8,7 +8,7 @@ import { selectPending } from '@/redux/selectors';
 
 import { MemoryStorage } from '../support/memoryStorage';
 import { barWith, runningRig } from '../support/rig';
-import { launch, storageWith } from './app';
+import { launch, storageWith } from '../support/launch';
 
 const north = changeBar({ deviceId: 'AA', deviceName: 'BAR-AA' })(barWith([11, 7, 23]));
 const south = barWith([4, 2], 'south', 'South bar');

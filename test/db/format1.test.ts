@@ -4,7 +4,7 @@ import { saveEdit } from '@/redux/editThunks';
 import { selectPending } from '@/redux/selectors';
 
 import { MemoryStorage } from '../support/memoryStorage';
-import { launch } from './app';
+import { launch } from '../support/launch';
 import unfinished from './format1-unfinished.json';
 import finished from './format1.json';
 

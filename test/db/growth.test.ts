@@ -2,7 +2,7 @@ import { changeTimings } from '@/domain/edits';
 import { saveEdit } from '@/redux/editThunks';
 
 import { barWith, upTo } from '../support/sampleConfigs';
-import { launch, storageWith } from './app';
+import { launch, storageWith } from '../support/launch';
 
 async function keysWrittenAmong(barCount: number) {
   const storage = await storageWith(...upTo(barCount).map((n) => barWith(upTo(24), `bar${n}`)));

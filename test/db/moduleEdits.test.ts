@@ -8,7 +8,7 @@ import { saveBarDetails, saveModule } from '@/redux/barThunks';
 import { saveEdit } from '@/redux/editThunks';
 
 import { barWith, readStored, upTo } from '../support/rig';
-import { launch, storageWith } from './app';
+import { launch, storageWith } from '../support/launch';
 
 /** Each gives the thunk, and whether it must be accepted. */
 const EDITS: Record<

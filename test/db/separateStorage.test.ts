@@ -2,7 +2,7 @@ import { BarDatabase } from '@/db/barDatabase';
 import { separateStorage } from '@/dev/separateStorage';
 
 import { barWith, readStored } from '../support/rig';
-import { storageWith } from './app';
+import { storageWith } from '../support/launch';
 
 test('the simulator on a phone neither sees nor changes the real bars', async () => {
   const [real, trial] = [barWith([1, 2]), barWith([5])];

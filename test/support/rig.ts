@@ -1,18 +1,13 @@
 import { BarDatabase } from '@/db/barDatabase';
-import { SimulatedBar } from '@/dev/bar/simulatedBar';
-import { SIMULATED_DEVICE, SimulatedLink } from '@/dev/bar/simulatedLink';
-import { createSimulatedRadio } from '@/dev/bar/simulatedRadio';
+import { SIMULATED_DEVICE } from '@/dev/bar/simulatedLink';
 import type { BarConfig } from '@/domain/schemas';
-import { loadBars } from '@/redux/barThunks';
 import { connectBar } from '@/redux/connectThunks';
 import { switchOn } from '@/redux/controlThunks';
 import { selectOpenAlerts, selectStatus } from '@/redux/notices';
 import { selectPending } from '@/redux/selectors';
-import { createAppStore } from '@/redux/store';
 
-import { FakeClock } from './fakeClock';
+import { launch, storageWith } from './launch';
 import { MemoryStorage } from './memoryStorage';
-import { recordedFeedback } from './recordedFeedback';
 import { barWith } from './sampleConfigs';
 
 export { barWith, upTo } from './sampleConfigs';
@@ -24,23 +19,9 @@ export const readStored = (storage: MemoryStorage) =>
 /** The real store and link layer, with a simulated bar whose addresses are unlike its positions. */
 export async function createRig(config = barWith([11, 7, 23])) {
   const barId = config.bar.id;
-  const clock = new FakeClock();
-  const storage = new MemoryStorage();
-  const bar = new SimulatedBar(
-    clock,
-    config.modules.map(({ address }) => address),
-  );
-  const link = new SimulatedLink(clock, bar);
-  const feedback = recordedFeedback();
-  await new BarDatabase(storage).save([config]);
-  const store = createAppStore({
-    link,
-    radio: createSimulatedRadio(bar),
-    storage,
-    clock,
-    feedback,
-  });
-  await store.dispatch(loadBars());
+  const storage = await storageWith(config);
+  const addresses = config.modules.map(({ address }) => address);
+  const { clock, bar, link, feedback, store } = await launch(storage, addresses);
 
   let unreadFrom = 0;
   const rig = {

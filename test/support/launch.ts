@@ -6,9 +6,9 @@ import type { BarConfig } from '@/domain/schemas';
 import { loadBars } from '@/redux/barThunks';
 import { createAppStore } from '@/redux/store';
 
-import { FakeClock } from '../support/fakeClock';
-import { MemoryStorage } from '../support/memoryStorage';
-import { recordedFeedback } from '../support/recordedFeedback';
+import { FakeClock } from './fakeClock';
+import { MemoryStorage } from './memoryStorage';
+import { recordedFeedback } from './recordedFeedback';
 
 export async function storageWith(...configs: BarConfig[]) {
   const storage = new MemoryStorage();
@@ -17,9 +17,9 @@ export async function storageWith(...configs: BarConfig[]) {
 }
 
 /** Opens the real store on what is stored. */
-export async function launch(storage: MemoryStorage) {
+export async function launch(storage: MemoryStorage, addresses: number[] = []) {
   const clock = new FakeClock();
-  const bar = new SimulatedBar(clock);
+  const bar = new SimulatedBar(clock, addresses);
   const link = new SimulatedLink(clock, bar);
   const feedback = recordedFeedback();
   const store = createAppStore({
@@ -32,7 +32,9 @@ export async function launch(storage: MemoryStorage) {
   await store.dispatch(loadBars());
   return {
     clock,
+    bar,
     link,
+    feedback,
     toasts: feedback.toasts,
     store,
     dispatch: store.dispatch,
