@@ -159,3 +159,7 @@ export function flagPending(
     keys.filter((key) => !isConfirmed(key)),
   );
 }
+
+/** In the operator's words. */
+export const settingLabel = (config: BarConfig, setting: Setting): string =>
+  (settingsOf(config).get(setting.key) ?? setting).label;

@@ -96,7 +96,14 @@ export class BarSession {
     if (this.attempt === attempt) this.greet(this.target.config);
   }
 
+  /** Nobody is watching, so Power on and folding are written no more. */
   leaveScreen(): void {
+    this.bar?.leaveScreen();
+  }
+
+  /** Stops monitoring until the app returns to the screen. */
+  pause(): void {
+    this.leaveScreen();
     this.away ??= stopwatch(this.clock);
     this.retry.stop();
     if (this.bar) {
@@ -201,6 +208,9 @@ export class BarSession {
   private setStatus(status: LinkStatus): void {
     this.status = status;
     const nextTryAt = status === 'lost' && !this.attempt ? this.nextTryAt : null;
-    this.emit({ type: 'link', report: { status, nextTryAt, failure: this.failure } });
+    this.emit({
+      type: 'link',
+      report: { status, nextTryAt, failure: this.failure, silent: false, unreadable: false },
+    });
   }
 }

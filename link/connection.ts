@@ -72,9 +72,12 @@ export class Connection {
     this.heartbeat.stop();
     // A false verdict on power only switches the bar off, and a late one could leave it running.
     this.queue.judgeSilenceIn(POWER_SLOT);
+    this.presence.stop();
+  }
+
+  leaveScreen(): void {
     this.power.leaveScreen();
     this.folding.withdraw();
-    this.presence.stop();
   }
 
   close(): void {

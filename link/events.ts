@@ -1,6 +1,6 @@
 import type { FoldDirection, FoldState } from '@/domain/choices';
 import type { Edit } from '@/domain/schemas';
-import type { Confirmed } from '@/domain/settings';
+import type { Confirmed, Setting } from '@/domain/settings';
 
 import type { LinkFailure } from './barLink';
 import type { Failure } from './commandQueue';
@@ -16,12 +16,23 @@ export type LinkStatus =
   | 'reconnecting'
   | 'lost';
 
+export type ConnectFailure =
+  | LinkFailure
+  /** The radio connected, but no PONG came. */
+  | 'noAnswer'
+  /** The radio connected, and the device sent lines that the app cannot read. */
+  | 'unknownWords';
+
 export type LinkReport = {
   status: LinkStatus;
   /** On the monotonic clock; null unless Lost and waiting between two attempts. */
   nextTryAt: number | null;
   /** Why the latest attempt failed. */
-  failure: LinkFailure | null;
+  failure: ConnectFailure | null;
+  /** Connected, but no frame at all is coming. Modules are not judged meanwhile. */
+  silent: boolean;
+  /** Lines that the app cannot read keep coming. */
+  unreadable: boolean;
 };
 
 export type PowerReport = {
@@ -32,22 +43,57 @@ export type PowerReport = {
   inDoubt: boolean;
   /** The bar may have been on when a link ended, and the operator has not acted since. */
   wasOn: boolean;
+  /** The bar paused while it ran, and may have restarted. It lasts until the operator switches. */
+  wentQuiet: boolean;
+  /** The settings are being sent again, ahead of Power on. */
+  resending: { done: number; total: number } | null;
+  /** The bar has just been switched off, and Power on is taken for a bounce. */
+  resting: boolean;
 };
+
+export const mayBeRunning = (power: PowerReport): boolean =>
+  power.confirmed === 'on' ||
+  power.requested !== null ||
+  power.inDoubt ||
+  (power.confirmed === 'unknown' && (power.wasOn || power.wentQuiet));
 
 export const isPowerSurely = (power: PowerReport, state: 'on' | 'off'): boolean =>
   power.confirmed === state && power.requested === null && !power.inDoubt;
 
-export const POWER_OFF_LABEL = 'Power off';
+/** What was asked of the bar. */
+export type Request =
+  { kind: 'powerOn' | 'powerOff' | FoldDirection } | { kind: 'setting'; setting: Setting };
+
+/** `failure` is null if the setting was not sent, because something before it failed. */
+export type FailedSetting = Setting & { failure: Failure | null };
+
+export type { Failure };
 
 export type FoldReport = { state: FoldState; requested: FoldDirection | null };
 
 export type SettingsReport = {
   syncing: boolean;
   confirmed: Confirmed;
-  /** What a Resend would send, in the operator's words. */
-  failed: string[];
-  /** Likewise what was put back after silence, and so may differ on the bar. */
-  doubtful: string[];
+  /** What the bar lacks, with no other value to go back to. Resend sends these. */
+  failed: FailedSetting[];
+  /** What was put back after silence, and so may differ on the bar. Resend sends these too. */
+  inDoubt: Setting[];
+};
+
+/** How one setting of an edit ended. */
+export type SettingVerdict = {
+  key: string;
+  verdict:
+    | 'confirmed'
+    /** Put back to what the bar last confirmed. */
+    | 'reverted'
+    /** Kept, though the bar lacks it. Resend sends it again. */
+    | 'failed'
+    /** Kept for the next connection. */
+    | 'pending'
+    /** A later edit changed it again. */
+    | 'replaced';
+  failure: Failure | null;
 };
 
 export type PresenceReport =
@@ -55,19 +101,28 @@ export type PresenceReport =
   | { presence: 'present'; heightMm: number }
   | { presence: 'missing'; seenAt: number | null };
 
-export const NO_LINK: LinkReport = { status: 'idle', nextTryAt: null, failure: null };
+export const NO_LINK: LinkReport = {
+  status: 'idle',
+  nextTryAt: null,
+  failure: null,
+  silent: false,
+  unreadable: false,
+};
 export const UNKNOWN_POWER: PowerReport = {
   confirmed: 'unknown',
   requested: null,
   inDoubt: false,
   wasOn: false,
+  wentQuiet: false,
+  resending: null,
+  resting: false,
 };
 export const UNKNOWN_FOLD: FoldReport = { state: 'unknown', requested: null };
 export const NOTHING_CONFIRMED: SettingsReport = {
   syncing: false,
   confirmed: {},
   failed: [],
-  doubtful: [],
+  inDoubt: [],
 };
 export const UNKNOWN_PRESENCE: PresenceReport = { presence: 'unknown' };
 
@@ -80,8 +135,8 @@ export type SessionEvent =
   | { type: 'voltage'; volts: number | null }
   /** Wall times by address, at the moments when they are worth storing. */
   | { type: 'lastSeen'; times: ReadonlyMap<number, number> }
-  | { type: 'commandFailed'; label: string; failure: Failure }
-  | { type: 'syncFailed'; label: string; failure: Failure }
+  | { type: 'commandFailed'; command: Request; failure: Failure }
+  | { type: 'syncFailed'; command: Request; failure: Failure }
   /** The stored configuration should follow, by the same edit. */
   | { type: 'reverted'; undo: Edit }
   | { type: 'foldTimedOut' }

@@ -1,4 +1,4 @@
-import { type FoldDirection, type FoldState, FUNCTION_LABELS, isMoving } from '@/domain/choices';
+import { type FoldDirection, type FoldState, isMoving } from '@/domain/choices';
 
 import { type Clock, Timer } from './clock';
 import type { CommandQueue } from './commandQueue';
@@ -35,7 +35,7 @@ export class Folding {
       onOutcome: (outcome) => {
         if (outcome.type === 'acknowledged') return this.set(COURSES[direction].moving);
         this.set(outcome.mayHaveApplied ? 'unknown' : this.report.state);
-        this.emit({ type: 'commandFailed', label: FUNCTION_LABELS[direction], failure: outcome });
+        this.emit({ type: 'commandFailed', command: { kind: direction }, failure: outcome });
       },
     });
   }

@@ -1,12 +1,6 @@
 import { type Clock, Timer } from './clock';
 import type { CommandQueue, Outcome } from './commandQueue';
-import {
-  type Emit,
-  isPowerSurely,
-  POWER_OFF_LABEL,
-  type PowerReport,
-  UNKNOWN_POWER,
-} from './events';
+import { type Emit, isPowerSurely, type PowerReport, UNKNOWN_POWER } from './events';
 import { POWER_OFF, POWER_ON } from './protocol';
 
 export const POWER_SLOT = 'power';
@@ -47,7 +41,7 @@ export class Power {
         this.mayBeOn = outcome.mayHaveApplied;
         this.set({ requested: null, inDoubt: this.mayBeOn });
         if (this.mayBeOn) this.repeatOff();
-        this.emit({ type: 'commandFailed', label: 'Power on', failure: outcome });
+        this.emit({ type: 'commandFailed', command: { kind: 'powerOn' }, failure: outcome });
       },
     });
   }
@@ -117,7 +111,7 @@ export class Power {
       if (!this.repeat.running) this.repeatOff();
     }
     if (requested && outcome.type !== 'acknowledged') {
-      this.emit({ type: 'commandFailed', label: POWER_OFF_LABEL, failure: outcome });
+      this.emit({ type: 'commandFailed', command: { kind: 'powerOff' }, failure: outcome });
     }
     this.resolveOff(outcome);
   }

@@ -3,7 +3,7 @@ import type { Setting } from '@/domain/settings';
 
 import { Batches, type Delivery } from './batches';
 import type { Command, CommandQueue, Failure } from './commandQueue';
-import { type Emit, NOTHING_CONFIRMED, POWER_OFF_LABEL } from './events';
+import { type Emit, NOTHING_CONFIRMED } from './events';
 import { ForkPair } from './forkPair';
 import { isForkHeight, Ledger, withPartners } from './ledger';
 import { settingCommand } from './protocol';
@@ -54,7 +54,7 @@ export class SettingsSender {
 
   abandonSync(failure: Failure): void {
     this.phase = 'working';
-    this.fail([...this.ledger.wanted.keys()], { label: POWER_OFF_LABEL }, failure);
+    this.fail([...this.ledger.wanted.keys()], undefined, failure);
   }
 
   /** With `final`, a failure does not put the changed values back. */
@@ -172,12 +172,12 @@ export class SettingsSender {
     this.publish();
   }
 
-  private fail(keys: string[], culprit: { key?: string; label: string }, failure: Failure): void {
+  private fail(keys: string[], culprit: Setting | undefined, failure: Failure): void {
     const { undo, moved } = this.ledger.revert(keys);
     const stuck = keys.filter((key) => !moved.includes(key) && !this.ledger.isHeld(key));
-    if (keys.some(isForkHeight)) this.forks.drop(culprit.key);
+    if (keys.some(isForkHeight)) this.forks.drop(culprit?.key);
     for (const key of new Set([...keys, ...moved])) {
-      const asked = this.queue.cancel(slotOf(key)) || key === culprit.key;
+      const asked = this.queue.cancel(slotOf(key)) || key === culprit?.key;
       if (stuck.includes(key)) this.failed.set(key, asked);
       this.batches.settle(key, stuck.includes(key) ? 'incomplete' : 'reverted');
     }
@@ -186,7 +186,11 @@ export class SettingsSender {
     this.publish();
     if (undo) this.emit({ type: 'reverted', undo });
     const type = stuck.length > 0 && moved.length === 0 ? 'syncFailed' : 'commandFailed';
-    this.emit({ type, label: culprit.label, failure });
+    this.emit({
+      type,
+      command: culprit ? { kind: 'setting', setting: culprit } : { kind: 'powerOff' },
+      failure,
+    });
 
     if (!silent) this.send(moved);
   }
@@ -199,18 +203,15 @@ export class SettingsSender {
 
   private publish(): void {
     const { confirmed, wanted, isConfirmed } = this.ledger;
-    const labelsOf = (keys: Iterable<string>) =>
-      [...keys]
-        .flatMap((key) => wanted.get(key) ?? [])
-        .filter((setting) => !isConfirmed(setting))
-        .map(({ label }) => label);
+    const unconfirmed = (keys: Iterable<string>) =>
+      [...keys].flatMap((key) => wanted.get(key) ?? []).filter((setting) => !isConfirmed(setting));
     this.emit({
       type: 'settings',
       report: {
         syncing: this.phase !== 'working',
         confirmed: Object.fromEntries(confirmed),
-        failed: labelsOf(this.failed.keys()),
-        doubtful: labelsOf(this.parked),
+        failed: unconfirmed(this.failed.keys()).map((setting) => ({ ...setting, failure: null })),
+        inDoubt: unconfirmed(this.parked),
       },
     });
   }

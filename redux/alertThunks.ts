@@ -1,6 +1,7 @@
-import type { BarModule } from '@/domain/schemas';
+import type { BarConfig, BarModule } from '@/domain/schemas';
+import { settingLabel } from '@/domain/settings';
 import type { Failure } from '@/link/commandQueue';
-import { POWER_OFF_LABEL } from '@/link/events';
+import type { Request } from '@/link/events';
 
 import { alertCleared, type AlertEvent, alertRaised } from './alertsSlice';
 import { liveChanged } from './liveSlice';
@@ -39,17 +40,22 @@ export const clearAlert =
     if (alert && alert.id <= raisedUpToId) dispatch(alertCleared(alert.id));
   };
 
+const LABELS = { powerOn: 'Power on', powerOff: 'Power off', fold: 'Fold', unfold: 'Unfold' };
+
 export function raiseFailure(
   subject: 'command' | 'sync',
-  label: string,
+  config: BarConfig,
+  command: Request,
   failure: Failure,
 ): AppThunk {
+  const label =
+    command.kind === 'setting' ? settingLabel(config, command.setting) : LABELS[command.kind];
   const refused = failure.type === 'refused';
   const cause = `${label}: ${refused ? failure.reason || 'no reason given' : 'no answer'}.`;
   const raise = (title: string, advice: string) =>
     raiseAlert({ kind: 'commandRejected', subject, title, advice });
   if (subject === 'sync') return raise('Sync incomplete', `${cause} Tap Resend.`);
-  const stopFailed = label === POWER_OFF_LABEL;
+  const stopFailed = command.kind === 'powerOff';
   const refusal = stopFailed ? 'Bar refused to switch off' : 'Bar refused a command';
   return raise(
     refused ? refusal : 'Bar did not respond',

@@ -6,7 +6,7 @@ import { nextModule, placeModule, resizeBar } from '@/domain/modules';
 import type { BarModule } from '@/domain/schemas';
 
 import { barRemoved, barsLoaded, barsUnreadable } from './barsSlice';
-import { announceSave, editBar, saveEdit, storeConfig } from './editThunks';
+import { announceSave, editBar, type EditResult, saveEdit, storeConfig } from './editThunks';
 import { selectOtherOwner } from './selectors';
 import type { AppThunk } from './types';
 
@@ -31,8 +31,8 @@ export const addBar =
   (dispatch, _getState, { clock }) => {
     const config = newBarConfig(details, newId, new Date(clock.wallTime()).toISOString());
     dispatch(unpairOtherOwner(details.deviceId, config.bar.id));
-    const saving = dispatch(storeConfig(config)).then((result) =>
-      result === 'unsaved' ? result : 'stored',
+    const saving = dispatch(storeConfig(config)).then((result): EditResult =>
+      result === 'unsaved' ? { saved: false, cause: 'storage' } : { saved: true, settings: [] },
     );
     return dispatch(announceSave(saving));
   };

@@ -10,9 +10,16 @@ type BarsState = {
   /** Runs ahead of storage by the edits that are being saved. */
   configs: Record<string, BarConfig>;
   damaged: DamagedBar[];
+  /** A write has failed, and none has succeeded since. */
+  storageFailing: boolean;
 };
 
-const initialState: BarsState = { phase: 'loading', configs: {}, damaged: [] };
+const initialState: BarsState = {
+  phase: 'loading',
+  configs: {},
+  damaged: [],
+  storageFailing: false,
+};
 
 function replaceConfig(state: BarsState, { payload }: PayloadAction<BarConfig>) {
   state.configs[payload.bar.id] = payload;
@@ -23,7 +30,7 @@ export const barsSlice = createSlice({
   initialState,
   reducers: {
     barsLoaded(_state, { payload }: PayloadAction<(BarConfig | DamagedBar)[]>) {
-      const loaded: BarsState = { phase: 'ready', configs: {}, damaged: [] };
+      const loaded: BarsState = { ...initialState, phase: 'ready', configs: {}, damaged: [] };
       for (const entry of payload) {
         if ('bar' in entry) loaded.configs[entry.bar.id] = entry;
         else loaded.damaged.push(entry);
@@ -32,6 +39,9 @@ export const barsSlice = createSlice({
     },
     barsUnreadable(state) {
       state.phase = 'unreadable';
+    },
+    writeEnded(state, { payload: succeeded }: PayloadAction<boolean>) {
+      state.storageFailing = !succeeded;
     },
     barChanged: replaceConfig,
     // ACKs come in bursts, so the screen takes their flags in batches.
@@ -43,5 +53,5 @@ export const barsSlice = createSlice({
   },
 });
 
-export const { barsLoaded, barsUnreadable, barChanged, flagsChanged, barRemoved } =
+export const { barsLoaded, barsUnreadable, writeEnded, barChanged, flagsChanged, barRemoved } =
   barsSlice.actions;

@@ -7,10 +7,10 @@ import { type Edit, firstProblem } from '@/domain/schemas';
 import { typedNumber } from '@/domain/typedNumber';
 
 import { editOrResend } from './editThunks';
-import { selectControlsReady, selectLinkedConfig } from './selectors';
+import { selectControlsReady, selectLinkedConfig, selectSyncIncomplete } from './selectors';
 import type { AppThunk } from './types';
 
-const operate =
+export const operate =
   (edit: Edit): AppThunk =>
   (dispatch, getState) => {
     if (selectControlsReady(getState())) void dispatch(editOrResend(getState().live.barId, edit));
@@ -51,10 +51,14 @@ export const chooseResponsiveness = (responsiveness: Level) =>
 export const enableModule = (moduleId: string, enabled: boolean) =>
   operate(changeModule(moduleId, { enabled }));
 
+/** `incomplete`: the bar lacks settings, and is switched on only `anyway`. */
 export const switchOn =
-  (): AppThunk =>
-  (_dispatch, _getState, { session }) =>
+  (anyway = false): AppThunk<Promise<'on' | 'notOn' | 'incomplete'>> =>
+  async (_dispatch, getState, { session }) => {
+    if (selectSyncIncomplete(getState()) && !anyway) return 'incomplete';
     session.bar?.switchOn();
+    return getState().live.power.requested === 'on' ? 'on' : 'notOn';
+  };
 
 /** Resolves with whether the bar confirmed it. */
 export const switchOff =

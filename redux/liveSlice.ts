@@ -28,6 +28,8 @@ type LiveState = {
   settings: SettingsReport;
   /** By address. */
   modules: Record<number, PresenceReport>;
+  /** The addresses that report present, in rising order, whether a module has them or not. */
+  heard: number[];
   volts: number | null;
   /** Addresses that were switched off for belonging to no module, until the notice is dismissed. */
   unlisted: number[];
@@ -41,6 +43,7 @@ const initialState: LiveState = {
   fold: UNKNOWN_FOLD,
   settings: NOTHING_CONFIRMED,
   modules: {},
+  heard: [],
   volts: null,
   unlisted: [],
 };
@@ -61,7 +64,12 @@ export const liveSlice = createSlice({
     moduleReported: {
       prepare: prepareAutoBatched<ModuleNews>(),
       reducer(state, { payload }: PayloadAction<ModuleNews>) {
-        state.modules[payload.address] = payload.report;
+        const { address, report } = payload;
+        const present = report.presence === 'present';
+        const wasPresent = state.modules[address]?.presence === 'present';
+        state.modules[address] = report;
+        if (present && !wasPresent) state.heard = [...state.heard, address].sort((a, b) => a - b);
+        if (wasPresent && !present) state.heard = state.heard.filter((each) => each !== address);
       },
     },
   },

@@ -4,7 +4,7 @@ import { shallowEqual } from 'react-redux';
 
 import type { FoldState } from '@/domain/choices';
 import type { BarModule } from '@/domain/schemas';
-import { moduleSettingKey } from '@/domain/settings';
+import { moduleSettingKey, type Setting, settingLabel } from '@/domain/settings';
 import { countOf, listOf } from '@/utils/words';
 
 import { selectLinkedConfig } from './selectors';
@@ -62,6 +62,16 @@ export function missingNotice(modules: BarModule[]): Notice {
   };
 }
 
+function labelsOf(state: RootState, settings: Setting[]): string {
+  const config = selectLinkedConfig(state);
+  return config
+    ? listOf(
+        settings.map((setting) => settingLabel(config, setting)),
+        4,
+      )
+    : '';
+}
+
 const caution = (title: string, advice: string, dismissible = false): Notice => ({
   tone: 'pending',
   title,
@@ -77,8 +87,8 @@ export const selectNotices = createSelector(
     ({ live }: RootState) => live.link.status,
     ({ live }: RootState) => live.power,
     ({ live }: RootState) => live.settings.syncing,
-    ({ live }: RootState) => listOf(live.settings.failed, 4),
-    ({ live }: RootState) => listOf(live.settings.doubtful, 4),
+    (state: RootState) => labelsOf(state, state.live.settings.failed),
+    (state: RootState) => labelsOf(state, state.live.settings.inDoubt),
     ({ live }: RootState) => listOf(live.unlisted),
   ],
   (alerts, missing, status, power, syncing, failed, doubtful, unlisted): Notice[] => {

@@ -3,7 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { isMoving } from '@/domain/choices';
 import type { BarConfig } from '@/domain/schemas';
 import { settingsOf } from '@/domain/settings';
-import { isPowerSurely, UNKNOWN_PRESENCE } from '@/link/events';
+import { isPowerSurely, mayBeRunning, UNKNOWN_PRESENCE } from '@/link/events';
 
 import type { RootState } from './types';
 
@@ -50,15 +50,14 @@ export const selectCanSwitchOff = ({ live }: RootState): boolean =>
   (live.link.status === 'connected' || live.link.status === 'checking') &&
   !isPowerSurely(live.power, 'off');
 
-export const selectMayBeRunning = (state: RootState): boolean =>
-  selectLinkedBarId(state) !== null && !isPowerSurely(state.live.power, 'off');
+export const selectMayBeRunning = (state: RootState): boolean => mayBeRunning(state.live.power);
 
 export const selectSyncIncomplete = ({ live }: RootState): boolean =>
   !live.settings.syncing && live.settings.failed.length > 0;
 
 export function selectRemedy(state: RootState): 'reconnect' | 'resend' | null {
   if (state.live.link.status === 'lost') return 'reconnect';
-  return selectSyncIncomplete(state) || state.live.settings.doubtful.length > 0 ? 'resend' : null;
+  return selectSyncIncomplete(state) || state.live.settings.inDoubt.length > 0 ? 'resend' : null;
 }
 
 /** Why Fold and Unfold cannot be used, or null if they can. */
