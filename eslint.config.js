@@ -3,12 +3,15 @@ const expo = require('eslint-config-expo/flat');
 
 // What each folder may import besides itself. dev/ and test/ may import anything.
 const allowedImports = {
-  'index.ts': ['boot', 'ble'],
+  'index.ts': ['boot', 'ble', 'phone'],
   boot: ['app', 'components', 'hooks', 'redux', 'link', 'db', 'domain', 'utils', 'assets'],
   app: ['components', 'hooks'],
-  components: ['hooks', 'redux', 'domain', 'utils', 'assets'],
-  hooks: ['redux', 'domain', 'utils'],
-  redux: ['link', 'db', 'domain', 'utils'],
+  components: ['hooks', 'redux', 'manual', 'alerts', 'domain', 'utils', 'assets'],
+  hooks: ['redux', 'alerts', 'domain', 'utils'],
+  redux: ['alerts', 'link', 'db', 'phone', 'domain', 'utils'],
+  manual: ['alerts', 'domain', 'utils', 'assets'],
+  alerts: ['link', 'domain', 'utils'],
+  phone: ['link', 'utils', 'assets'],
   ble: ['link'],
   link: ['domain'],
   db: ['domain'],
@@ -33,7 +36,14 @@ module.exports = defineConfig([
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': [
         'error',
-        { zones: [...zones, { target: './components/ui', from: './redux' }] },
+        {
+          zones: [
+            ...zones,
+            { target: './components/ui', from: './redux' },
+            // The store knows the phone's interfaces, and only an entry knows its adapters.
+            { target: './redux', from: './phone', except: ['./services.ts'] },
+          ],
+        },
       ],
       'no-restricted-properties': [
         'error',

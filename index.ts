@@ -6,12 +6,14 @@ import { registerRootComponent } from 'expo';
 import { createBluetooth } from '@/ble';
 import { createApp, systemClock } from '@/boot/createApp';
 import { SealedWebView } from '@/boot/SealedWebView';
+import { phoneFiles } from '@/phone/files';
 
 registerRootComponent(
   createApp({
     ...createBluetooth(systemClock),
     clock: systemClock,
     storage: AsyncStorage,
+    files: phoneFiles,
     HtmlViewer: SealedWebView,
   }),
 );

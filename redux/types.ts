@@ -11,6 +11,7 @@ import type { BarLink } from '@/link/barLink';
 import type { BarSession } from '@/link/barSession';
 import type { Clock, Timer } from '@/link/clock';
 import type { Radio } from '@/link/radio';
+import type { PhoneServices } from '@/phone/services';
 
 import { alertsSlice } from './alertsSlice';
 import { barsSlice } from './barsSlice';
@@ -21,7 +22,7 @@ import { radioSlice } from './radioSlice';
 export const rootReducer = combineSlices(barsSlice, liveSlice, alertsSlice, radioSlice);
 
 /** The outside world, as the store is handed it. */
-export type Services = {
+export type Services = PhoneServices & {
   link: BarLink;
   radio: Radio;
   storage: KeyValueStore;

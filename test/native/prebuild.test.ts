@@ -77,8 +77,8 @@ describe('Android', () => {
     expect(manifest()).toContain('android:allowBackup="false"');
   });
 
-  test('it is portrait and light', () => {
-    expect(manifest()).toContain('android:screenOrientation="portrait"');
+  test('it rotates and is light', () => {
+    expect(manifest()).toContain('android:screenOrientation="unspecified"');
     expect(read(`${MAIN}/res/values/styles.xml`)).toMatch(/"AppTheme" parent="[^"]*\.Light\./);
   });
 
@@ -123,12 +123,9 @@ describe('iOS', () => {
     );
   });
 
-  test('it is light, an iPhone stays portrait, and an iPad may rotate', () => {
+  test('it is light, and rotates on an iPhone and an iPad', () => {
     expect(info('UIUserInterfaceStyle')).toEqual(['Light']);
-    expect(info('UISupportedInterfaceOrientations')).toEqual([
-      'UIInterfaceOrientationPortrait',
-      'UIInterfaceOrientationPortraitUpsideDown',
-    ]);
+    expect(info('UISupportedInterfaceOrientations')).toHaveLength(4);
     expect(info('UISupportedInterfaceOrientations~ipad')).toHaveLength(4);
   });
 

@@ -9,6 +9,7 @@ import { createAppStore } from '@/redux/store';
 import { FakeClock } from './fakeClock';
 import { MemoryStorage } from './memoryStorage';
 import { recordedFeedback } from './recordedFeedback';
+import { standInPhone } from './standInPhone';
 
 export async function storageWith(...configs: BarConfig[]) {
   const storage = new MemoryStorage();
@@ -22,7 +23,9 @@ export async function launch(storage: MemoryStorage, addresses: number[] = []) {
   const bar = new SimulatedBar(clock, addresses);
   const link = new SimulatedLink(clock, bar);
   const feedback = recordedFeedback();
+  const phone = standInPhone(clock);
   const store = createAppStore({
+    ...phone,
     link,
     radio: createSimulatedRadio(bar),
     storage,
@@ -31,6 +34,7 @@ export async function launch(storage: MemoryStorage, addresses: number[] = []) {
   });
   await store.dispatch(loadBars());
   return {
+    ...phone,
     clock,
     bar,
     link,
