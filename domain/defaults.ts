@@ -7,11 +7,14 @@ export const DEFAULT_BAR = {
   responsiveness: 'normal',
   cutHeightMm: 1000,
   tearHeightMm: 1100,
+  forksTogether: false,
+  pattern: null,
 } as const satisfies Partial<Bar>;
 
 export const DEFAULT_MODULE = {
   label: '',
   enabled: true,
+  offByHand: false,
   initialHeightTireMm: 300,
   initialHeightKnifeMm: 250,
   lastSeenAt: null,

@@ -35,6 +35,22 @@ const shortText = (label: string) =>
 const id = z.string().min(1);
 const moment = z.iso.datetime();
 
+export const PATTERN_MAX_BLOCKS = 12;
+
+/** How the field is planted, counted in modules. */
+export const patternSchema = z.object({
+  /** The width of each block: female, male, female, male and so on. They repeat without end. */
+  blocks: z
+    .array(numberWithin({ ...LIMITS.moduleCount, label: 'Each block of a pattern' }))
+    .max(PATTERN_MAX_BLOCKS, `A pattern can have ${PATTERN_MAX_BLOCKS} blocks at most`)
+    .refine(
+      (blocks) => blocks.length > 0 && blocks.length % 2 === 0,
+      'A pattern needs a male block after each female block, as in 4:1',
+    ),
+  shift: z.int(),
+  mirrored: z.boolean(),
+});
+
 export const barSchema = z
   .object({
     id,
@@ -47,6 +63,9 @@ export const barSchema = z
     responsiveness: z.enum(LEVELS),
     cutHeightMm: numberWithin(LIMITS.cutHeightMm),
     tearHeightMm: numberWithin(LIMITS.tearHeightMm),
+    /** "Both" on Control: the cutting and tearing heights move together. */
+    forksTogether: z.boolean(),
+    pattern: patternSchema.nullable(),
     lastUsedAt: moment.nullable(),
     createdAt: moment,
   })
@@ -61,6 +80,8 @@ export const moduleSchema = z.object({
   label: shortText('Label'),
   address: numberWithin(LIMITS.address),
   enabled: z.boolean(),
+  /** The driver switched it off, so a planting pattern does not switch it on. */
+  offByHand: z.boolean(),
   initialHeightTireMm: numberWithin(LIMITS.initialHeightTireMm),
   initialHeightKnifeMm: numberWithin(LIMITS.initialHeightKnifeMm),
   lastSeenAt: moment.nullable(),
@@ -116,6 +137,7 @@ export const barConfigSchema = z
 export type BarConfig = z.infer<typeof barConfigSchema>;
 export type Bar = BarConfig['bar'];
 export type BarModule = z.infer<typeof moduleSchema>;
+export type Pattern = z.infer<typeof patternSchema>;
 export type Profiles = BarConfig['profiles'];
 export type Timings = BarConfig['timings'];
 export type Assignments = BarConfig['assignments'];
