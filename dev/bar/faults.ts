@@ -1,3 +1,5 @@
+import type { LinkFailure } from '@/link/barLink';
+
 export type Faults = {
   /** Commands are neither carried out nor answered. */
   ignoreCommands: boolean;
@@ -10,11 +12,19 @@ export type Faults = {
   stopPong: boolean;
   silentAddresses: number[];
   withholdFoldReport: boolean;
+  /** The controller neither hears nor speaks, while the radio stays up. */
+  hung: boolean;
+  /** Every line that it sends is in some other protocol. */
+  unknownWords: boolean;
   refuseToConnect: boolean;
+  /** A bar in reach fails to connect in this way. */
+  connectFailure: LinkFailure | null;
   outOfRange: boolean;
   bluetoothOff: boolean;
   locationOff: boolean;
   permissionDenied: boolean;
+  noBluetooth: boolean;
+  scanThrottled: boolean;
 };
 
 export const NO_FAULTS: Faults = {
@@ -25,9 +35,14 @@ export const NO_FAULTS: Faults = {
   stopPong: false,
   silentAddresses: [],
   withholdFoldReport: false,
+  hung: false,
+  unknownWords: false,
   refuseToConnect: false,
+  connectFailure: null,
   outOfRange: false,
   bluetoothOff: false,
   locationOff: false,
   permissionDenied: false,
+  noBluetooth: false,
+  scanThrottled: false,
 };

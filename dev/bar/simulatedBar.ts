@@ -1,54 +1,72 @@
-import { type Clock, Timer } from '@/link/clock';
+import { type Cancel, type Clock, Timer } from '@/link/clock';
 import { Listeners } from '@/link/listeners';
 
+import { parseLeniently, parseStrictly, splitNumber } from './commandParser';
 import { type Faults, NO_FAULTS } from './faults';
+import { Mechanics } from './mechanics';
+import { ReceiveBuffer } from './receiveBuffer';
+import { spell } from './spellings';
+import { SPEC_TRAITS, type Traits } from './traits';
 
-const REPORT_ROUND_MS = 1000;
-const FOLD_STEPS = 2;
-/** With no PING for this long, the bar switches itself off. */
-const WATCHDOG_MS = 8000;
+const encoder = new TextEncoder();
 
-const between = (min: number, max: number) => (value: string) =>
-  /^\d+$/.test(value) && Number(value) >= min && Number(value) <= max;
+/** A module's address, for its STAT, or the wings. */
+type Report = number | 'fold';
 
-// The firmware's own reading of the protocol. It shares nothing with the app's, so that a wrong
-// frame is refused here instead of agreed on.
-const ACCEPTED: [RegExp, (value: string) => boolean][] = [
-  [/^(PWR;ALL|EN;\d+)$/, between(0, 1)],
-  [/^MODE;ALL$/, (value) => value === 'T' || value === 'K'],
-  [/^H0;\d+$/, between(0, 800)],
-  [/^RS;[DA]$/, between(10, 100)],
-  [/^(RS;R|TM;[CTDAF])$/, between(0, 10_000)],
-  [/^FN;[FUPH]$/, between(1, 32)],
-  [/^FH;[CT]$/, between(600, 2200)],
-];
-
-/** A bar's controller and mechanics, with no radio: frames go in by `receive` and out by `output`. */
+/** A bar's microcontroller, with no radio. It works through its buffer one line at a time. */
 export class SimulatedBar {
-  /** What the bar holds, by key and target: `held['H0;3']` is `'420'`. */
-  readonly held: Record<string, string> = { 'PWR;ALL': '0' };
+  readonly buffer = new ReceiveBuffer();
+  /** Each line that it sends, in its own spelling. */
   readonly output = new Listeners<string>();
+  /** The same lines as they go on the wire, with their line ending. */
+  readonly bytesOut = new Listeners<Uint8Array>();
+  /** Each command that has just taken effect, without its number. */
+  readonly carriedOut = new Listeners<string>();
   readonly faultChanges = new Listeners<Faults>();
+  readonly traitChanges = new Listeners<Traits>();
   faults = NO_FAULTS;
-  foldState = 'folded';
+  traits: Traits;
 
+  private readonly mechanics: Mechanics;
+  private readonly work: Timer;
   private readonly reporter: Timer;
-  private readonly hydraulics: Timer;
   private readonly watchdog: Timer;
+  private readonly boot: Timer;
+  private readonly finishingLate = new Set<Cancel>();
+  private readonly dueReports = new Set<Report>();
+  private lateCount = 0;
+  private phonePresent = false;
   private greeted = false;
 
   constructor(
     private readonly clock: Clock,
-    /** The modules that are plugged in. */
-    public addresses: number[] = [],
+    private pluggedIn: number[] = [],
+    traits: Partial<Traits> = {},
   ) {
+    this.traits = { ...SPEC_TRAITS, ...traits };
+    this.mechanics = new Mechanics(clock, () => this.report('fold'));
+    this.work = new Timer(clock);
     this.reporter = new Timer(clock);
-    this.hydraulics = new Timer(clock);
     this.watchdog = new Timer(clock);
+    this.boot = new Timer(clock);
+    this.output.add((line) => this.bytesOut.emit(encoder.encode(line + this.traits.lineEnding)));
+  }
+
+  /** What the bar holds, by key and target: `held['H0;3']` is `'420'`. */
+  get held(): Record<string, string> {
+    return this.mechanics.held;
   }
 
   get powered(): boolean {
-    return this.held['PWR;ALL'] === '1';
+    return this.mechanics.powered;
+  }
+
+  get foldState(): string {
+    return this.mechanics.foldState;
+  }
+
+  get addresses(): number[] {
+    return this.traits.ownAddresses ?? this.pluggedIn;
   }
 
   setFaults(change: Partial<Faults>): void {
@@ -56,93 +74,157 @@ export class SimulatedBar {
     this.faultChanges.emit(this.faults);
   }
 
+  setTraits(change: Partial<Traits>): void {
+    this.traits = { ...this.traits, ...change };
+    this.lateCount = 0;
+    this.traitChanges.emit(this.traits);
+  }
+
   plugIn(addresses: number[]): void {
-    this.addresses = addresses;
+    this.pluggedIn = addresses;
   }
 
   phoneConnected(): void {
+    this.phonePresent = true;
     this.greeted = false;
-    this.reportFrom(0);
+    if (!this.boot.running) this.pollFrom(0);
   }
 
   phoneLeft(): void {
+    this.phonePresent = false;
     this.reporter.stop();
   }
 
-  receive(frame: string): void {
-    if (frame === 'PING') return this.answerPing();
-    const [, sequence, command] = /^#(\d+) (.+)$/.exec(frame) ?? [];
-    if (!command) return;
+  /** Stops, forgets everything, and neither hears nor speaks for this long. The radio stays up. */
+  reboot(ms: number): void {
+    [this.work, this.reporter, this.watchdog].forEach((timer) => timer.stop());
+    this.finishingLate.forEach((cancel) => cancel());
+    [this.finishingLate, this.dueReports, this.buffer].forEach((memory) => memory.clear());
+    this.mechanics.stop();
+    this.mechanics.forget();
+    this.boot.start(ms, () => {
+      if (this.traits.bootText) this.output.emit(this.traits.bootText);
+      if (this.phonePresent) this.pollFrom(0);
+    });
+  }
 
+  receive(frame: string): void {
+    this.receiveBytes(`${frame}\n`);
+  }
+
+  receiveBytes(bytes: string): void {
+    if (this.boot.running || this.faults.hung) return;
+    this.buffer.write(bytes, this.traits.bufferBytes);
+    if (this.work.running) this.refuseWhileBusy();
+    else this.startNextLine();
+  }
+
+  private refuseWhileBusy(): void {
+    const { busyReason } = this.traits;
+    const { lines } = this.buffer;
+    if (busyReason === null || lines[0] === 'PING') return;
+    for (const line of lines.splice(1)) {
+      const numbered = splitNumber(line);
+      if (numbered) this.answer(numbered.sequence, busyReason);
+      else lines.push(line);
+    }
+  }
+
+  private startNextLine(): void {
+    const [line] = this.buffer.lines;
+    if (line === undefined || this.traits.reportsWaitFor !== 'emptyBuffer') this.sendDueReports();
+    if (line === undefined) return;
+
+    const finish = () => {
+      this.buffer.lines.shift();
+      this.handle(line);
+      this.startNextLine();
+    };
+    const workMs = line === 'PING' ? this.traits.pingMs : this.traits.commandMs;
+    if (workMs === 0) finish();
+    else this.work.start(workMs, finish);
+  }
+
+  private handle(line: string): void {
+    if (this.traits.echoes) this.output.emit(line);
+    if (line === 'PING') return this.answerPing();
+    const numbered = splitNumber(line);
+    if (!numbered) return;
+    const { sequence, command } = numbered;
+    if (this.traits.ignoredKeys.some((key) => command.startsWith(`SET;${key};`))) return;
+
+    const { finishLateMs, lateCommands } = this.traits;
+    const lateMs =
+      command.includes(lateCommands) && finishLateMs[this.lateCount++ % finishLateMs.length];
+    if (!lateMs) return this.execute(sequence, command);
+    const cancel = this.clock.after(lateMs, () => {
+      this.finishingLate.delete(cancel);
+      this.execute(sequence, command);
+    });
+    this.finishingLate.add(cancel);
+  }
+
+  private execute(sequence: number, command: string): void {
     const faults = command.includes(this.faults.onlyCommands) ? this.faults : NO_FAULTS;
     if (faults.ignoreCommands) return;
-    const refusal = faults.nakReason ?? this.execute(command);
-    if (refusal !== null) this.output.emit(`NAK;${sequence};${refusal}`);
-    else if (!faults.loseAcks) this.output.emit(`ACK;${sequence}`);
+
+    const parse = this.traits.lenientParser ? parseLeniently : parseStrictly;
+    const oldMode = this.held['MODE;ALL'];
+    const refusal = faults.nakReason ?? this.mechanics.carryOut(parse(command));
+    if (refusal !== null) return this.answer(sequence, refusal);
+
+    const modeChanged = this.held['MODE;ALL'] !== oldMode;
+    if (modeChanged && this.traits.modeForgetsHeights) this.mechanics.forget('H0');
+    this.carriedOut.emit(command);
+    if (!faults.loseAcks) this.answer(sequence, null);
   }
 
-  /** Returns the reason if the command is refused. */
-  private execute(command: string): string | null {
-    if (command === 'CMD;FOLD') return this.moveWings('folding', 'folded');
-    if (command === 'CMD;UNFOLD') return this.moveWings('unfolding', 'unfolded');
-
-    const [, setting = '', value = ''] = /^SET;(\w+;\w+);(\w+)$/.exec(command) ?? [];
-    const accepts = ACCEPTED.find(([pattern]) => pattern.test(setting))?.[1];
-    if (!accepts) return 'unknown command';
-    if (!accepts(value)) return 'out of range';
-    this.held[setting] = value;
-    if (!this.powered) this.stop();
-    return null;
-  }
-
-  private moveWings(moving: string, settled: string): string | null {
-    if (!this.powered) return 'power is off';
-    if (this.foldState === moving) return null;
-    const steps = this.foldState === settled ? 0 : FOLD_STEPS;
-    this.foldState = moving;
-    this.hydraulics.start(steps * Number(this.held['TM;F'] ?? 2000), () => {
-      this.foldState = settled;
-      this.reportFold();
-    });
-    return null;
-  }
-
-  private stop(): void {
-    this.held['PWR;ALL'] = '0';
-    if (this.hydraulics.running) this.foldState = 'unknown';
-    this.hydraulics.stop();
+  private answer(sequence: number, refusal: string | null): void {
+    const kept = this.traits.oneByteSequence ? sequence % 256 : sequence;
+    this.say(refusal === null ? `ACK;${kept}` : `NAK;${kept};${refusal}`);
   }
 
   private answerPing(): void {
-    this.watchdog.start(WATCHDOG_MS, () => this.stop());
+    this.watchdog.start(this.traits.watchdogMs, () => this.mechanics.stop());
     if (this.faults.stopPong) return;
-    this.output.emit('PONG');
-    this.output.emit(`VOLT;${this.powered ? '13.8' : '14.1'}`);
-    if (!this.greeted) this.reportFold();
+    this.say('PONG');
+    if (!this.traits.sendsExtras) return;
+    this.say(`VOLT;${this.powered ? '13.8' : '14.1'}`);
+    if (!this.greeted) this.report('fold');
     this.greeted = true;
   }
 
-  private reportFold(): void {
-    if (!this.faults.withholdFoldReport) this.output.emit(`FOLD;${this.foldState}`);
-  }
-
-  /** Polls the modules one after another, so that each reports once a second. */
-  private reportFrom(index: number): void {
-    this.reporter.start(REPORT_ROUND_MS / Math.max(1, this.addresses.length), () => {
-      const address = this.addresses[index];
-      this.reportFrom(index + 1 < this.addresses.length ? index + 1 : 0);
-      if (address === undefined || this.faults.silentAddresses.includes(address)) return;
-      this.output.emit(`STAT;${address};1;${this.heightOf(address)}`);
+  /** Polls the modules one after another, or all at once, so that each reports once a round. */
+  private pollFrom(index: number): void {
+    const { statEveryMs, statsInBurst } = this.traits;
+    const polls = statsInBurst ? 1 : Math.max(1, this.addresses.length);
+    this.reporter.start(statEveryMs / polls, () => {
+      const next = statsInBurst ? Infinity : index + 1;
+      const roundEnds = next >= this.addresses.length;
+      this.pollFrom(roundEnds ? 0 : next);
+      this.addresses.slice(index, next).forEach((address) => this.report(address));
+      if (roundEnds && this.traits.repeatsFoldReport) this.report('fold');
     });
   }
 
-  /** A working module follows a rolling crop; any other rests at its initial height. */
-  private heightOf(address: number): number {
-    const initial = Number(this.held[`H0;${address}`] ?? 300);
-    if (!this.powered || this.held[`EN;${address}`] === '0') return initial;
-    const seconds = this.clock.now() / 1000;
-    const crop =
-      45 * Math.sin(seconds / 2 + address * 0.9) + 20 * Math.sin(seconds + address * 2.3);
-    return Math.min(800, Math.max(0, initial + Math.round(crop / 5) * 5));
+  private report(report: Report): void {
+    this.dueReports.add(report);
+    if (!this.work.running || this.traits.reportsWaitFor === 'nothing') this.sendDueReports();
+  }
+
+  private sendDueReports(): void {
+    for (const report of this.dueReports) {
+      this.dueReports.delete(report);
+      if (report === 'fold') {
+        if (!this.faults.withholdFoldReport) this.say(`FOLD;${this.foldState}`);
+      } else if (!this.faults.silentAddresses.includes(report)) {
+        this.say(`STAT;${report};1;${this.mechanics.heightOf(report)}`);
+      }
+    }
+  }
+
+  private say(frame: string): void {
+    if (this.faults.hung) return;
+    this.output.emit(this.faults.unknownWords ? '+ERR=4' : spell(frame, this.traits.spellings));
   }
 }

@@ -6,6 +6,7 @@ import {
   type LinkFailure,
 } from '@/link/barLink';
 import { type Cancel, type Clock, Timer } from '@/link/clock';
+import { LineSplitter } from '@/link/lineSplitter';
 import { Listeners } from '@/link/listeners';
 import { ScanStream } from '@/link/scanStream';
 
@@ -13,6 +14,14 @@ import type { SimulatedBar } from './simulatedBar';
 import { radioStatus } from './simulatedRadio';
 
 export const SIMULATED_DEVICE = { id: 'C4:7F:21:0B:A2:01', name: 'BAR-7F21', rssi: -52 };
+
+/** Other devices that can be put in reach. Each leads to the same simulated bar. */
+export const OTHER_DEVICES = {
+  twin: { id: 'D8:3A:DD:41:9C:5E', name: SIMULATED_DEVICE.name, rssi: -71 },
+  /** It advertises no service, so only a scan for all devices finds it. */
+  unadvertised: { id: '00:15:83:F0:33:B7', name: 'BT05', rssi: -64 },
+};
+export type OtherDevice = keyof typeof OTHER_DEVICES;
 
 const FOUND_AFTER_MS = 600;
 const CONNECT_MS = 300;
@@ -28,8 +37,11 @@ export class SimulatedLink implements BarLink {
   readonly frames = new Listeners<string>();
   readonly states = new Listeners<BarLinkState>();
   connected = false;
+  otherDevices: OtherDevice[] = [];
 
   private readonly inTheAir = new Set<Cancel>();
+  private deviceId = SIMULATED_DEVICE.id;
+  private splitter = new LineSplitter();
   private scanning: ScanStream | undefined;
   private cancelConnect: Cancel | undefined;
   private linesLogged = 0;
@@ -38,24 +50,29 @@ export class SimulatedLink implements BarLink {
     private readonly clock: Clock,
     readonly bar: SimulatedBar,
   ) {
-    bar.output.add((frame) => this.carry('bar', frame, () => this.frames.emit(frame)));
-    bar.faultChanges.add((faults) => {
+    bar.output.add((line) => this.log('bar', line));
+    bar.bytesOut.add((bytes) =>
+      this.carry(() => this.splitter.push(bytes).forEach((frame) => this.frames.emit(frame))),
+    );
+    bar.faultChanges.add(() => {
       const failure = this.radioFailure();
       if (failure) this.scanning?.end(new LinkError(failure));
-      if (failure || faults.outOfRange) this.drop();
+      if (failure || !this.isInReach(this.deviceId)) this.drop();
     });
   }
 
-  scan(timeoutMs: number): AsyncIterableIterator<FoundDevice> {
+  scan(timeoutMs: number, { all = false } = {}): AsyncIterableIterator<FoundDevice> {
     this.scanning?.end();
     const timers = [
       this.clock.after(timeoutMs, () => stream.end()),
-      this.clock.after(FOUND_AFTER_MS, () => {
-        if (!this.bar.faults.outOfRange) stream.push(SIMULATED_DEVICE);
-      }),
+      this.clock.after(FOUND_AFTER_MS, () =>
+        this.devicesInReach()
+          .filter((device) => all || device !== OTHER_DEVICES.unadvertised)
+          .forEach((device) => stream.push(device)),
+      ),
     ];
     const stream: ScanStream = new ScanStream(() => timers.forEach((cancel) => cancel()));
-    const failure = this.radioFailure() ?? (this.bar.faults.locationOff ? 'locationOff' : null);
+    const failure = this.radioFailure() ?? this.scanFailure();
     if (failure) stream.end(new LinkError(failure));
     this.scanning = stream;
     return stream;
@@ -70,11 +87,13 @@ export class SimulatedLink implements BarLink {
         reject(new LinkError('cancelled'));
       };
       timer.start(CONNECT_MS, () => {
-        const { refuseToConnect, outOfRange } = this.bar.faults;
-        const reachable = deviceId === SIMULATED_DEVICE.id && !refuseToConnect && !outOfRange;
-        const failure = this.radioFailure() ?? (reachable ? null : 'unreachable');
+        const { refuseToConnect, connectFailure } = this.bar.faults;
+        const reachable = this.isInReach(deviceId) && !refuseToConnect;
+        const failure = this.radioFailure() ?? (reachable ? connectFailure : 'unreachable');
         if (failure) return reject(new LinkError(failure));
         this.connected = true;
+        this.deviceId = deviceId;
+        this.splitter = new LineSplitter();
         this.bar.phoneConnected();
         this.states.emit('connected');
         resolve();
@@ -84,7 +103,8 @@ export class SimulatedLink implements BarLink {
 
   async send(frame: string): Promise<void> {
     if (!this.connected) throw new LinkError('unreachable');
-    this.carry('app', frame, () => this.bar.receive(frame));
+    this.log('app', frame);
+    this.carry(() => this.bar.receive(frame));
   }
 
   onFrame(callback: (frame: string) => void) {
@@ -120,10 +140,29 @@ export class SimulatedLink implements BarLink {
     return status === 'ready' ? null : status;
   }
 
-  private carry(from: TrafficLine['from'], frame: string, arrive: () => void): void {
+  private scanFailure(): LinkFailure | null {
+    if (this.bar.faults.locationOff) return 'locationOff';
+    return this.bar.faults.scanThrottled ? 'scanThrottled' : null;
+  }
+
+  /** `outOfRange` takes only the bar's own device away, so that a scan can find just the others. */
+  private devicesInReach(): FoundDevice[] {
+    const others = this.otherDevices.map((name) => OTHER_DEVICES[name]);
+    return this.bar.faults.outOfRange ? others : [SIMULATED_DEVICE, ...others];
+  }
+
+  private isInReach(deviceId: string): boolean {
+    return this.devicesInReach().some(({ id }) => id === deviceId);
+  }
+
+  private log(from: TrafficLine['from'], frame: string): void {
     if (!this.connected) return;
     this.traffic.push({ id: this.linesLogged++, at: this.clock.now(), from, frame });
     if (this.traffic.length > TRAFFIC_KEPT) this.traffic.shift();
+  }
+
+  private carry(arrive: () => void): void {
+    if (!this.connected) return;
     const cancel = this.clock.after(ONE_WAY_MS, () => {
       this.inTheAir.delete(cancel);
       arrive();

@@ -3,7 +3,8 @@ import type { Radio, RadioStatus, SystemSetting } from '@/link/radio';
 import type { Faults } from './faults';
 import type { SimulatedBar } from './simulatedBar';
 
-export function radioStatus({ permissionDenied, bluetoothOff }: Faults): RadioStatus {
+export function radioStatus({ noBluetooth, permissionDenied, bluetoothOff }: Faults): RadioStatus {
+  if (noBluetooth) return 'unsupported';
   if (permissionDenied) return 'denied';
   return bluetoothOff ? 'bluetoothOff' : 'ready';
 }
