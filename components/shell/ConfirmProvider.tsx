@@ -48,7 +48,7 @@ function Prompt({ question, onAnswer }: { question: Question; onAnswer(agreed: b
   const decline = () => onAnswer(false);
   const body = (
     <View style={styles.stack}>
-      <AppText color={colors.soft} style={styles.text}>
+      <AppText color={colors.onSurfaceVariant} style={styles.text}>
         {text}
       </AppText>
       <Key
@@ -88,7 +88,7 @@ const styles = StyleSheet.create({
     maxWidth: 420,
     alignSelf: 'center',
     borderRadius: radii.sheet,
-    backgroundColor: colors.card,
+    backgroundColor: colors.surface,
   },
   stack: { gap: GAP },
   text: { marginBottom: GAP },

@@ -61,7 +61,7 @@ export function ModalSheet({ onClose, ...sheet }: SheetProps & { onClose(): void
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, backgroundColor: colors.scrim },
+  scrim: { flex: 1, backgroundColor: colors.backdrop },
   room: { flex: 1 },
-  foot: { ...readableColumn, backgroundColor: colors.card },
+  foot: { ...readableColumn, backgroundColor: colors.surface },
 });

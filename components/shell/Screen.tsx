@@ -49,7 +49,7 @@ export function Screen({
       </Header>
       {linked && !ownStatus && (
         <View style={styles.status}>
-          <Card flush>
+          <Card unpadded>
             <StatusRow />
           </Card>
         </View>

@@ -7,7 +7,7 @@ const OPTIONS = {
   animation: 'slide_from_right',
   // Only a swipe from the edge goes back: one across the screen is a slider, or a bump in the field.
   fullScreenGestureEnabled: false,
-  contentStyle: { backgroundColor: colors.field },
+  contentStyle: { backgroundColor: colors.background },
 } as const;
 
 export function SlidingStack() {

@@ -1,9 +1,10 @@
 import { type ReactNode, useMemo, useState } from 'react';
-import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
+import { Dimensions, type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
 import { unreachable } from '@/components/ui/unreachable';
 import { type FingerListener, StageContext, type StageServices } from '@/hooks/stage';
+import { WindowSizeContext } from '@/hooks/useWindowShape';
 import { noteTouch } from '@/utils/bounce';
 
 import { ConfirmProvider } from './ConfirmProvider';
@@ -14,6 +15,7 @@ function fingerLanded({ nativeEvent }: GestureResponderEvent) {
 
 /** Holds the screens, and above them the sheets and dialogs. */
 export function Stage({ children }: { children: ReactNode }) {
+  const [size, setSize] = useState<{ width: number; height: number }>(Dimensions.get('window'));
   const [covers, setCovers] = useState(0);
   const [listeners] = useState(() => new Set<FingerListener>());
   const services = useMemo(
@@ -37,14 +39,21 @@ export function Stage({ children }: { children: ReactNode }) {
 
   return (
     <StageContext value={services}>
-      <View style={styles.fill} onTouchStart={fingerLanded} onTouchEnd={fingerLifted}>
-        <Portal.Host>
-          <ConfirmProvider>
-            <View collapsable={false} style={styles.fill} {...(covers > 0 && unreachable)}>
-              {children}
-            </View>
-          </ConfirmProvider>
-        </Portal.Host>
+      <View
+        style={styles.fill}
+        onTouchStart={fingerLanded}
+        onTouchEnd={fingerLifted}
+        onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+      >
+        <WindowSizeContext value={size}>
+          <Portal.Host>
+            <ConfirmProvider>
+              <View collapsable={false} style={styles.fill} {...(covers > 0 && unreachable)}>
+                {children}
+              </View>
+            </ConfirmProvider>
+          </Portal.Host>
+        </WindowSizeContext>
       </View>
     </StageContext>
   );

@@ -19,7 +19,7 @@ export function SwitchOffKey({ style }: Pick<KeyProps, 'style'>) {
       tone={pending ? 'pending' : 'outline'}
       disabled={!possible}
       style={style}
-      eager
+      takesEveryTap
       onPress={stop}
     />
   );

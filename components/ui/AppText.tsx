@@ -1,20 +1,22 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { colors, MAX_TEXT_SCALE, SNUG_TEXT_SCALE, typography } from './theme';
+import { colors, MAX_TEXT_SCALE, SINGLE_LINE_TEXT_SCALE, typography } from './theme';
 
 type Props = TextProps & {
   variant?: keyof typeof typography;
   color?: string;
   centered?: boolean;
   /** Stays on one line, since wrapping would move a control. */
+  singleLine?: boolean;
   snug?: boolean;
 };
 
 export function AppText({
   variant = 'body',
-  color = colors.ink,
+  color = colors.onSurface,
   centered,
   snug,
+  singleLine = snug,
   style,
   ...rest
 }: Props) {
@@ -22,8 +24,8 @@ export function AppText({
   const mostScale = variant === 'body' ? undefined : MAX_TEXT_SCALE;
   return (
     <Text
-      numberOfLines={snug ? 1 : undefined}
-      maxFontSizeMultiplier={snug ? SNUG_TEXT_SCALE : mostScale}
+      numberOfLines={singleLine ? 1 : undefined}
+      maxFontSizeMultiplier={singleLine ? SINGLE_LINE_TEXT_SCALE : mostScale}
       style={[styles.figures, variants[variant], { color }, centered && styles.centered, style]}
       {...rest}
     />

@@ -3,14 +3,19 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { colors, PADDING, radii, shadows } from './theme';
 
-export function Card({ style, flush, ...rest }: ViewProps & { flush?: boolean }) {
-  return <View style={[styles.card, !flush && styles.padded, style]} {...rest} />;
+export function Card({
+  style,
+  flush,
+  unpadded = flush,
+  ...rest
+}: ViewProps & { flush?: boolean; unpadded?: boolean }) {
+  return <View style={[styles.card, !unpadded && styles.padded, style]} {...rest} />;
 }
 
 /** A card of rows, with a line between each two. */
 export function RowCard({ children }: Pick<ViewProps, 'children'>) {
   return (
-    <Card flush>
+    <Card unpadded>
       {Children.toArray(children).map((row, index) => (
         <Fragment key={index}>
           {index > 0 && <View style={styles.line} />}
@@ -22,7 +27,7 @@ export function RowCard({ children }: Pick<ViewProps, 'children'>) {
 }
 
 const styles = StyleSheet.create({
-  card: { backgroundColor: colors.card, borderRadius: radii.card, boxShadow: shadows.card },
+  card: { backgroundColor: colors.surface, borderRadius: radii.card, boxShadow: shadows.card },
   padded: { padding: PADDING, gap: PADDING },
-  line: { height: 1, marginHorizontal: PADDING, backgroundColor: colors.line },
+  line: { height: 1, marginHorizontal: PADDING, backgroundColor: colors.outlineVariant },
 });

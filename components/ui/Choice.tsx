@@ -22,7 +22,7 @@ export function Choice({ label, options, value, onChange }: Props) {
         prompt={label}
         selectedValue={value}
         onValueChange={(chosen) => onChange(chosen)}
-        dropdownIconColor={colors.ink}
+        dropdownIconColor={colors.onSurface}
         style={[inputLook.text, styles.picker]}
         itemStyle={styles.wheel}
       >
@@ -36,12 +36,12 @@ export function Choice({ label, options, value, onChange }: Props) {
 
 const styles = StyleSheet.create({
   box: { overflow: 'hidden', paddingRight: 8 },
-  picker: { borderWidth: 0, backgroundColor: colors.well },
+  picker: { borderWidth: 0, backgroundColor: colors.surfaceVariant },
   // iOS draws a wheel in place: this shows three of its rows.
   wheel: {
     height: 120,
-    color: colors.ink,
+    color: colors.onSurface,
     fontFamily: fonts.semibold,
-    fontSize: typography.key.fontSize,
+    fontSize: typography.button.fontSize,
   },
 });

@@ -15,6 +15,6 @@ export function Dock({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  dock: { backgroundColor: colors.chrome, boxShadow: shadows.card },
+  dock: { backgroundColor: colors.surface, boxShadow: shadows.card },
   keys: { ...readableColumn, flexDirection: 'row', gap: GAP, padding: GAP },
 });

@@ -44,7 +44,7 @@ export function Field({ ref, label, hint, range, error, pending, inputWidth, chi
 function Note({ text }: { text: string | undefined }) {
   if (!text) return null;
   return (
-    <AppText variant="caption" color={colors.soft}>
+    <AppText variant="caption" color={colors.onSurfaceVariant}>
       {text}
     </AppText>
   );
@@ -54,7 +54,7 @@ export function FieldError({ message }: { message: string | undefined }) {
   useAnnouncement(message);
   if (!message) return null;
   return (
-    <AppText role="alert" variant="tag" color={colors.alarm}>
+    <AppText role="alert" variant="tag" color={colors.error}>
       {message}
     </AppText>
   );
@@ -64,19 +64,23 @@ export const inputLook = StyleSheet.create({
   box: {
     borderWidth: 1.5,
     borderStyle: 'solid',
-    borderRadius: radii.key,
+    borderRadius: radii.button,
     borderColor: colors.outline,
-    backgroundColor: colors.well,
+    backgroundColor: colors.surfaceVariant,
   },
   text: {
     minHeight: targets.glove - 3,
     paddingHorizontal: 12,
     paddingVertical: 0,
-    color: colors.ink,
+    color: colors.onSurface,
     fontFamily: fonts.semibold,
-    fontSize: typography.key.fontSize,
+    fontSize: typography.button.fontSize,
   },
-  invalid: { borderStyle: 'solid', borderColor: colors.alarm, backgroundColor: colors.alarmTint },
+  invalid: {
+    borderStyle: 'solid',
+    borderColor: colors.error,
+    backgroundColor: colors.errorContainer,
+  },
 });
 
 const styles = StyleSheet.create({

@@ -29,7 +29,7 @@ export function Header({ title, subtitle, onBack, children }: Props) {
         <AppText role="heading" variant="title" numberOfLines={1}>
           {title}
         </AppText>
-        <AppText variant="caption" color={colors.soft} snug>
+        <AppText variant="caption" color={colors.onSurfaceVariant} singleLine>
           {subtitle}
         </AppText>
       </View>
@@ -45,7 +45,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 2,
     paddingHorizontal: 4,
-    backgroundColor: colors.chrome,
+    backgroundColor: colors.surface,
     boxShadow: shadows.card,
   },
   mark: { width: 42, height: 42, margin: 3 },

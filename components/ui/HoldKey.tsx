@@ -55,5 +55,5 @@ export function HoldKey({ onHeld, style, ...key }: Props) {
 
 const styles = StyleSheet.create({
   key: { overflow: 'hidden' },
-  fill: { backgroundColor: colors.goFill, transformOrigin: 'left' },
+  fill: { backgroundColor: colors.secondaryContainer, transformOrigin: 'left' },
 });

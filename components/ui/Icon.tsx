@@ -8,6 +8,6 @@ export const iconFont = MaterialCommunityIcons.font;
 
 type Props = { name: IconName; size?: number; color?: string };
 
-export function Icon({ name, size = 24, color = colors.ink }: Props) {
+export function Icon({ name, size = 24, color = colors.onSurface }: Props) {
   return <MaterialCommunityIcons aria-hidden name={name} size={size} color={color} />;
 }

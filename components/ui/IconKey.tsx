@@ -25,7 +25,7 @@ const styles = StyleSheet.create({
     height: targets.least,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radii.key,
+    borderRadius: radii.button,
   },
   disabled: { opacity: DISABLED_OPACITY },
 });

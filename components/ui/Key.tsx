@@ -16,12 +16,12 @@ export type KeyProps = TouchProps & {
 };
 
 const INK = {
-  primary: colors.card,
-  outline: colors.ink,
-  grey: colors.ink,
-  resting: colors.soft,
+  primary: colors.onPrimary,
+  outline: colors.onSurface,
+  grey: colors.onSurface,
+  resting: colors.onSurfaceVariant,
   pending: colors.pending,
-  danger: colors.card,
+  danger: colors.onError,
 };
 
 export function Key({
@@ -48,11 +48,11 @@ export function Key({
       {icon && <Icon name={icon} color={ink} size={label && !caption ? 22 : 28} />}
       {label !== undefined && (
         <View style={styles.words}>
-          <AppText snug variant="key" color={ink} centered={!icon}>
+          <AppText singleLine variant="button" color={ink} centered={!icon}>
             {label}
           </AppText>
           {caption !== undefined && (
-            <AppText snug variant="caption" color={ink} centered={!icon}>
+            <AppText singleLine variant="caption" color={ink} centered={!icon}>
               {caption}
             </AppText>
           )}
@@ -63,12 +63,12 @@ export function Key({
 }
 
 const tones = StyleSheet.create({
-  primary: { backgroundColor: colors.go, borderColor: colors.go },
-  outline: { backgroundColor: colors.card, borderColor: colors.outline },
-  grey: { backgroundColor: colors.key, borderColor: colors.key },
-  resting: { backgroundColor: colors.resting, borderColor: colors.resting },
+  primary: { backgroundColor: colors.primary, borderColor: colors.primary },
+  outline: { backgroundColor: colors.surface, borderColor: colors.outline },
+  grey: { backgroundColor: colors.surfaceDisabled, borderColor: colors.surfaceDisabled },
+  resting: { backgroundColor: colors.surfaceDisabled, borderColor: colors.surfaceDisabled },
   pending: pendingLook,
-  danger: { backgroundColor: colors.alarm, borderColor: colors.alarm },
+  danger: { backgroundColor: colors.error, borderColor: colors.error },
 });
 
 const styles = StyleSheet.create({
@@ -80,7 +80,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: GAP,
     paddingHorizontal: 12,
-    borderRadius: radii.key,
+    borderRadius: radii.button,
     borderWidth: 1.5,
     borderStyle: 'solid',
   },

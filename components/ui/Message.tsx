@@ -40,7 +40,7 @@ export function Message({ title, text, icon, tone = 'go', picture, bare, childre
         <AppText role="heading" variant={picture ? 'readout' : 'title'} centered>
           {title}
         </AppText>
-        <AppText color={colors.soft} centered>
+        <AppText color={colors.onSurfaceVariant} centered>
           {text}
         </AppText>
       </View>

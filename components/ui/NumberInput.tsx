@@ -58,7 +58,7 @@ export function NumberInput({
       {unit !== '' && (
         <AppText
           variant="caption"
-          color={colors.soft}
+          color={colors.onSurfaceVariant}
           maxFontSizeMultiplier={1}
           style={look === 'hero' ? styles.heroUnit : styles.unit}
         >
@@ -78,7 +78,7 @@ const sizes = StyleSheet.create({
 
 const styles = StyleSheet.create({
   box: { flexDirection: 'row', alignItems: 'center', gap: 2, paddingHorizontal: 10 },
-  bare: { paddingHorizontal: 1, backgroundColor: colors.card, borderColor: colors.card },
+  bare: { paddingHorizontal: 1, backgroundColor: colors.surface, borderColor: colors.surface },
   input: {
     flexGrow: 1,
     flexShrink: 1,
@@ -90,7 +90,7 @@ const styles = StyleSheet.create({
   },
   centered: { textAlign: 'center' },
   pending: { color: colors.pending },
-  disabled: { color: colors.soft },
+  disabled: { color: colors.onSurfaceVariant },
   unit: { flexGrow: 1, paddingTop: 7 },
   heroUnit: { flexGrow: 1, paddingTop: 26, fontSize: typography.row.fontSize },
 });

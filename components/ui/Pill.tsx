@@ -11,14 +11,14 @@ export type PillProps = {
   slim?: boolean;
 };
 
-const TONES = { ...tints, alarm: { ground: colors.alarm, ink: colors.card } };
+const TONES = { ...tints, alarm: { ground: colors.error, ink: colors.onError } };
 
 export function Pill({ label, tone, icon, slim }: PillProps) {
   const { ground, ink } = TONES[tone];
   return (
     <View style={[styles.pill, slim && styles.slim, { backgroundColor: ground }]}>
       {icon && <Icon name={icon} size={16} color={ink} />}
-      <AppText snug variant="tag" color={ink}>
+      <AppText singleLine variant="tag" color={ink}>
         {label}
       </AppText>
     </View>

@@ -18,7 +18,7 @@ export function Progress({ label, done, total, caption }: Props) {
       >
         <View style={[styles.fill, { width: `${(100 * done) / total}%` }]} />
       </View>
-      <AppText variant="caption" color={colors.soft} centered>
+      <AppText variant="caption" color={colors.onSurfaceVariant} centered>
         {caption}
       </AppText>
     </View>
@@ -27,6 +27,6 @@ export function Progress({ label, done, total, caption }: Props) {
 
 const styles = StyleSheet.create({
   block: { gap: 6 },
-  track: { height: 8, borderRadius: radii.round, backgroundColor: colors.line },
-  fill: { height: '100%', borderRadius: radii.round, backgroundColor: colors.go },
+  track: { height: 8, borderRadius: radii.round, backgroundColor: colors.outlineVariant },
+  fill: { height: '100%', borderRadius: radii.round, backgroundColor: colors.primary },
 });

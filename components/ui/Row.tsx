@@ -33,11 +33,11 @@ export function Row({
       {badge !== undefined && (
         <View style={styles.badge}>
           {typeof badge === 'number' ? (
-            <AppText variant="title" color={colors.go}>
+            <AppText variant="title" color={colors.primary}>
               {badge}
             </AppText>
           ) : (
-            <Icon name={badge} color={colors.go} />
+            <Icon name={badge} color={colors.primary} />
           )}
         </View>
       )}
@@ -46,13 +46,13 @@ export function Row({
           {title}
         </AppText>
         {details.map((line) => (
-          <AppText key={line} variant="caption" color={colors.soft} style={styles.line}>
+          <AppText key={line} variant="caption" color={colors.onSurfaceVariant} style={styles.line}>
             {line}
           </AppText>
         ))}
         {pendingCount > 0 && <PendingMark count={pendingCount} />}
       </View>
-      {children ?? (onPress && <Icon name="chevron-right" color={colors.soft} />)}
+      {children ?? (onPress && <Icon name="chevron-right" color={colors.onSurfaceVariant} />)}
     </>
   );
   if (!onPress) return <View style={[styles.row, style]}>{content}</View>;
@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.card,
-    backgroundColor: colors.goTint,
+    backgroundColor: colors.primaryContainer,
   },
   words: { flex: 1, alignItems: 'flex-start' },
   line: { maxWidth: '100%' },

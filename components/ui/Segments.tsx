@@ -8,7 +8,7 @@ import { AppText } from './AppText';
 import {
   colors,
   DISABLED_OPACITY,
-  SNUG_TEXT_SCALE,
+  SINGLE_LINE_TEXT_SCALE,
   pendingLook,
   radii,
   targets,
@@ -34,7 +34,7 @@ export function Segments<Value extends string>({
   disabled,
   onChoose,
 }: Props<Value>) {
-  const chosenInk = pending ? colors.pending : colors.card;
+  const chosenInk = pending ? colors.pending : colors.onPrimary;
   return (
     <View
       role="group"
@@ -42,7 +42,7 @@ export function Segments<Value extends string>({
       aria-busy={pending}
       style={{ flex: options.length }}
     >
-      <AppText snug variant="caption" color={colors.soft} style={styles.caption}>
+      <AppText singleLine variant="caption" color={colors.onSurfaceVariant} style={styles.caption}>
         {label}
       </AppText>
       <SegmentedButtons
@@ -56,9 +56,9 @@ export function Segments<Value extends string>({
           value: option,
           label: labels[option],
           disabled,
-          labelMaxFontSizeMultiplier: SNUG_TEXT_SCALE,
+          labelMaxFontSizeMultiplier: SINGLE_LINE_TEXT_SCALE,
           style: [styles.segment, option === value && (pending ? pendingLook : styles.chosen)],
-          labelStyle: [styles.label, { color: option === value ? chosenInk : colors.ink }],
+          labelStyle: [styles.label, { color: option === value ? chosenInk : colors.onSurface }],
         }))}
       />
     </View>
@@ -70,22 +70,22 @@ const PAPER_PADDING = { vertical: 9, horizontal: 16 };
 
 const styles = StyleSheet.create({
   caption: { paddingLeft: 4, paddingBottom: 2 },
-  track: { borderRadius: radii.key, backgroundColor: colors.well },
+  track: { borderRadius: radii.button, backgroundColor: colors.surfaceVariant },
   disabled: { opacity: DISABLED_OPACITY },
   segment: {
     minWidth: targets.glove,
     borderWidth: 1,
     borderStyle: 'solid',
     borderEndWidth: 1,
-    borderColor: colors.well,
+    borderColor: colors.surfaceVariant,
     // Paper squares the inner corners, some by the shorthand and some one by one.
-    borderRadius: radii.key,
-    borderTopLeftRadius: radii.key,
-    borderTopRightRadius: radii.key,
-    borderBottomLeftRadius: radii.key,
-    borderBottomRightRadius: radii.key,
+    borderRadius: radii.button,
+    borderTopLeftRadius: radii.button,
+    borderTopRightRadius: radii.button,
+    borderBottomLeftRadius: radii.button,
+    borderBottomRightRadius: radii.button,
   },
-  chosen: { backgroundColor: colors.go, borderColor: colors.go },
+  chosen: { backgroundColor: colors.primary, borderColor: colors.primary },
   label: {
     ...typography.row,
     maxWidth: 200,

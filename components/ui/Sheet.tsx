@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
     inset: 0,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
-    backgroundColor: colors.card,
+    backgroundColor: colors.surface,
     boxShadow: shadows.floating,
     pointerEvents: 'none',
   },

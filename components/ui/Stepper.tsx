@@ -55,7 +55,7 @@ const StepKey = memo(function StepKey({
       tone={direction > 0 ? 'primary' : 'grey'}
       style={large && styles.large}
       disabled={disabled}
-      eager
+      takesEveryTap
       onPressIn={() => {
         repeated.current = false;
         press();

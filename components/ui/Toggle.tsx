@@ -15,9 +15,9 @@ type Props = {
 
 /** The area around the switch takes the touch and the focus, since a glove would miss the switch. */
 export function Toggle({ label, value, pending, disabled, onChange }: Props) {
-  const settledTrack = value ? colors.go : colors.outline;
-  const track = pending ? colors.pendingTint : settledTrack;
-  const thumb = pending ? colors.pendingLine : colors.card;
+  const settledTrack = value ? colors.primary : colors.outline;
+  const track = pending ? colors.pendingContainer : settledTrack;
+  const thumb = pending ? colors.pendingOutline : colors.onPrimary;
   return (
     <Touch
       role="switch"
@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
     minHeight: targets.least,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radii.key,
+    borderRadius: radii.button,
   },
   track: {
     padding: 2,

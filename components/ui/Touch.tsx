@@ -28,6 +28,7 @@ export type TouchProps = Labelling & {
   children?: ReactNode;
   disabled?: boolean;
   /** Also takes a tap that looks like a bounce. */
+  takesEveryTap?: boolean;
   eager?: boolean;
   style?: StyleProp<ViewStyle>;
   onPress?(): void;
@@ -43,6 +44,7 @@ export function Touch({
   children,
   style,
   eager,
+  takesEveryTap = eager,
   onPress,
   onPressIn,
   role = 'button',
@@ -53,7 +55,7 @@ export function Touch({
       role={role}
       style={({ pressed }) => [style, pressed && styles.pressed]}
       pressRetentionOffset={SLIDE_ALLOWANCE}
-      onPress={eager || !onPress ? onPress : unlessBounced(onPress)}
+      onPress={takesEveryTap || !onPress ? onPress : unlessBounced(onPress)}
       onPressIn={() => {
         vibrateTap();
         onPressIn?.();

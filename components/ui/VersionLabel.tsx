@@ -18,6 +18,6 @@ const styles = StyleSheet.create({
     paddingVertical: 2,
     borderRadius: 6,
     overflow: 'hidden',
-    backgroundColor: colors.chrome,
+    backgroundColor: colors.surface,
   },
 });

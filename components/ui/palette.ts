@@ -1,31 +1,65 @@
-// Light only: the screen is read in full sun. Text pairs keep a contrast of 4.5:1, readouts 7:1.
-export const colors = {
-  ink: '#1B2416',
-  soft: '#4D5747',
-  placeholder: '#677061',
-  go: '#38620F',
-  goTint: '#E6F1D8',
-  present: '#4C8A1A',
-  goFill: '#B9D894',
-  goDeep: '#102A0C',
-  pending: '#5F4200',
-  pendingTint: '#FFF3D1',
-  pendingLine: '#B07F00',
-  alarm: '#B3261A',
-  alarmTint: '#FDE7E3',
-  card: '#FFFFFF',
-  chrome: '#FDFEFC',
-  well: '#F1F4EC',
-  resting: '#E8EBE4',
-  key: '#E2E6DC',
-  line: '#D9DFD2',
+// The theme's colours by role. There is a light theme only, since the screen is read in full sun.
+// Text keeps a contrast of 4.5:1 with its ground, and readouts 7:1.
+const roles = {
+  // Material's roles, which Paper's components read.
+  primary: '#38620F',
+  onPrimary: '#FFFFFF',
+  primaryContainer: '#E6F1D8',
+  onPrimaryContainer: '#38620F',
+  secondaryContainer: '#CFE5B2',
+  onSecondaryContainer: '#1F3A05',
+  error: '#B3261A',
+  onError: '#FFFFFF',
+  errorContainer: '#FDE7E3',
+  onErrorContainer: '#B3261A',
+  background: '#C5DBA4',
+  surface: '#FFFFFF',
+  onSurface: '#1B2416',
+  surfaceVariant: '#F1F4EC',
+  onSurfaceVariant: '#4D5747',
+  surfaceDisabled: '#E8EBE4',
+  // A disabled button often says why it is disabled, so its text stays readable.
+  onSurfaceDisabled: '#5C6556',
+  inverseSurface: '#102A0C',
+  inverseOnSurface: '#FFFFFF',
   outline: '#737C6D',
-  scrim: 'rgba(27, 36, 22, 0.5)',
-  pressed: 'rgba(27, 36, 22, 0.16)',
+  outlineVariant: '#D9DFD2',
+  backdrop: 'rgba(27, 36, 22, 0.5)',
 
-  // Artwork only.
+  // Our own roles. "Pending" is whatever the bar has not confirmed.
+  pending: '#5F4200',
+  pendingContainer: '#FFF3D1',
+  pendingOutline: '#B07F00',
+  present: '#4C8A1A',
+  placeholder: '#677061',
+  ripple: 'rgba(27, 36, 22, 0.24)',
+
+  // For drawings only.
   leaf: '#6A9F35',
   tassel: '#E0A21B',
   idle: '#9AA394',
-  field: '#C5DBA4',
+} as const;
+
+export const colors = {
+  ...roles,
+  // Earlier names, until their last users have moved.
+  ink: roles.onSurface,
+  soft: roles.onSurfaceVariant,
+  go: roles.primary,
+  goTint: roles.primaryContainer,
+  goFill: roles.secondaryContainer,
+  goDeep: roles.inverseSurface,
+  pendingTint: roles.pendingContainer,
+  pendingLine: roles.pendingOutline,
+  alarm: roles.error,
+  alarmTint: roles.errorContainer,
+  card: roles.surface,
+  chrome: roles.surface,
+  well: roles.surfaceVariant,
+  resting: roles.surfaceDisabled,
+  key: roles.surfaceDisabled,
+  line: roles.outlineVariant,
+  scrim: roles.backdrop,
+  pressed: roles.ripple,
+  field: roles.background,
 } as const;

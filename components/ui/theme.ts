@@ -1,9 +1,7 @@
 // Paper's Babel plugin does not know `MD3LightTheme`, and would bundle all of Paper for it.
 import { configureFonts, DefaultTheme } from 'react-native-paper';
 
-import { colors } from './palette';
-
-export { colors };
+import { colors as palette } from './palette';
 
 export const fonts = {
   medium: 'Barlow_500Medium',
@@ -23,6 +21,7 @@ export const typography = {
   label: { fontFamily: fonts.semibold, fontSize: 16, lineHeight: 19 },
   body: { fontFamily: fonts.medium, fontSize: 17, lineHeight: 22 },
   row: { fontFamily: fonts.semibold, fontSize: 17, lineHeight: 21 },
+  button: { fontFamily: fonts.bold, fontSize: 18, lineHeight: 22 },
   key: { fontFamily: fonts.bold, fontSize: 18, lineHeight: 22 },
   title: { fontFamily: fonts.bold, fontSize: 21, lineHeight: 25 },
   readout: { fontFamily: fonts.bold, fontSize: 28, lineHeight: 34 },
@@ -32,14 +31,28 @@ export const typography = {
 /** The type is large already, and Control has to fit one screen. */
 export const MAX_TEXT_SCALE = 1.3;
 /** For a line whose room is fixed. */
-export const SNUG_TEXT_SCALE = 1.1;
-export const radii = { card: 10, key: 8, toast: 12, sheet: 20, round: 999 } as const;
+export const SINGLE_LINE_TEXT_SCALE = 1.1;
+export const SNUG_TEXT_SCALE = SINGLE_LINE_TEXT_SCALE;
+export const radii = { card: 10, button: 8, key: 8, toast: 12, sheet: 20, round: 999 } as const;
 export const GAP = 8;
 export const PADDING = 14;
 /** `glove` is for what is pressed while driving. */
 export const targets = { least: 48, glove: 56 } as const;
 export const READABLE_WIDTH = 600;
 export const DISABLED_OPACITY = 0.45;
+
+export const paperTheme = {
+  ...DefaultTheme,
+  // Paper multiplies it by 5 for buttons and segments.
+  roundness: radii.button / 5,
+  fonts: configureFonts({
+    config: { fontFamily: fonts.semibold, fontWeight: 'normal', letterSpacing: 0 },
+  }),
+  colors: { ...DefaultTheme.colors, ...palette },
+};
+
+/** There is one theme, so style sheets can read its colours without a hook. */
+export const { colors } = paperTheme;
 
 export const shadows = {
   card: '0 1px 4px rgba(27, 36, 22, 0.22)',
@@ -53,9 +66,9 @@ export const readableColumn = {
 } as const;
 
 export const tints = {
-  go: { ground: colors.goTint, ink: colors.go },
-  pending: { ground: colors.pendingTint, ink: colors.pending },
-  alarm: { ground: colors.alarmTint, ink: colors.alarm },
+  go: { ground: colors.primaryContainer, ink: colors.primary },
+  pending: { ground: colors.pendingContainer, ink: colors.pending },
+  alarm: { ground: colors.errorContainer, ink: colors.error },
 } as const;
 
 /**
@@ -63,29 +76,7 @@ export const tints = {
  * Android keeps the dashes.
  */
 export const pendingLook = {
-  backgroundColor: colors.pendingTint,
-  borderColor: colors.pendingLine,
+  backgroundColor: colors.pendingContainer,
+  borderColor: colors.pendingOutline,
   borderStyle: 'dashed',
 } as const;
-
-export const paperTheme: typeof DefaultTheme = {
-  ...DefaultTheme,
-  // Paper multiplies it by 5 for buttons and segments.
-  roundness: radii.key / 5,
-  fonts: configureFonts({
-    config: { fontFamily: fonts.semibold, fontWeight: 'normal', letterSpacing: 0 },
-  }),
-  colors: {
-    ...DefaultTheme.colors,
-    primary: colors.go,
-    secondaryContainer: colors.go,
-    onSecondaryContainer: colors.card,
-    surface: colors.card,
-    surfaceVariant: colors.line,
-    onSurface: colors.ink,
-    onSurfaceVariant: colors.soft,
-    outline: colors.outline,
-    error: colors.alarm,
-    backdrop: colors.scrim,
-  },
-};
