@@ -34,7 +34,7 @@ function ReconnectKey({ style }: Props) {
 function ResendKey({ style }: Props) {
   const dispatch = useAppDispatch();
   const count = useAppSelector(
-    ({ live: { settings } }) => settings.failed.length + settings.doubtful.length,
+    ({ live: { settings } }) => settings.failed.length + settings.inDoubt.length,
   );
   const caption = `${countOf(count, 'setting')} not confirmed`;
   return (
