@@ -26,7 +26,7 @@ export function BarDrawing({ dimmed, style, renderModule, ...shape }: Props) {
     () => size && layOutBar({ moduleCount, foldingType, foldState }, size),
     [moduleCount, foldingType, foldState, size],
   );
-  const beam = dimmed ? colors.outline : colors.ink;
+  const beam = dimmed ? colors.outline : colors.onSurface;
   return (
     // A screen that is covered reports no size, and is drawn the same when it shows again.
     <View
@@ -43,7 +43,7 @@ export function BarDrawing({ dimmed, style, renderModule, ...shape }: Props) {
             <Path
               key={side}
               d={line(wing)}
-              stroke={isMoving(foldState) ? colors.pendingLine : beam}
+              stroke={isMoving(foldState) ? colors.pendingOutline : beam}
               strokeWidth={8}
               {...(foldState === 'unknown'
                 ? { strokeDasharray: '9 4' }
@@ -58,7 +58,7 @@ export function BarDrawing({ dimmed, style, renderModule, ...shape }: Props) {
               r={4.5}
               stroke={beam}
               strokeWidth={2}
-              fill={foldingType === 'manual' ? colors.tassel : colors.card}
+              fill={foldingType === 'manual' ? colors.tassel : colors.surface}
             />
           ))}
         </Svg>
@@ -80,8 +80,8 @@ const Crop = memo(function Crop({ places, size, dimmed }: CropProps) {
           fill="none"
           strokeLinecap="round"
         >
-          <Path d={LEAVES} stroke={dimmed ? colors.line : colors.leaf} strokeWidth={2.5} />
-          <Path d={TASSEL} stroke={dimmed ? colors.line : colors.tassel} strokeWidth={2} />
+          <Path d={LEAVES} stroke={dimmed ? colors.outlineVariant : colors.leaf} strokeWidth={2.5} />
+          <Path d={TASSEL} stroke={dimmed ? colors.outlineVariant : colors.tassel} strokeWidth={2} />
         </G>
       ))}
     </Svg>

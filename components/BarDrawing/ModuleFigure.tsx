@@ -20,7 +20,7 @@ const TOOLS = {
   knife: 'M0 0L-12 -3L-9 2.5ZM0 0L12 -3L9 2.5Z',
 };
 
-export function ModuleFigure({ x, y, scale, reach, mode, heightMm, color = colors.go }: Props) {
+export function ModuleFigure({ x, y, scale, reach, mode, heightMm, color = colors.primary }: Props) {
   const raised =
     heightMm === null ? 0.5 : Math.min(1, Math.max(0, heightMm / LIMITS.initialHeightTireMm.max));
   const highest = CYLINDER_LENGTH + SHORTEST_ROD;

@@ -31,7 +31,7 @@ export const ControlPanel = memo(function ControlPanel({ barId }: { barId: strin
 
   const overview = (
     <Card
-      flush
+      unpadded
       style={[
         styles.overview,
         (roomy || tablet) && styles.roomyOverview,

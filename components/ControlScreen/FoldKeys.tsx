@@ -35,7 +35,7 @@ export function FoldKeys({ barId }: { barId: string }) {
         />
       ))}
       {hint && (
-        <AppText variant="tag" snug centered style={styles.hint}>
+        <AppText variant="tag" singleLine centered style={styles.hint}>
           {hint}
         </AppText>
       )}
@@ -53,8 +53,8 @@ const styles = StyleSheet.create({
     bottom: 0,
     paddingVertical: 4,
     overflow: 'hidden',
-    borderRadius: radii.key,
-    backgroundColor: colors.line,
+    borderRadius: radii.button,
+    backgroundColor: colors.outlineVariant,
     pointerEvents: 'none',
   },
 });

@@ -51,7 +51,7 @@ export function ForkStepper({ barId, field, together, disabled, refused, onResul
     <View style={styles.row}>
       <AppText
         variant="label"
-        color={disabled ? colors.soft : colors.ink}
+        color={disabled ? colors.onSurfaceVariant : colors.onSurface}
         maxFontSizeMultiplier={1}
         style={styles.label}
       >

@@ -21,7 +21,7 @@ export function HeightsCard({ barId }: { barId: string }) {
   const ready = useAppSelector(selectControlsReady);
   const [together, setTogether] = useState(false);
   const [refusal, setRefusal] = useState<{ field: ForkField; message: string } | null>(null);
-  const bothInk = together ? colors.card : colors.ink;
+  const bothInk = together ? colors.onPrimary : colors.onSurface;
 
   useAnnouncement(refusal?.message);
   useEffect(() => {
@@ -43,7 +43,7 @@ export function HeightsCard({ barId }: { barId: string }) {
           style={[styles.both, together && styles.bothOn, !ready && styles.disabled]}
         >
           <Icon name={together ? 'link-variant' : 'link-variant-off'} color={bothInk} />
-          <AppText snug variant="tag" color={bothInk}>
+          <AppText singleLine variant="tag" color={bothInk}>
             Both
           </AppText>
         </Touch>
@@ -66,8 +66,8 @@ export function HeightsCard({ barId }: { barId: string }) {
         role={refusal ? 'alert' : undefined}
 
         variant={refusal ? 'tag' : 'caption'}
-        color={refusal ? colors.alarm : colors.soft}
-        snug
+        color={refusal ? colors.error : colors.onSurfaceVariant}
+        singleLine
         centered
       >
         {refusal?.message ?? `Tearing stays ${FORK_GAP_MM} mm or more above cutting`}
@@ -85,9 +85,9 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderWidth: 1.5,
     borderColor: colors.outline,
-    borderRadius: radii.key,
+    borderRadius: radii.button,
   },
-  bothOn: { backgroundColor: colors.go, borderColor: colors.go },
+  bothOn: { backgroundColor: colors.primary, borderColor: colors.primary },
   disabled: { opacity: DISABLED_OPACITY },
   steppers: { flex: 1, gap: 6 },
 });

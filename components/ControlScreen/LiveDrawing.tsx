@@ -42,7 +42,7 @@ export function LiveDrawing({ barId }: { barId: string }) {
 
 type Props = { barId: string; mode: Mode | null; place: Place };
 
-const FIGURE_COLORS = { working: colors.go, idle: colors.idle, alarming: colors.alarm };
+const FIGURE_COLORS = { working: colors.primary, idle: colors.idle, alarming: colors.error };
 
 function ModuleAt({ index, ...figure }: Props & { index: number }) {
   const module = useWorkingModule(figure.barId, index);

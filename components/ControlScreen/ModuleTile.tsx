@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import { colors, GAP, radii, SNUG_TEXT_SCALE, targets } from '@/components/ui/theme';
+import { colors, GAP, radii, SINGLE_LINE_TEXT_SCALE, targets } from '@/components/ui/theme';
 import { Touch } from '@/components/ui/Touch';
 import { moduleName } from '@/domain/modules';
 import { moduleSettingKey } from '@/domain/settings';
@@ -25,7 +25,7 @@ type Props = { barId: string; module: WorkingModule };
 const HALF_HEIGHT = targets.least + 2;
 export const TILE_PITCH = 2 * HALF_HEIGHT + GAP;
 
-const INKS = { working: colors.ink, idle: colors.soft, alarming: colors.alarm };
+const INKS = { working: colors.onSurface, idle: colors.onSurfaceVariant, alarming: colors.error };
 
 export function ModuleTile({ barId, index }: { barId: string; index: number }) {
   const module = useWorkingModule(barId, index);
@@ -37,7 +37,7 @@ function Tile({ barId, module }: Props) {
   const presence = useAppSelector((state) => selectPresence(state, barId, module.address).presence);
   const look = useModuleLook(barId, module);
   return (
-    <Card flush testID={`tile-${module.position}`} style={[styles.tile, grounds[look]]}>
+    <Card unpadded testID={`tile-${module.position}`} style={[styles.tile, grounds[look]]}>
       <Touch
         aria-label={`${moduleName(module)} details`}
         accessibilityHint={presence}
@@ -46,7 +46,7 @@ function Tile({ barId, module }: Props) {
       >
         <View style={styles.top}>
           <AppText
-            maxFontSizeMultiplier={SNUG_TEXT_SCALE}
+            maxFontSizeMultiplier={SINGLE_LINE_TEXT_SCALE}
             variant="title"
             color={INKS[look]}
             style={styles.position}
@@ -56,10 +56,10 @@ function Tile({ barId, module }: Props) {
           <HeightPendingMark barId={barId} module={module} />
           <PresenceDot presence={presence} enabled={module.enabled} />
         </View>
-        <AppText snug variant="row" color={INKS[look]}>
+        <AppText singleLine variant="row" color={INKS[look]}>
           {presence === 'missing' ? 'Missing' : <Height barId={barId} module={module} />}
           {presence === 'present' && (
-            <AppText variant="caption" color={colors.soft} maxFontSizeMultiplier={1}>
+            <AppText variant="caption" color={colors.onSurfaceVariant} maxFontSizeMultiplier={1}>
               {' mm'}
             </AppText>
           )}
@@ -87,8 +87,8 @@ function HeightPendingMark({ barId, module }: Props) {
 
 const grounds = StyleSheet.create({
   working: {},
-  idle: { backgroundColor: colors.resting },
-  alarming: { backgroundColor: colors.alarmTint, boxShadow: `0 0 0 2.5px ${colors.alarm}` },
+  idle: { backgroundColor: colors.surfaceDisabled },
+  alarming: { backgroundColor: colors.errorContainer, boxShadow: `0 0 0 2.5px ${colors.error}` },
 });
 
 const styles = StyleSheet.create({
@@ -101,5 +101,5 @@ const styles = StyleSheet.create({
   },
   top: { flexDirection: 'row', alignItems: 'center', paddingRight: 6 },
   position: { flexGrow: 1 },
-  lower: { borderTopWidth: 1, borderColor: colors.line },
+  lower: { borderTopWidth: 1, borderColor: colors.outlineVariant },
 });

@@ -56,7 +56,7 @@ export function ModuleTiles({ barId, fill, footer }: Props) {
       />
       {/* The rows can end exactly at the edge, and then nothing else says that more follow. */}
       {room.height < height - HIDES_NOTHING && (
-        <AppText snug variant="tag" centered style={styles.more}>
+        <AppText singleLine variant="tag" centered style={styles.more}>
           Swipe {atEnd ? 'down' : 'up'} for more
         </AppText>
       )}

@@ -59,7 +59,7 @@ export function PowerKey() {
       icon="power"
       disabled={!ready && !canSwitchOff}
       style={styles.key}
-      eager={canSwitchOff}
+      takesEveryTap={canSwitchOff}
       onPress={canSwitchOff ? stop : start}
       {...faceOf(power, canSwitchOff)}
     />

@@ -9,9 +9,9 @@ type Props = { presence: PresenceReport['presence']; enabled: boolean };
 export const PresenceDot = memo(function PresenceDot({ presence, enabled }: Props) {
   if (presence === 'present') return <Icon name="circle" size={16} color={colors.present} />;
   if (presence === 'unknown')
-    return <Icon name="help-circle-outline" size={18} color={colors.soft} />;
+    return <Icon name="help-circle-outline" size={18} color={colors.onSurfaceVariant} />;
   return enabled ? (
-    <Icon name="alert-circle" size={20} color={colors.alarm} />
+    <Icon name="alert-circle" size={20} color={colors.error} />
   ) : (
     <Icon name="minus-circle" size={16} color={colors.outline} />
   );
