@@ -3,7 +3,7 @@ const expo = require('eslint-config-expo/flat');
 
 // What each folder may import besides itself. dev/ and test/ may import anything.
 const allowedImports = {
-  'index.ts': ['boot', 'ble', 'phone'],
+  'index.ts': ['boot', 'ble', 'phone', 'link'],
   boot: ['app', 'components', 'hooks', 'redux', 'link', 'db', 'domain', 'utils', 'assets'],
   app: ['components', 'hooks'],
   components: ['hooks', 'redux', 'manual', 'alerts', 'domain', 'utils', 'assets'],

@@ -5,5 +5,5 @@ module.exports = {
   testMatch: ['**/*.test.ts'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   transform: require('jest-expo/node/jest-preset').transform,
-  transformIgnorePatterns: ['/node_modules/(?!uuid/)'],
+  transformIgnorePatterns: ['/node_modules/(?!uuid/|react-native-notify-kit/)'],
 };

@@ -13,11 +13,9 @@ import type { Services } from '@/redux/types';
 import { vibrateAlarm } from '@/utils/haptics';
 import { toast } from '@/utils/toasts';
 
-export { systemClock } from '@/link/clock';
-
 type AppServices = Omit<Services, 'feedback'> & {
   HtmlViewer: ComponentType<HtmlViewerProps>;
-  /** Stands around the screens, with access to the store. */
+  /** Wraps the router, and can use the store. */
   Surround?: ComponentType<PropsWithChildren>;
 };
 

@@ -46,3 +46,38 @@ export class Timer {
     this.cancel = null;
   }
 }
+
+/** Phones freeze timers in the background but still deliver events, which can then call `runDue`. */
+export class CatchUpClock implements Clock {
+  private readonly waiting = new Set<{ dueAt: number; fire(): void }>();
+
+  constructor(private readonly clock: Clock) {}
+
+  now = () => this.clock.now();
+  wallTime = () => this.clock.wallTime();
+
+  after = (ms: number, run: () => void): Cancel => {
+    const timer = {
+      dueAt: this.now() + ms,
+      fire: () => {
+        if (!this.waiting.has(timer)) return;
+        cancel();
+        run();
+      },
+    };
+    const cancelInner = this.clock.after(ms, timer.fire);
+    const cancel = () => {
+      this.waiting.delete(timer);
+      cancelInner();
+    };
+    this.waiting.add(timer);
+    return cancel;
+  };
+
+  /** Runs the timers that are due, earliest first. One that they start waits for the next call. */
+  runDue = (): void => {
+    const now = this.now();
+    const due = [...this.waiting].filter(({ dueAt }) => dueAt <= now);
+    for (const timer of due.sort((a, b) => a.dueAt - b.dueAt)) timer.fire();
+  };
+}

@@ -4,6 +4,7 @@ import { BarDatabase } from '@/db/barDatabase';
 import { BarSession } from '@/link/barSession';
 import { Timer } from '@/link/clock';
 
+import { AlertSounds } from './alertSounds';
 import { BarWriter } from './barWriter';
 import { followRadio } from './connectThunks';
 import { restoreStored } from './editThunks';
@@ -23,6 +24,7 @@ export function createAppStore(services: Services) {
     database,
     session,
     writer: new BarWriter(database, session, (barIds) => run(restoreStored(barIds))),
+    sounds: new AlertSounds(services.sounder, clock),
     missingModules: { gathering: new Timer(clock), lastAlertAt: new Map() },
   };
   const store = configureStore({

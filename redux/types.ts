@@ -13,13 +13,15 @@ import type { Clock, Timer } from '@/link/clock';
 import type { Radio } from '@/link/radio';
 import type { PhoneServices } from '@/phone/services';
 
+import type { AlertSounds } from './alertSounds';
 import { alertsSlice } from './alertsSlice';
 import { barsSlice } from './barsSlice';
 import type { BarWriter } from './barWriter';
 import { liveSlice } from './liveSlice';
+import { phoneSlice } from './phoneSlice';
 import { radioSlice } from './radioSlice';
 
-export const rootReducer = combineSlices(barsSlice, liveSlice, alertsSlice, radioSlice);
+export const rootReducer = combineSlices(barsSlice, liveSlice, alertsSlice, radioSlice, phoneSlice);
 
 /** The outside world, as the store is handed it. */
 export type Services = PhoneServices & {
@@ -34,6 +36,7 @@ export type ThunkTools = Services & {
   database: BarDatabase;
   session: BarSession;
   writer: BarWriter;
+  sounds: AlertSounds;
   /** Keeps missing modules from flooding the operator with toasts. */
   missingModules: { gathering: Timer; lastAlertAt: Map<number, number> };
 };

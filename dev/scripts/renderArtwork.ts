@@ -7,6 +7,8 @@ import { chromium, type Page } from '@playwright/test';
 import { colors } from '@/components/ui/palette';
 import { chromiumOptions } from '@/test/support/chromium';
 
+const SILHOUETTE_FILTERS = { black: 'brightness(0)', white: 'brightness(0) invert(1)' };
+
 type Picture = {
   file: string;
   source: 'mark' | 'backdrop';
@@ -14,7 +16,7 @@ type Picture = {
   /** The part of the picture's width that the drawing takes. */
   share?: number;
   background?: string;
-  silhouette?: boolean;
+  silhouette?: keyof typeof SILHOUETTE_FILTERS;
 };
 
 // Android may mask all but a 66 dp circle of a 108 dp icon layer.
@@ -28,8 +30,9 @@ const PICTURES: Picture[] = [
     source: 'mark',
     size: 1024,
     share: ANDROID_SAFE_SHARE,
-    silhouette: true,
+    silhouette: 'black',
   },
+  { file: 'notification-icon.png', source: 'mark', size: 96, share: 0.92, silhouette: 'white' },
   // Android masks the splash to a circle slightly narrower than the image.
   { file: 'splash.png', source: 'mark', size: 1024, share: 0.88 },
   { file: 'favicon.png', source: 'mark', size: 48, share: 0.92, background: colors.well },
@@ -45,7 +48,7 @@ async function render(page: Page, picture: Picture) {
   await page.setContent(`<!doctype html>
     <style>
       body { margin: 0; height: 100vh; display: grid; place-items: center; background: ${background} }
-      svg { width: ${share * 100}%; filter: ${silhouette ? 'brightness(0)' : 'none'} }
+      svg { width: ${share * 100}%; filter: ${silhouette ? SILHOUETTE_FILTERS[silhouette] : 'none'} }
     </style>
     ${readFileSync(asset('artwork', `${source}.svg`), 'utf8')}`);
   const format = file.endsWith('.jpg') ? { quality: 84 } : { omitBackground: true };

@@ -50,11 +50,16 @@ function permissionsOf(variant: 'debug' | 'release') {
 describe('Android', () => {
   const manifest = () => read(`${MAIN}/AndroidManifest.xml`);
 
-  test('a release build may use Bluetooth and vibrate, and nothing else', () => {
+  test('a release build may use Bluetooth, sound its alarms and stay with the bar, and nothing else', () => {
     expect(permissionsOf('release')).toEqual({
       BLUETOOTH_SCAN: 'always',
       BLUETOOTH_CONNECT: 'always',
       VIBRATE: 'always',
+      MODIFY_AUDIO_SETTINGS: 'always',
+      POST_NOTIFICATIONS: 'always',
+      FOREGROUND_SERVICE: 'always',
+      FOREGROUND_SERVICE_CONNECTED_DEVICE: 'always',
+      WAKE_LOCK: 'always',
       BLUETOOTH: '30',
       BLUETOOTH_ADMIN: '30',
       ACCESS_COARSE_LOCATION: '30',
@@ -71,6 +76,18 @@ describe('Android', () => {
 
   test('scanning is declared as never for location', () => {
     expect(manifest()).toMatch(/BLUETOOTH_SCAN"[^>]*usesPermissionFlags="neverForLocation"/);
+  });
+
+  test('its one foreground service is for a connected device, and outlives a swipe to switch off', () => {
+    const services = manifest().match(/<service[^>]*>/g);
+    expect(services).toEqual([expect.stringContaining('"app.notifee.core.ForegroundService"')]);
+    expect(services![0]).toContain('android:foregroundServiceType="connectedDevice"');
+    expect(services![0]).not.toContain('stopWithTask');
+  });
+
+  test('the notification has its sound and its icon', () => {
+    expect(list(`${MAIN}/res/raw`)).toContain('alarm.wav');
+    expect(list(`${MAIN}/res/drawable-xxxhdpi`)).toContain('notification_icon.png');
   });
 
   test('nothing goes to cloud backup', () => {
@@ -106,11 +123,22 @@ describe('iOS', () => {
     return entry?.[0].match(/(?<=<string>)[^<]*/g);
   }
 
-  test('it asks for Bluetooth in plain words, and not in the background', () => {
+  test('it asks for Bluetooth in plain words', () => {
     expect(info('NSBluetoothAlwaysUsageDescription')).toEqual([
       'Tasselhand uses Bluetooth to find your detasseling bar and control it.',
     ]);
-    expect(plist()).not.toContain('UIBackgroundModes');
+  });
+
+  test('in the background it may hear the bar and sound the alarm, and nothing else', () => {
+    expect(info('UIBackgroundModes')?.sort()).toEqual(['audio', 'bluetooth-central']);
+  });
+
+  test('its notifications have their sound and get through a Focus, with no push entitlement', () => {
+    expect(list(IOS)).toContain('alarm.wav');
+    expect(read(`${IOS}.xcodeproj/project.pbxproj`)).toContain('alarm.wav in Resources');
+    expect(read(`${IOS}/Tasselhand.entitlements`).match(/(?<=<key>)[^<]*/g)).toEqual([
+      'com.apple.developer.usernotifications.time-sensitive',
+    ]);
   });
 
   test('its one other prompt is for reaching Metro, and a release build strips it', () => {

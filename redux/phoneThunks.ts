@@ -1,0 +1,7 @@
+import type { AppThunk } from './types';
+
+/** Sounds the alarm for a few seconds, so that the driver can set the volume. */
+export const testAlarm =
+  (): AppThunk =>
+  (_dispatch, _getState, { sounds }) =>
+    sounds.testAlarm();
