@@ -15,7 +15,7 @@ import type { Background, BackgroundEvent, BarNotification } from './services';
 const LASTING_ID = 'lasting';
 /** A stopping service removes its notification a moment later, so what follows has its own id. */
 const PARTING_ID = 'parting';
-const PUT_OFF_ID = 'stopped-watching';
+const WARNING_ID = 'warning';
 
 const mayNotify = async () =>
   (await notifee.getNotificationSettings()).authorizationStatus === AuthorizationStatus.AUTHORIZED;
@@ -66,7 +66,7 @@ export class PhoneBackground implements Background {
         if (!(await mayNotify()) || (await notifee.isChannelBlocked(CHANNELS.running.id)))
           return false;
         this.lasting = notification;
-        await this.display(notification);
+        await this.display(LASTING_ID, notification);
         return true;
       } catch {
         this.lasting = null;
@@ -77,23 +77,15 @@ export class PhoneBackground implements Background {
 
   show(notification: BarNotification): void {
     void this.enqueue(async () => {
-      if (this.lasting) this.lasting = notification;
-      // A notification that cannot change would go on saying that the bar is running.
-      await this.display(notification).catch(() => this.withdraw());
+      if (!this.lasting) return this.display(PARTING_ID, notification);
+      this.lasting = notification;
+      await this.refresh();
     });
   }
 
-  putOff(notification: BarNotification, ms: number): void {
+  renew(warning: BarNotification, ms: number): void {
     // Android does not suspend an app that holds a foreground service.
-    if (Platform.OS !== 'ios') return;
-    void this.enqueue(async () => {
-      await notifee.createTriggerNotification(this.describe(PUT_OFF_ID, notification), {
-        type: TriggerType.TIMESTAMP,
-        timestamp: Date.now() + ms,
-      });
-      // An earlier one may have been shown, and the app has woken since.
-      await notifee.cancelDisplayedNotification(PUT_OFF_ID);
-    });
+    void this.enqueue(() => (Platform.OS === 'ios' ? this.putOff(warning, ms) : this.checkWords()));
   }
 
   stop(): void {
@@ -111,9 +103,12 @@ export class PhoneBackground implements Background {
     return this.events.add(callback);
   }
 
-  private async display(notification: BarNotification): Promise<void> {
+  private async display(id: string, notification: BarNotification): Promise<void> {
+    const native = this.describe(id, notification);
+    // Android drops an update to a channel that the user has muted, and keeps the old words.
+    const muted = await notifee.isChannelBlocked(native.android.channelId);
     await notifee.displayNotification(
-      this.describe(this.lasting ? LASTING_ID : PARTING_ID, notification),
+      muted ? this.describe(id, { ...notification, rings: false }) : native,
     );
   }
 
@@ -126,9 +121,31 @@ export class PhoneBackground implements Background {
     });
   }
 
-  /** iOS removes a notification that is tapped or swiped. Android gets its first words back. */
+  private async putOff(warning: BarNotification, ms: number): Promise<void> {
+    await notifee.createTriggerNotification(this.describe(WARNING_ID, warning), {
+      type: TriggerType.TIMESTAMP,
+      timestamp: Date.now() + ms,
+    });
+    // An earlier one may have been shown, and the app has woken since.
+    await notifee.cancelDisplayedNotification(WARNING_ID);
+  }
+
+  /** When the service's notification is swiped, the library silently puts its first words back. */
+  private async checkWords(): Promise<void> {
+    if (!this.lasting) return;
+    const { title } = this.describe(LASTING_ID, this.lasting);
+    const displayed = await notifee.getDisplayedNotifications();
+    if (!displayed.some(({ notification }) => notification.title === title)) await this.refresh();
+  }
+
+  private async refresh(): Promise<void> {
+    // A notification that cannot change would go on saying that the bar is running.
+    if (this.lasting) await this.display(LASTING_ID, this.lasting).catch(() => this.withdraw());
+  }
+
+  /** iOS removes a notification that is tapped or swiped. */
   private restore(): void {
-    void this.enqueue(async () => this.lasting && this.display(this.lasting));
+    void this.enqueue(() => this.refresh());
   }
 
   private withdraw(): void {

@@ -55,7 +55,7 @@ type Circumstances = { id: string; android: boolean; onScreen: boolean; holdsSer
 export function toNative(
   { title, body, buttons, rings }: BarNotification,
   { id, android, onScreen, holdsService }: Circumstances,
-): Notification {
+) {
   const alarmChannel = onScreen ? CHANNELS.alarmOnScreen : CHANNELS.alarm;
   const channel = rings ? alarmChannel : CHANNELS.running;
   return {
@@ -87,5 +87,5 @@ export function toNative(
       foregroundPresentationOptions: { list: true, banner: false, sound: false, badge: false },
       ...(rings && { sound: IOS_SOUND }),
     },
-  };
+  } satisfies Notification;
 }

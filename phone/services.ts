@@ -54,8 +54,8 @@ export interface Background {
   start(notification: BarNotification): Promise<boolean>;
   /** Replaces the notification. Unless background work is started, the user can swipe it away. */
   show(notification: BarNotification): void;
-  /** Has the system show this in `ms`, unless the app lives to call it again or to stop. */
-  putOff(notification: BarNotification, ms: number): void;
+  /** Call it regularly. A phone that may suspend the app shows `warning` `ms` after the last call. */
+  renew(warning: BarNotification, ms: number): void;
   /** Ends background work, if there is any, and removes every notification. */
   stop(): void;
   onEvent(callback: (event: BackgroundEvent) => void): Unsubscribe;

@@ -1,4 +1,4 @@
-import { type Clock } from '@/link/clock';
+import type { Clock } from '@/link/clock';
 import { Listeners } from '@/link/listeners';
 import type { Background, BackgroundEvent, BarNotification } from '@/phone/services';
 
@@ -36,7 +36,7 @@ export class SimulatedBackground implements Background {
     if (!this.state.refusing) this.set({ notification });
   }
 
-  putOff(notification: BarNotification, ms: number): void {
+  renew(notification: BarNotification, ms: number): void {
     this.scheduled = { notification, dueAt: this.clock.now() + ms };
   }
 
