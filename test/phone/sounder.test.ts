@@ -107,7 +107,7 @@ test('during a call it still vibrates, and it sounds once the call is over', asy
 
 test('a cue plays and vibrates once, each time', async () => {
   const { phone, sounder, cue } = launch();
-  for (const _time of [1, 2]) {
+  for (let time = 0; time < 2; time += 1) {
     sounder.playCue();
     await wait();
     expect([cue.playing, phone.vibration]).toEqual([true, 'once']);
