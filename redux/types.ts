@@ -20,8 +20,16 @@ import type { BarWriter } from './barWriter';
 import { liveSlice } from './liveSlice';
 import { phoneSlice } from './phoneSlice';
 import { radioSlice } from './radioSlice';
+import { setupSlice } from './setupSlice';
 
-export const rootReducer = combineSlices(barsSlice, liveSlice, alertsSlice, radioSlice, phoneSlice);
+export const rootReducer = combineSlices(
+  barsSlice,
+  liveSlice,
+  alertsSlice,
+  radioSlice,
+  setupSlice,
+  phoneSlice,
+);
 
 /** The outside world, as the store is handed it. */
 export type Services = PhoneServices & {
