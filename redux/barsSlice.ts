@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction, prepareAutoBatched } from '@reduxjs/toolkit';
 
-import type { DamagedBar } from '@/db/barDatabase';
+import type { DamagedBar } from '@/db/barRecords';
 import type { BarConfig } from '@/domain/schemas';
 
 export type { DamagedBar };

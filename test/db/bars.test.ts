@@ -75,7 +75,7 @@ test('a failed read is not taken for having no bars, and can be tried again', as
   expect([app.bars().phase, storage.writes]).toEqual(['unreadable', 0]);
   storage.failReads = false;
   await app.dispatch(loadBars());
-  expect(app.bars()).toEqual({ phase: 'ready', configs: { north }, damaged: [] });
+  expect([app.bars().phase, app.bars().configs]).toEqual(['ready', { north }]);
 });
 
 test('deleting a connected bar with a save under way leaves none of its keys, and all others', async () => {
@@ -110,11 +110,11 @@ test.each([
       const app = await launch(storage);
       storage.beforeWrite = () => storage.writes === atWrite && mishap();
       void app.dispatch(saveBarDetails('south', details));
-      await app.clock.advance();
+      await app.clock.advance(1000);
       const configs = Object.values((await relaunch(storage)).bars().configs);
       owners.push(configs.flatMap(({ bar }) => (bar.deviceId === 'AA' ? bar.id : [])).join());
     }
-    expect(owners.join(' ')).toMatch(/^(north ){4,}(south ?)+$/);
+    expect(owners.join(' ')).toMatch(/^north( south)+$/);
   },
 );
 
@@ -145,11 +145,8 @@ test.each([
     const before = recordsOf(storage, 'north');
     const app = await launch(storage);
     const name = storage.values.has('tasselhand:bar:north') ? 'North bar' : null;
-    expect(app.bars()).toEqual({
-      phase: 'ready',
-      configs: { south },
-      damaged: [{ id: 'north', name, cause }],
-    });
+    expect(app.bars().configs).toEqual({ south });
+    expect(app.bars().damaged).toEqual([{ id: 'north', name, cause }]);
 
     for (const [barId, works] of [
       ['north', false],

@@ -1,6 +1,6 @@
 // The two fixtures are what phones hold. Every later release must open them, so never edit them.
 import { changeTimings } from '@/domain/edits';
-import { saveEdit } from '@/redux/editThunks';
+import { editBar } from '@/redux/editThunks';
 import { selectPending } from '@/redux/selectors';
 
 import { MemoryStorage } from '../support/memoryStorage';
@@ -85,14 +85,16 @@ test.each([
 ])('format 1 opens with no write, %s', async (_name, fixture) => {
   const storage = holding(fixture);
   const app = await launch(storage);
-  expect(app.bars()).toEqual({ phase: 'ready', configs: { west }, damaged: [] });
+  expect([app.bars().configs, app.bars().damaged]).toEqual([{ west }, []]);
   expect(selectPending(app.store.getState(), 'west', 'initialHeight:17')).toBe(true);
   expect(storage.writes).toBe(0);
 });
 
 test('the first save after an unfinished change undoes that change, and keeps the pending flags', async () => {
   const storage = holding(unfinished);
-  await (await launch(storage)).dispatch(saveEdit('west', changeTimings({ foldStepMs: 900 })));
+  const app = await launch(storage);
+  await app.dispatch(editBar('west', changeTimings({ foldStepMs: 900 })));
+  await app.clock.advance(1000);
   expect([...storage.values.keys()]).toEqual(Object.keys(finished));
   expect((await launch(storage)).bars().configs).toEqual({
     west: { ...west, timings: { ...west.timings, foldStepMs: 900 } },

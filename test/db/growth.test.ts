@@ -1,15 +1,16 @@
 import { changeTimings } from '@/domain/edits';
-import { saveEdit } from '@/redux/editThunks';
+import { editBar } from '@/redux/editThunks';
 
 import { barWith, upTo } from '../support/sampleConfigs';
 import { launch, storageWith } from '../support/launch';
 
 async function keysWrittenAmong(barCount: number) {
   const storage = await storageWith(...upTo(barCount).map((n) => barWith(upTo(24), `bar${n}`)));
-  const { dispatch } = await launch(storage);
+  const { dispatch, clock } = await launch(storage);
   const written: string[] = [];
   storage.beforeWrite = (key) => written.push(key);
-  await dispatch(saveEdit('bar1', changeTimings({ foldStepMs: 900 })));
+  await dispatch(editBar('bar1', changeTimings({ foldStepMs: 900 })));
+  await clock.advance(1000);
   return written;
 }
 

@@ -3,6 +3,8 @@ import type { KeyValueStore } from '@/db/keyValueStore';
 export class MemoryStorage implements KeyValueStore {
   writes = 0;
   failReads = false;
+  /** As on a phone with no room left: nothing can be set, and keys can still be removed. */
+  isFull = false;
   /** Runs before each write takes effect. It can wait to be slow, or throw to fail the write. */
   beforeWrite: (key: string) => unknown = () => {};
 
@@ -20,6 +22,7 @@ export class MemoryStorage implements KeyValueStore {
   async setItem(key: string, value: string) {
     this.writes += 1;
     await this.beforeWrite(key);
+    if (this.isFull) throw new Error('disk full');
     this.values.set(key, value);
   }
 
