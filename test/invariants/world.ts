@@ -13,6 +13,7 @@ import { FakeClock } from '../support/fakeClock';
 import { MemoryStorage } from '../support/memoryStorage';
 import { seededRandom } from '../support/random';
 import { barWith } from '../support/rig';
+import { standInPhone } from '../support/standInPhone';
 import { type Air, CLEAR_AIR, flakyLink } from './flakyLink';
 import { Phone } from './phone';
 import { ScreenJudge } from './screenJudge';
@@ -84,6 +85,7 @@ export class World {
     this.screen.storingUntil = 0;
     this.storage.beforeWrite = () => this.writeToDisk(phone);
     this.store = createAppStore({
+      ...standInPhone(phone),
       link: flakyLink(this.link, this.clock, phone, this.air, this),
       radio: {
         ...radio,
