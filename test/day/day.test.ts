@@ -1,0 +1,27 @@
+import { createAppSender } from '../bench/wire/appSender';
+import { createBaselineSender } from '../bench/wire/baselineSender';
+import { DIRECT_WIRE } from '../bench/wire/wire';
+import { driveThroughDay } from './day';
+import { VARIATIONS } from './variations';
+
+const DAYS = VARIATIONS.map(([firmware, wire]) => [
+  JSON.stringify({ ...firmware, ...wire }).replace(/["{}[\]]/g, '') || 'a quick bar',
+  { ...DIRECT_WIRE, ...wire, firmware },
+]);
+
+describe('a driver’s day works wherever it does for a one-command-at-a-time controller', () => {
+  test.each(DAYS)(
+    '%s',
+    async (_name, wire) => {
+      const baseline = await driveThroughDay(createBaselineSender, wire);
+      expect({ baseline: baseline.problems }).toEqual({ baseline: [] });
+
+      const app = await driveThroughDay(createAppSender, wire);
+      expect(app.problems).toEqual([]);
+      if (baseline.alerts.length === 0) expect(app.alerts).toEqual([]);
+      else expect(app.alerts).not.toEqual([]);
+      expect(app.syncMs).toBeLessThanOrEqual(1.1 * baseline.syncMs);
+    },
+    30_000,
+  );
+});
