@@ -119,6 +119,10 @@ export class SimulatedLink implements BarLink {
     this.endEverything();
   }
 
+  putInReach(devices: OtherDevice[]): void {
+    this.otherDevices = devices;
+  }
+
   /** The radio link breaks, and what was on its way is lost. */
   drop(): void {
     if (!this.connected) return;

@@ -16,7 +16,7 @@ export function Chip({ label, name = label, on, onPress }: Props) {
       onPress={onPress}
       style={({ pressed }) => [styles.chip, pressed && styles.pressed, on && styles.on]}
     >
-      <AppText variant="caption" color={on ? colors.card : colors.ink} centered>
+      <AppText variant="caption" color={on ? colors.inverseOnSurface : colors.onSurface} centered>
         {label}
       </AppText>
     </Pressable>
@@ -26,7 +26,7 @@ export function Chip({ label, name = label, on, onPress }: Props) {
 export function ChipGroup({ title, children }: PropsWithChildren<{ title: string }>) {
   return (
     <View style={styles.group}>
-      <AppText variant="tag" color={colors.soft} style={styles.title}>
+      <AppText variant="tag" color={colors.onSurfaceVariant} style={styles.title}>
         {title}
       </AppText>
       {children}
@@ -42,9 +42,9 @@ const styles = StyleSheet.create({
     padding: 7,
     borderWidth: 1,
     borderColor: colors.outline,
-    borderRadius: radii.key,
-    backgroundColor: colors.card,
+    borderRadius: radii.button,
+    backgroundColor: colors.surface,
   },
-  pressed: { backgroundColor: colors.key },
-  on: { backgroundColor: colors.ink, borderColor: colors.ink },
+  pressed: { backgroundColor: colors.surfaceDisabled },
+  on: { backgroundColor: colors.onSurface, borderColor: colors.onSurface },
 });

@@ -9,7 +9,7 @@ import { Chip, ChipGroup } from './Chip';
 
 const LINES_SHOWN = 60;
 const REFRESH_MS = 250;
-const ROUTINE = /^(PING|PONG|STAT|VOLT)/;
+const ROUTINE = /^(PING|PONG|STAT|VOLT)/i;
 
 export function Traffic({ link }: { link: SimulatedLink }) {
   const [routineShown, setRoutineShown] = useState(false);
@@ -37,7 +37,7 @@ export function Traffic({ link }: { link: SimulatedLink }) {
         on={routineShown}
         onPress={() => setRoutineShown(!routineShown)}
       />
-      <AppText variant="caption" color={colors.goTint} selectable style={styles.log}>
+      <AppText variant="caption" color={colors.primaryContainer} selectable style={styles.log}>
         {text || 'Nothing sent yet'}
       </AppText>
     </ChipGroup>
@@ -45,5 +45,10 @@ export function Traffic({ link }: { link: SimulatedLink }) {
 }
 
 const styles = StyleSheet.create({
-  log: { width: '100%', padding: GAP, borderRadius: radii.key, backgroundColor: colors.ink },
+  log: {
+    width: '100%',
+    padding: GAP,
+    borderRadius: radii.button,
+    backgroundColor: colors.onSurface,
+  },
 });

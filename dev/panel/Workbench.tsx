@@ -1,4 +1,4 @@
-import { type PropsWithChildren, useEffect, useState } from 'react';
+import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
 
@@ -12,8 +12,10 @@ import { Panel } from './Panel';
 const BESIDE_FROM_WIDTH = 1100;
 const { top = 0, bottom = 0 } = initialWindowMetrics?.insets ?? {};
 
+type Props = PropsWithChildren<{ link: SimulatedLink; phoneSection?: ReactNode }>;
+
 /** The app, with the simulated bar's panel beside it or behind a handle at the top edge. */
-export function Workbench({ link, children }: PropsWithChildren<{ link: SimulatedLink }>) {
+export function Workbench({ link, phoneSection, children }: Props) {
   const store = useAppStore();
   const beside = useWindowDimensions().width >= BESIDE_FROM_WIDTH;
   const [opened, setOpened] = useState(false);
@@ -33,7 +35,11 @@ export function Workbench({ link, children }: PropsWithChildren<{ link: Simulate
       <View style={styles.app}>{children}</View>
       {beside || opened ? (
         <View style={[styles.panel, !beside && styles.over]}>
-          <Panel link={link} onClose={beside ? undefined : () => setOpened(false)} />
+          <Panel
+            link={link}
+            phoneSection={phoneSection}
+            onClose={beside ? undefined : () => setOpened(false)}
+          />
         </View>
       ) : (
         <Pressable
@@ -59,7 +65,7 @@ const styles = StyleSheet.create({
     paddingBottom: bottom,
     borderLeftWidth: 1,
     borderColor: colors.outline,
-    backgroundColor: colors.well,
+    backgroundColor: colors.surfaceVariant,
   },
   over: { position: 'absolute', top: 0, right: 0, bottom: 0 },
   handle: { position: 'absolute', top, left: '50%', width: 64, height: 24, marginLeft: -32 },

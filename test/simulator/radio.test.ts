@@ -30,7 +30,7 @@ test('other devices show once put in reach, and the unadvertised one only in a s
   expect(await scan({ all: true })).toEqual([SIMULATED_DEVICE]);
   expect(await connect(twin)).toBe('unreachable');
 
-  link.otherDevices = ['twin', 'unadvertised'];
+  link.putInReach(['twin', 'unadvertised']);
   expect(await scan()).toEqual([SIMULATED_DEVICE, twin]);
   link.bar.setFaults({ outOfRange: true });
   expect(await scan({ all: true })).toEqual([twin, unadvertised]);
