@@ -3,17 +3,26 @@ export const LINK_MS = {
   pingEvery: 2000,
   /** How long the last of the missed PONGs is awaited. */
   lastPongWithin: 500,
-  /** The first answer can be lost while notifications start, so a probe asks more often. */
-  probeEvery: 500,
+  /** The first answer can be lost while notifications start, so a probe soon asks again. */
+  probeAgainAfter: 500,
   probeFor: 5000,
 
   retryAfter: 1500,
   /** The first write and both retries. */
   giveUpAfter: 4500,
-  /** The least wait before Power off is repeated, or a newer value replaces an unanswered one. */
-  earliestRepeat: 100,
-  /** Commands overlap only on a bar that needs less than this for each. */
-  quickCommand: 50,
+  /** No answer counts as overdue sooner than this, however quick the bar is. */
+  earliestOverdue: 100,
+  /** Commands overlap only while an answer takes no longer than this, */
+  quickRoundTrip: 250,
+  /** and no more than this longer than a PONG, */
+  quickWork: 60,
+  /** and the answers to overlapped commands follow each other within this. */
+  quickSpacing: 95,
+
+  /** A gap in the bar's traffic that is this much longer than its usual ones is a pause. */
+  pauseMargin: 500,
+  /** A pause of this length is shown while it lasts. */
+  silentAfter: 2000,
 
   /** Just under 3 s, so that the alert is drawn within them. */
   moduleMissingAfter: 2950,
@@ -30,6 +39,8 @@ export const LINK_MS = {
   /** Likewise after this long between two PONGs. */
   silenceLimit: 8000,
 
+  /** The wait doubles with each refusal, up to the next figure. */
+  repeatRefusedPowerOffAfter: 250,
   repeatPowerOffEvery: 5000,
   /** A tap this soon after switching off is the cab bouncing. */
   restAfterPowerOff: 1000,

@@ -5,40 +5,36 @@ import {
   type ForkField,
   FUNCTION_LABELS,
   HEIGHT_FIELDS,
+  type Level,
   type Mode,
   PROFILE_FIELDS,
   type ProfileField,
   TIMING_FIELDS,
   type TimingField,
 } from './choices';
-import {
-  changeAssignments,
-  changeBar,
-  changeModule,
-  changeProfiles,
-  changeTimings,
-  setInitialHeight,
-} from './edits';
 import { LIMITS } from './limits';
 import { moduleName } from './modules';
-import type { BarConfig, Edit } from './schemas';
+import type { BarConfig } from './schemas';
 
 export type BarSettingName = 'mode' | ProfileField | TimingField | BarFunction | ForkField;
 export type ModuleSettingName = 'enabled' | 'initialHeight';
 export type SettingValue = number | Mode;
 
+/**
+ * Where a setting's value is stored. The key cannot tell: an initial height belongs to a mode, and
+ * a speed to a profile.
+ */
+type Source =
+  | { in: 'bar' | 'timings' | 'nowhere' }
+  | { in: 'profile'; level: Level }
+  | { in: 'assignments'; moduleId: string }
+  | { in: 'moduleSwitch'; moduleId: string; offByHand: boolean }
+  | { in: 'moduleHeight'; moduleId: string; mode: Mode };
+
+export type SettingName = { name: BarSettingName } | { name: ModuleSettingName; address: number };
+
 /** One value that the bar should hold. */
-export type Setting = ({ name: BarSettingName } | { name: ModuleSettingName; address: number }) & {
-  key: string;
-  value: SettingValue;
-  /** In the operator's words. */
-  label: string;
-  /**
-   * Puts this value back into the stored field that it came from. The key cannot tell which that
-   * is: an initial height belongs to a mode, and a speed to a profile.
-   */
-  restore: Edit;
-};
+export type Setting = SettingName & { key: string; value: SettingValue; source: Source };
 
 /** By key, in the order of a sync. */
 export type Settings = ReadonlyMap<string, Setting>;
@@ -50,69 +46,46 @@ export const moduleSettingKeys = (address: number) => [
   moduleSettingKey('initialHeight', address),
 ];
 
-function ofBar(name: BarSettingName, value: SettingValue, label: string, restore: Edit): Setting {
-  return { name, key: name, value, label, restore };
-}
+const ofBar = (name: BarSettingName, value: SettingValue, source: Source): Setting => ({
+  name,
+  key: name,
+  value,
+  source,
+});
 
 function ofModule(
   name: ModuleSettingName,
   address: number,
   value: number,
-  label: string,
-  restore: Edit,
+  source: Source,
 ): Setting {
-  return { name, address, key: moduleSettingKey(name, address), value, label, restore };
+  return { name, address, key: moduleSettingKey(name, address), value, source };
 }
 
-function profileSetting({ bar, profiles }: BarConfig, field: ProfileField): Setting {
-  const level = bar.responsiveness;
-  const value = profiles[level][field];
-  return ofBar(field, value, LIMITS[field].label, (later) =>
-    later.bar.responsiveness === level
-      ? changeProfiles({ [level]: { ...later.profiles[level], [field]: value } })(later)
-      : changeBar({ responsiveness: level })(later),
-  );
-}
-
-function functionSettings({ modules, assignments }: BarConfig, name: BarFunction): Setting[] {
-  return modules
-    .filter(({ id }) => id === assignments[name])
-    .map(({ id, address }) =>
-      ofBar(name, address, `${FUNCTION_LABELS[name]} module`, (later) =>
-        later.modules.some((module) => module.id === id)
-          ? changeAssignments({ [name]: id })(later)
-          : later,
-      ),
-    );
-}
-
-function listSettings(config: BarConfig): Setting[] {
-  const { bar, modules, timings } = config;
+function listSettings({ bar, modules, profiles, timings, assignments }: BarConfig): Setting[] {
+  const { mode, responsiveness: level } = bar;
   return [
-    ofBar('mode', bar.mode, 'Mode', changeBar({ mode: bar.mode })),
-    ...PROFILE_FIELDS.map((field) => profileSetting(config, field)),
-    ...TIMING_FIELDS.map((field) =>
-      ofBar(field, timings[field], LIMITS[field].label, changeTimings({ [field]: timings[field] })),
+    ofBar('mode', mode, { in: 'bar' }),
+    ...PROFILE_FIELDS.map((field) =>
+      ofBar(field, profiles[level][field], { in: 'profile', level }),
     ),
-    ...BAR_FUNCTIONS.flatMap((name) => functionSettings(config, name)),
-    ...modules.map(({ id, address, position, enabled }) => {
-      const label = `${moduleName({ position })} on/off`;
-      return ofModule('enabled', address, Number(enabled), label, changeModule(id, { enabled }));
-    }),
-    ...modules.map((module) => {
-      const height = module[HEIGHT_FIELDS[bar.mode]];
-      const restore = setInitialHeight(module.id, bar.mode, height);
-      return ofModule(
-        'initialHeight',
-        module.address,
-        height,
-        `${moduleName(module)} height`,
-        restore,
-      );
-    }),
-    ...FORK_FIELDS.map((field) =>
-      ofBar(field, bar[field], LIMITS[field].label, changeBar({ [field]: bar[field] })),
+    ...TIMING_FIELDS.map((field) => ofBar(field, timings[field], { in: 'timings' })),
+    ...BAR_FUNCTIONS.flatMap((name) =>
+      modules
+        .filter(({ id }) => id === assignments[name])
+        .map(({ id, address }) => ofBar(name, address, { in: 'assignments', moduleId: id })),
     ),
+    ...modules.map(({ id, address, enabled, offByHand }) =>
+      ofModule('enabled', address, Number(enabled), {
+        in: 'moduleSwitch',
+        moduleId: id,
+        offByHand,
+      }),
+    ),
+    ...modules.map(({ id, address, [HEIGHT_FIELDS[mode]]: heightMm }) =>
+      ofModule('initialHeight', address, heightMm, { in: 'moduleHeight', moduleId: id, mode }),
+    ),
+    ...FORK_FIELDS.map((field) => ofBar(field, bar[field], { in: 'bar' })),
   ];
 }
 
@@ -130,7 +103,7 @@ export function settingsOf(config: BarConfig): Settings {
 
 /** Switches off an address that belongs to none of the bar's modules. */
 export const unlistedModuleOff = (address: number): Setting =>
-  ofModule('enabled', address, 0, `Unlisted address ${address} off`, (config) => config);
+  ofModule('enabled', address, 0, { in: 'nowhere' });
 
 export const changedSettings = (before: Settings, after: Settings): Setting[] =>
   [...after.values()].filter(({ key, value }) => before.get(key)?.value !== value);
@@ -161,5 +134,15 @@ export function flagPending(
 }
 
 /** In the operator's words. */
-export const settingLabel = (config: BarConfig, setting: Setting): string =>
-  (settingsOf(config).get(setting.key) ?? setting).label;
+export function settingLabel({ modules }: BarConfig, setting: SettingName): string {
+  if ('address' in setting) {
+    const module = modules.find(({ address }) => address === setting.address);
+    if (!module) return `Unlisted address ${setting.address} off`;
+    return `${moduleName(module)} ${setting.name === 'enabled' ? 'on/off' : 'height'}`;
+  }
+  const { name } = setting;
+  if (name === 'mode') return 'Mode';
+  return isFunction(name) ? `${FUNCTION_LABELS[name]} module` : LIMITS[name].label;
+}
+
+const isFunction = (name: string): name is BarFunction => name in FUNCTION_LABELS;

@@ -1,34 +1,37 @@
+import { LINK_MS } from '@/domain/linkTimings';
 import type { BarConfig } from '@/domain/schemas';
+import type { Setting } from '@/domain/settings';
 
-import { type BarLink, failureOf, type LinkFailure } from './barLink';
-import type { Delivery } from './batches';
+import { BarConnection } from './barConnection';
+import { type BarLink, failureOf } from './barLink';
 import { type Clock, stopwatch, Timer } from './clock';
-import { Connection } from './connection';
-import { type Emit, type LinkStatus, UNKNOWN_POWER } from './events';
-import { MAX_SEQUENCE, numbered, parseFrame, POWER_OFF } from './protocol';
-
-const RECONNECT_WITHIN_MS = 5000;
-const RETRY_EVERY_MS = 5000;
-/** Time for the last Power off to leave the radio before it is disconnected. */
-const FAREWELL_MS = 300;
-// After this long away, or between two PONGs, the bar may have stopped itself.
-const AWAY_LIMIT_MS = 6000;
-const SILENCE_LIMIT_MS = 8000;
+import {
+  type ConnectFailure,
+  type Emit,
+  type LinkStatus,
+  mayBeRunning,
+  type SettingVerdict,
+  UNKNOWN_POWER,
+} from './events';
+import { numbered, POWER_OFF, sequenceAfter } from './protocol';
+import { stillPending } from './settingBook';
 
 /** Keeps the app connected to one bar, through as many connections as that takes. */
 export class BarSession {
   private status: LinkStatus = 'idle';
-  private failure: LinkFailure | null = null;
+  private failure: ConnectFailure | null = null;
   private target: { config: BarConfig; deviceId: string } | null = null;
-  private connection: Connection | null = null;
-  /** Stands for the attempt under way, from the radio's connect to the bar's first PONG. */
-  private attempt: object | null = null;
-  /** Tells how long the app has been off the screen. */
-  private away: (() => number) | null = null;
+  private connection: BarConnection | null = null;
+  /** The attempt under way, from the radio's connect to the bar's first PONG. */
+  private attempt: { beganAt: number } | null = null;
+  private onScreen = true;
+  /** Tells how long monitoring has been paused. */
+  private paused: (() => number) | null = null;
   private power = UNKNOWN_POWER;
-  private sequence = 0;
+  private readonly numbering = { last: 0 };
   private nextTryAt = 0;
   private readonly retry: Timer;
+  private readonly reconnectDeadline: Timer;
   private readonly farewell: Timer;
 
   constructor(
@@ -37,11 +40,9 @@ export class BarSession {
     private readonly emit: Emit,
   ) {
     this.retry = new Timer(clock);
+    this.reconnectDeadline = new Timer(clock);
     this.farewell = new Timer(clock);
-    link.onFrame((line) => {
-      const frame = parseFrame(line);
-      if (frame) this.connection?.receive(frame);
-    });
+    link.onFrame((line) => this.connection?.receive(line));
     link.onState((state) => {
       if (state === 'connected' || !this.connection) return;
       if (this.attempt) this.attemptFailed('unreachable');
@@ -50,41 +51,58 @@ export class BarSession {
   }
 
   /** The connection that takes gestures, once the bar has answered on it. */
-  get bar(): Connection | null {
+  get bar(): BarConnection | null {
     return this.attempt ? null : this.connection;
+  }
+
+  /** What the link works towards: the stored configuration, less what the bar has turned down. */
+  configOf(barId: string): BarConfig | undefined {
+    const config = this.connection?.config ?? this.target?.config;
+    return config?.bar.id === barId ? config : undefined;
   }
 
   open(config: BarConfig, deviceId: string): void {
     this.close();
     this.target = { config, deviceId };
-    this.status = 'connecting';
-    void this.tryNow();
+    this.setStatus('connecting');
+    if (this.farewell.running) this.retry.start(LINK_MS.farewell, () => void this.tryNow());
+    else void this.tryNow();
   }
 
-  close(failure: LinkFailure | null = null): void {
+  /** A bar that may be running is sent Power off first. */
+  close(failure: ConnectFailure | null = null): void {
     this.failure = failure;
     this.setStatus('idle');
     if (!this.target) return;
     this.target = null;
-    this.retry.stop();
-    this.hangUp();
+    this.stopTrying();
+    if (this.connection && mayBeRunning(this.connection.power.report)) this.switchOffAndHangUp();
+    else if (!this.farewell.running) this.hangUp();
     this.power = UNKNOWN_POWER;
     this.emit({ type: 'power', report: this.power });
   }
 
-  /** Takes a configuration that has been stored. With `final`, a failure puts nothing back. */
-  async update(config: BarConfig, final = false): Promise<Delivery> {
-    if (this.target?.config.bar.id !== config.bar.id) return 'pending';
+  /** Takes a configuration that has been stored. */
+  update(config: BarConfig): void {
+    if (this.target?.config.bar.id !== config.bar.id) return;
     this.target.config = config;
-    return this.connection?.update(config, final) ?? 'pending';
+    this.connection?.update(config);
+  }
+
+  /** Resolves once the bar has decided on each of these settings, or the connection has ended. */
+  verdictsOn(barId: string, settings: Setting[]): Promise<SettingVerdict[]> {
+    const book = this.configOf(barId) && this.connection?.settings.book;
+    return Promise.all(
+      settings.map((setting) => book?.verdictOf(setting) ?? stillPending(setting)),
+    );
   }
 
   /** Starts an attempt, unless one is under way: two at once would both fail. */
   async tryNow(): Promise<void> {
-    if (!this.target || this.attempt || this.connection || this.away)
+    if (!this.target || this.attempt || this.connection || this.paused)
       return this.setStatus(this.status);
     const { deviceId } = this.target;
-    const attempt = (this.attempt = {});
+    const attempt = (this.attempt = { beganAt: this.clock.now() });
     this.farewell.stop();
     this.setStatus(this.status);
     try {
@@ -96,91 +114,115 @@ export class BarSession {
     if (this.attempt === attempt) this.greet(this.target.config);
   }
 
-  /** Nobody is watching, so Power on and folding are written no more. */
+  /** Monitoring goes on, but nothing switches on or folds until the app is back. */
   leaveScreen(): void {
-    this.bar?.leaveScreen();
+    this.onScreen = false;
+    this.connection?.leaveScreen();
   }
 
-  /** Stops monitoring until the app returns to the screen. */
+  /** Stops monitoring too. An attempt is kept, since Android's pairing dialog also hides the app. */
   pause(): void {
     this.leaveScreen();
-    this.away ??= stopwatch(this.clock);
-    this.retry.stop();
-    if (this.bar) {
-      this.setStatus('checking');
-      this.bar.pause();
-    } else if (this.attempt) {
-      this.hangUp();
-    }
+    this.paused ??= stopwatch(this.clock);
+    this.stopTrying();
+    if (this.bar) this.setStatus('checking');
+    this.connection?.pause();
   }
 
   returnToScreen(): void {
-    if (!this.away) return;
-    const awayMs = this.away();
-    this.away = null;
-    if (this.bar && awayMs <= AWAY_LIMIT_MS) return this.bar.probe();
-    if (this.bar || this.status === 'reconnecting') return this.reconnectAtOnce();
+    this.onScreen = true;
+    if (!this.paused) return;
+    const pausedMs = this.paused();
+    this.paused = null;
+    if (this.bar && pausedMs > LINK_MS.awayLimit) return this.reconnectAtOnce();
+    if (this.status === 'reconnecting') this.startReconnectDeadline();
     if (this.status === 'lost') this.scheduleRetry();
-    void this.tryNow();
+    if (this.connection) this.connection.probe();
+    else void this.tryNow();
   }
 
   private greet(config: BarConfig): void {
-    const { link, clock, emit, power } = this;
-    this.connection = new Connection({
+    const { link, clock, emit, power, numbering } = this;
+    this.connection = new BarConnection({
       link,
       clock,
       emit,
       config,
       power,
-      nextSequence: () => this.nextSequence(),
-      onAnswered: (silentMs) => {
-        if (silentMs >= SILENCE_LIMIT_MS) return this.reconnectAtOnce();
+      numbering,
+      isOnScreen: () => this.onScreen,
+      onAnswered: () => {
         this.attempt = null;
         this.failure = null;
-        this.retry.stop();
+        this.stopTrying();
         this.setStatus('connected');
       },
+      onLapse: () => this.reconnectAtOnce(),
       onSilent: () => this.barFellSilent(),
+      onTrafficChanged: () => this.setStatus(this.status),
     });
-    this.connection.probe();
+    if (!this.paused) this.connection.probe();
   }
 
   private reconnectAtOnce(): void {
     this.setStatus('reconnecting');
     this.endConnection();
-    if (!this.away) this.retry.start(RECONNECT_WITHIN_MS, () => this.declareLost());
+    if (!this.paused) this.startReconnectDeadline();
     void this.tryNow();
   }
 
-  private barFellSilent(): void {
-    if (this.status === 'connecting') return this.close('unreachable');
-    if (this.attempt) this.failure = 'unreachable';
-    this.attempt = null;
-    this.declareLost();
-    this.endConnection();
-    // A bar that still hears us is kept running by our PINGs. The screen warns if this fails too.
-    this.link.send(numbered(this.nextSequence(), POWER_OFF)).catch(() => {});
-    this.farewell.start(FAREWELL_MS, () => this.hangUp());
+  private startReconnectDeadline(): void {
+    this.reconnectDeadline.start(LINK_MS.reconnectWithin, () => this.declareLost());
   }
 
-  private attemptFailed(failure: LinkFailure): void {
+  private barFellSilent(): void {
+    const failure = this.connection?.strayText.count ? 'unknownWords' : 'noAnswer';
     if (this.status === 'connecting') return this.close(failure);
+    if (this.attempt) this.failure = failure;
+    this.attempt = null;
+    this.declareLost();
+    // A bar that still hears us is kept running by our PINGs. The screen warns if this fails too.
+    this.switchOffAndHangUp();
+  }
+
+  private attemptFailed(failure: ConnectFailure): void {
+    if (this.status === 'connecting') return this.close(failure);
+    const tookMs = this.clock.now() - (this.attempt?.beganAt ?? 0);
     this.failure = failure;
     this.hangUp();
-    this.declareLost();
+    // Any other cause needs the operator, who should hear of it at once.
+    if (this.status !== 'reconnecting' || failure !== 'unreachable') return this.declareLost();
+    const waitMs = LINK_MS.reconnectAtMostEvery - tookMs;
+    if (waitMs > 0) this.retry.start(waitMs, () => void this.tryNow());
+    else void this.tryNow();
   }
 
   private declareLost(): void {
+    this.reconnectDeadline.stop();
     if (this.status !== 'lost') this.scheduleRetry();
     this.setStatus('lost');
   }
 
   private scheduleRetry(): void {
-    this.nextTryAt = this.clock.now() + RETRY_EVERY_MS;
-    this.retry.start(RETRY_EVERY_MS, () => {
+    this.nextTryAt = this.clock.now() + LINK_MS.retryLostEvery;
+    if (this.paused) return;
+    this.retry.start(LINK_MS.retryLostEvery, () => {
       this.scheduleRetry();
       void this.tryNow();
     });
+  }
+
+  private stopTrying(): void {
+    this.retry.stop();
+    this.reconnectDeadline.stop();
+  }
+
+  private switchOffAndHangUp(): void {
+    this.attempt = null;
+    this.endConnection();
+    this.numbering.last = sequenceAfter(this.numbering.last);
+    this.link.send(numbered(this.numbering.last, POWER_OFF)).catch(() => {});
+    this.farewell.start(LINK_MS.farewell, () => this.hangUp());
   }
 
   private hangUp(): void {
@@ -194,23 +236,24 @@ export class BarSession {
     const { connection } = this;
     if (!connection) return;
     this.connection = null;
-    connection.close();
-    this.power = connection.power.report;
     // What the connection put back may not have been stored yet.
     if (this.target) this.target.config = connection.config;
-  }
-
-  private nextSequence(): number {
-    this.sequence = (this.sequence % MAX_SEQUENCE) + 1;
-    return this.sequence;
+    connection.close();
+    this.power = connection.power.report;
   }
 
   private setStatus(status: LinkStatus): void {
     this.status = status;
-    const nextTryAt = status === 'lost' && !this.attempt ? this.nextTryAt : null;
+    const watched = status === 'connected' ? this.connection : null;
     this.emit({
       type: 'link',
-      report: { status, nextTryAt, failure: this.failure, silent: false, unreadable: false },
+      report: {
+        status,
+        nextTryAt: status === 'lost' && !this.attempt ? this.nextTryAt : null,
+        failure: this.failure,
+        silent: watched?.quiet.silent ?? false,
+        unreadable: watched?.strayText.keepsComing ?? false,
+      },
     });
   }
 }

@@ -1,199 +1,242 @@
-import type { BarLink } from './barLink';
+import type { Write } from './barBuffer';
 import { type Clock, Timer } from './clock';
-import {
-  type Answer,
-  BAR_BUFFER_BYTES,
-  bytesOnWire,
-  MAX_SEQUENCE,
-  numbered,
-  PING,
-  POWER_OFF,
-} from './protocol';
+import { type Command, CommandInFlight, type Outcome } from './command';
+import { type Answer, numbered, sequenceAfter } from './protocol';
+import type { Wire } from './wire';
 
-export const EVERY_SLOT = '*';
-
-const REPLACEABLE_AFTER_MS = 300;
-const RETRY_AFTER_MS = 1500;
-const RETRIES = 2;
-const GIVE_UP_AFTER_MS = RETRY_AFTER_MS * (RETRIES + 1);
-
-const PING_BYTES = bytesOnWire(PING);
-const POWER_OFF_BYTES = bytesOnWire(numbered(MAX_SEQUENCE, POWER_OFF));
-
-/** `mayHaveApplied`: an earlier write went unanswered, and only its ACK may have been lost. */
-export type Failure =
-  | { type: 'refused'; reason: string; mayHaveApplied: boolean }
-  | { type: 'unanswered'; mayHaveApplied: true };
-export type Outcome = { type: 'acknowledged' } | Failure;
-
-export type Command = {
-  /** A slot has one live command; a newer one replaces it. */
-  slot: string;
-  text: string;
-  onWrite?(): void;
-  /** Runs once, unless the command is replaced or cancelled first. */
-  onOutcome(outcome: Outcome): void;
-};
-
-type Live = {
-  command: Command;
-  frame: string;
-  /** The commands that this one replaced and that are still unanswered, then this one. */
-  unanswered: { sequence: number; writtenAt: number }[];
-  repeated: boolean;
-  retryDue: boolean;
-  timers: { fresh: Timer; retry: Timer; giveUp: Timer };
-};
+/** The last number used. It carries on across connections, so that an old ACK confirms nothing new. */
+export type Numbering = { last: number };
 
 type Options = {
-  link: BarLink;
+  wire: Wire;
   clock: Clock;
-  nextSequence(): number;
-  isPowerOff(): boolean;
+  numbering: Numbering;
   /** Settings are asked for as late as possible, so that only the latest value is written. */
   nextSetting(): Command | undefined;
 };
 
-/** One connection's writes: numbers them, keeps them within the bar's buffer, retries, gives up. */
+/** One connection's commands: which is written next, and which one an answer belongs to. */
 export class CommandQueue {
-  private readonly live = new Map<string, Live>();
+  private readonly inFlight = new Map<string, CommandInFlight>();
   private readonly waiting = new Map<string, Command>();
-  private writesUnderWay = 0;
-  private judgedSlot = EVERY_SLOT;
+  /** By number, also after a command has ended, since its ACK may still come. */
+  private readonly written = new Map<number, { command: Command; unanswered: number }>();
+  private readonly nextLook: Timer;
+  /** While set, no PING goes out, and silence is judged in this slot alone. */
+  private pausedBut: string | null = null;
   private closed = false;
 
-  constructor(private readonly options: Options) {}
+  constructor(private readonly options: Options) {
+    this.nextLook = new Timer(options.clock);
+  }
 
-  /** Skips the queue and the wait for room. */
+  /** For Power off, whose room is always kept free. A second one waits if the first has taken it. */
   sendNow(command: Command): void {
-    const { clock, nextSequence } = this.options;
-    const replaced = this.live.get(command.slot);
-    this.cancel(command.slot);
-    const sequence = nextSequence();
-    const live: Live = {
-      command,
-      frame: numbered(sequence, command.text),
-      unanswered: [...(replaced?.unanswered ?? []), { sequence, writtenAt: clock.now() }],
-      repeated: replaced !== undefined,
-      retryDue: false,
-      timers: { fresh: new Timer(clock), retry: new Timer(clock), giveUp: new Timer(clock) },
-    };
-    // Registered before the write, so that an instant ACK finds it.
-    this.live.set(command.slot, live);
-    live.timers.fresh.start(REPLACEABLE_AFTER_MS, () => this.pump());
-    this.scheduleRetry(live, RETRIES);
-    this.scheduleGiveUp(live);
-    command.onWrite?.();
-    this.write(live.frame);
+    const { wire } = this.options;
+    const isOnItsWay = wire.buffer.queued.some(({ frame }) => frame.endsWith(command.text));
+    if (isOnItsWay && !wire.fits(this.frameFor(command))) return this.enqueue(command);
+    this.start(command);
+    this.advance();
   }
 
   /** Waits for room, ahead of every setting. */
   enqueue(command: Command): void {
     this.waiting.set(command.slot, command);
-    this.pump();
+    this.advance();
   }
 
   /** Returns whether the slot's command had been written. */
   cancel(slot: string): boolean {
+    const flight = this.inFlight.get(slot);
     this.waiting.delete(slot);
-    Object.values(this.live.get(slot)?.timers ?? {}).forEach((timer) => timer.stop());
-    return this.live.delete(slot);
+    this.inFlight.delete(slot);
+    flight?.command.onDropped?.(flight.mayHaveApplied);
+    return flight !== undefined;
   }
 
   /** Writes the slot's command no more. Returns whether an answer to it is still awaited. */
   stopWriting(slot: string): boolean {
     this.waiting.delete(slot);
-    const live = this.live.get(slot);
-    if (!live) return false;
-    live.timers.retry.stop();
-    live.retryDue = false;
-    return true;
+    const flight = this.inFlight.get(slot);
+    if (flight) flight.writingStopped = true;
+    return flight !== undefined;
   }
 
-  /** Commands in other slots wait for their verdict: their answers may lie behind frozen timers. */
-  judgeSilenceIn(slot: string): void {
-    this.judgedSlot = slot;
-    this.live.forEach((live) => this.scheduleGiveUp(live));
+  /** A newer value takes a command's place only once the bar has passed over it. */
+  inFlightIn(slot: string): { text: string; replaceable: boolean } | undefined {
+    const flight = this.inFlight.get(slot);
+    if (!flight) return;
+    const { command, step, write } = flight;
+    const passedOver = step === 'awaitingAnswer' && write.state !== 'queued';
+    return { text: command.text, replaceable: passedOver || step === 'retryDue' };
   }
 
-  liveIn(slot: string): { text: string; replaceable: boolean } | undefined {
-    const live = this.live.get(slot);
-    return live && { text: live.command.text, replaceable: !live.timers.fresh.running };
+  /** Answers may lie behind frozen timers, so the other slots wait for their verdict. */
+  pauseAllBut(slot: string): void {
+    this.pausedBut = slot;
+  }
+
+  resume(): void {
+    this.pausedBut = null;
+    this.advance();
   }
 
   answer(answer: Answer): void {
-    for (const live of this.live.values()) {
-      const index = live.unanswered.findIndex(({ sequence }) => sequence === answer.sequence);
-      if (index < 0) continue;
-      live.unanswered.splice(0, index + 1);
-      // The answer to a replaced command settles nothing, but shows that the bar is not silent.
-      if (live.unanswered.length > 0) return this.scheduleGiveUp(live);
-      return this.settle(
-        live,
-        answer.type === 'ack'
-          ? { type: 'acknowledged' }
-          : { type: 'refused', reason: answer.reason, mayHaveApplied: live.repeated },
+    const written = this.written.get(answer.sequence);
+    if (!written || written.unanswered === 0) return;
+    written.unanswered -= 1;
+    this.options.wire.buffer.answered(answer);
+
+    const { command } = written;
+    const flight = this.inFlight.get(command.slot);
+    if (flight?.command === command) {
+      this.end(
+        flight,
+        answer.type === 'ack' ? flight.acknowledged() : flight.refused(answer.reason),
       );
+    } else {
+      // The answer to a replaced command settles nothing, but shows that the bar is not silent.
+      if (flight) flight.silentSince = Math.max(flight.silentSince, flight.write.writtenAt);
+      if (flight?.step === 'awaitingProof') flight.step = 'aloneDue';
+      if (answer.type === 'ack') command.onLateAck?.();
     }
+    this.advance();
   }
 
-  /** Hands the radio one write at a time, so that Power off never finds a queue inside it. */
-  pump(): void {
-    if (this.closed || this.writesUnderWay > 0) return;
-    const retry = [...this.live.values()].find((live) => live.retryDue);
-    if (retry) {
-      retry.retryDue = false;
-      retry.repeated = true;
-      return this.write(retry.frame);
-    }
-    const [gesture] = this.waiting.values();
-    const command = gesture ?? this.options.nextSetting();
-    if (command && this.hasRoomFor(command)) this.sendNow(command);
-  }
+  /** Ends the commands that are decided, writes the next frame, and waits for the next deadline. */
+  advance(): void {
+    const { wire, clock } = this.options;
+    if (this.closed) return;
+    wire.buffer.expire();
+    for (const [slot, flight] of this.inFlight)
+      this.end(flight, flight.review(this.pausedBut === null || this.pausedBut === slot));
+    if (wire.isFree && !this.closed) this.writeNext();
 
-  write(frame: string): void {
-    this.writesUnderWay += 1;
-    // A failed write is a lost frame, which the retries and the heartbeat already deal with.
-    const done = () => {
-      this.writesUnderWay -= 1;
-      this.pump();
-    };
-    this.options.link.send(frame).then(done, done);
+    const flights = [...this.inFlight.values()];
+    const ahead = [
+      ...wire.buffer.deadlines,
+      ...flights.flatMap(({ repeatAt, giveUpAt, write }) => [
+        repeatAt,
+        giveUpAt,
+        wire.buffer.retryAt(write),
+      ]),
+    ].filter((moment) => !wire.buffer.hasCome(moment));
+    const next = Math.min(...ahead);
+    if (next === Infinity || this.closed) this.nextLook.stop();
+    else this.nextLook.start(next - clock.now(), () => this.advance());
   }
 
   close(): void {
     this.closed = true;
-    for (const slot of this.live.keys()) this.cancel(slot);
+    this.nextLook.stop();
+    this.inFlight.clear();
   }
 
-  private hasRoomFor({ slot, text }: Command): boolean {
-    let bytes = PING_BYTES + (this.options.isPowerOff() ? 0 : POWER_OFF_BYTES);
-    for (const [other, { frame }] of this.live) if (other !== slot) bytes += bytesOnWire(frame);
-    return bytes + bytesOnWire(numbered(MAX_SEQUENCE, text)) <= BAR_BUFFER_BYTES;
+  private writeNext(): void {
+    const { wire } = this.options;
+    const pinging = this.pausedBut === null;
+    const isStopping = [...this.waiting.values()].some(({ urgent }) => urgent);
+    if (pinging && !isStopping && wire.writeDuePing()) return;
+    if (this.writeCommand() || !pinging) return;
+    if (!wire.writeDuePing()) wire.pingBehindOverdue();
   }
 
-  private scheduleRetry(live: Live, retriesLeft: number): void {
-    live.timers.retry.start(RETRY_AFTER_MS, () => {
-      if (retriesLeft > 1) this.scheduleRetry(live, retriesLeft - 1);
-      live.retryDue = true;
-      this.pump();
+  /** Returns whether it wrote one. The first in line keeps its place until there is room for it. */
+  private writeCommand(): boolean {
+    const due = [...this.inFlight.values()].filter(
+      (flight) => (flight.step === 'retryDue' || flight.step === 'aloneDue') && flight.mayRepeat,
+    );
+    const [gesture] = this.waiting.values();
+    const next =
+      due.find(({ command }) => command.urgent) ??
+      gesture ??
+      due.find(({ step }) => step === 'aloneDue') ??
+      due[0] ??
+      this.options.nextSetting();
+    if (!next || !this.mayWrite(next)) return false;
+    if (next instanceof CommandInFlight) this.repeat(next);
+    else this.start(next);
+    return true;
+  }
+
+  private mayWrite(next: Command | CommandInFlight): boolean {
+    const { wire } = this.options;
+    const { queued, isOverdue, isStale } = wire.buffer;
+    const awaited = [...this.inFlight.values()].filter(
+      ({ step, write }) => step === 'awaitingAnswer' && !isStale(write),
+    );
+    const oneGoesAlone = awaited.some(({ refusal }) => refusal !== null);
+    if (!(next instanceof CommandInFlight))
+      return !oneGoesAlone && wire.hasRoomFor(this.frameFor(next));
+
+    const { command, step, write } = next;
+    if (step === 'aloneDue') {
+      const isIdle = queued.every(isOverdue) && (awaited.length === 0 || command.urgent === true);
+      return isIdle && wire.hasRoomFor(this.frameFor(command));
+    }
+    return command.urgent ? wire.fits(write.frame) : !oneGoesAlone && wire.hasRoomFor(write.frame);
+  }
+
+  private start(command: Command): void {
+    const replaced = this.inFlight.get(command.slot);
+    this.cancel(command.slot);
+    this.write(command, null, (write) => {
+      const inherited =
+        command.urgent && replaced?.command.text !== command.text ? undefined : replaced;
+      const flight = new CommandInFlight(
+        command,
+        write,
+        this.options.wire.buffer,
+        inherited?.silentSince,
+      );
+      this.inFlight.set(command.slot, flight);
+      command.onWrite?.();
     });
   }
 
-  /** Counts from the oldest unanswered write, so that tapping on does not put off the verdict. */
-  private scheduleGiveUp(live: Live): void {
-    if (![EVERY_SLOT, live.command.slot].includes(this.judgedSlot))
-      return live.timers.giveUp.stop();
-    const now = this.options.clock.now();
-    const silentFor = now - (live.unanswered[0]?.writtenAt ?? now);
-    live.timers.giveUp.start(Math.max(0, GIVE_UP_AFTER_MS - silentFor), () =>
-      this.settle(live, { type: 'unanswered', mayHaveApplied: true }),
-    );
+  /** An answered number is not used again: a bar that filters repeats would skip the command. */
+  private repeat(flight: CommandInFlight): void {
+    const sequence = flight.step === 'retryDue' ? flight.write.sequence : null;
+    this.write(flight.command, sequence, (write) => flight.rewritten(write));
   }
 
-  private settle({ command }: Live, outcome: Outcome): void {
-    this.cancel(command.slot);
+  private write(
+    command: Command,
+    repeated: number | null,
+    onRecorded: (write: Write) => void,
+  ): void {
+    const { wire, numbering } = this.options;
+    const sequence = repeated ?? (numbering.last = this.freeSequence());
+    const earlier = repeated === null ? undefined : this.written.get(sequence);
+    this.written.set(sequence, { command, unanswered: (earlier?.unanswered ?? 0) + 1 });
+    void wire.write(numbered(sequence, command.text), sequence, (write) => {
+      onRecorded(write);
+      const awaited = [...this.inFlight.values()].filter(({ step }) => step === 'awaitingAnswer');
+      for (const flight of awaited)
+        flight.hadCompany = awaited.length > 1 || write.ahead !== 'nothing';
+    });
+  }
+
+  private frameFor({ text }: Command): string {
+    return numbered(this.freeSequence(), text);
+  }
+
+  private freeSequence(): number {
+    const taken = [...this.inFlight.values()].map(({ write }) => write.sequence);
+    let sequence = this.options.numbering.last;
+    do sequence = sequenceAfter(sequence);
+    while (taken.includes(sequence));
+    return sequence;
+  }
+
+  private end(flight: CommandInFlight, outcome: Outcome | null): void {
+    if (!outcome) return;
+    const { command, refusal } = flight;
+    this.inFlight.delete(command.slot);
+    if (outcome.type === 'acknowledged') {
+      if (refusal !== null) this.options.wire.buffer.pace.refusesWhileBusy = true;
+      if (this.waiting.get(command.slot)?.text === command.text) this.waiting.delete(command.slot);
+    }
     command.onOutcome(outcome);
-    this.pump();
   }
 }

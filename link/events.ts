@@ -1,9 +1,8 @@
 import type { FoldDirection, FoldState } from '@/domain/choices';
-import type { Edit } from '@/domain/schemas';
 import type { Confirmed, Setting } from '@/domain/settings';
 
 import type { LinkFailure } from './barLink';
-import type { Failure } from './commandQueue';
+import type { Failure } from './command';
 
 export type LinkStatus =
   | 'idle'
@@ -41,8 +40,10 @@ export type PowerReport = {
   requested: 'on' | 'off' | null;
   /** The bar may be running, whatever `confirmed` says. */
   inDoubt: boolean;
-  /** The bar may have been on when a link ended, and the operator has not acted since. */
+  /** The bar may have been on when a link ended, and has not confirmed Power off since. */
   wasOn: boolean;
+  /** The app switched the bar off after reconnecting, and the operator has not acted since. */
+  stoppedByApp: boolean;
   /** The bar paused while it ran, and may have restarted. It lasts until the operator switches. */
   wentQuiet: boolean;
   /** The settings are being sent again, ahead of Power on. */
@@ -55,7 +56,8 @@ export const mayBeRunning = (power: PowerReport): boolean =>
   power.confirmed === 'on' ||
   power.requested !== null ||
   power.inDoubt ||
-  (power.confirmed === 'unknown' && (power.wasOn || power.wentQuiet));
+  power.wasOn ||
+  power.wentQuiet;
 
 export const isPowerSurely = (power: PowerReport, state: 'on' | 'off'): boolean =>
   power.confirmed === state && power.requested === null && !power.inDoubt;
@@ -113,6 +115,7 @@ export const UNKNOWN_POWER: PowerReport = {
   requested: null,
   inDoubt: false,
   wasOn: false,
+  stoppedByApp: false,
   wentQuiet: false,
   resending: null,
   resting: false,
@@ -137,8 +140,8 @@ export type SessionEvent =
   | { type: 'lastSeen'; times: ReadonlyMap<number, number> }
   | { type: 'commandFailed'; command: Request; failure: Failure }
   | { type: 'syncFailed'; command: Request; failure: Failure }
-  /** The stored configuration should follow, by the same edit. */
-  | { type: 'reverted'; undo: Edit }
+  /** The link has gone back to these values, and the stored configuration should follow. */
+  | { type: 'reverted'; to: Setting[] }
   | { type: 'foldTimedOut' }
   | { type: 'unlistedSwitchedOff'; address: number };
 

@@ -1,4 +1,5 @@
 import { type FoldDirection, type FoldState, isMoving } from '@/domain/choices';
+import { LINK_MS } from '@/domain/linkTimings';
 
 import { type Clock, Timer } from './clock';
 import type { CommandQueue } from './commandQueue';
@@ -6,7 +7,6 @@ import { type Emit, type FoldReport, UNKNOWN_FOLD } from './events';
 import { FOLD_COMMANDS } from './protocol';
 
 const SLOT = 'wings';
-const REPORT_WITHIN_MS = 30_000;
 const COURSES = {
   fold: { moving: 'folding', settled: 'folded' },
   unfold: { moving: 'unfolding', settled: 'unfolded' },
@@ -41,15 +41,13 @@ export class Folding {
   }
 
   barReported(state: FoldState): void {
-    const written = this.queue.liveIn(SLOT) ? this.report.requested : null;
-    if (written && state !== COURSES[written].moving && state !== COURSES[written].settled) {
-      // It may have left the bar before the command got there, so the answer is still awaited.
-      this.queue.stopWriting(SLOT);
-      this.set(state, written);
-    } else if (written || state !== this.report.state) {
-      this.queue.cancel(SLOT);
-      this.set(state);
-    }
+    const { requested } = this.report;
+    const course = requested && this.queue.inFlightIn(SLOT) && COURSES[requested];
+    // Any other report may be older than the command, or routine, so the retries go on.
+    if (!course || (state !== course.moving && state !== course.settled))
+      return this.set(state, requested);
+    this.queue.cancel(SLOT);
+    this.set(state);
   }
 
   /** Power is going off: wings that were moving stop somewhere. */
@@ -72,7 +70,7 @@ export class Folding {
     if (state === this.report.state && requested === this.report.requested) return;
     this.deadline.stop();
     if (isMoving(state)) {
-      this.deadline.start(REPORT_WITHIN_MS, () => {
+      this.deadline.start(LINK_MS.foldReportWithin, () => {
         this.set('unknown');
         this.emit({ type: 'foldTimedOut' });
       });

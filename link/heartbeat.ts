@@ -1,13 +1,19 @@
+import { LINK_MS, MISSED_PONGS } from '@/domain/linkTimings';
+
 import { type Clock, stopwatch, Timer } from './clock';
 
-const PING_EVERY_MS = 2000;
-const MISSED_PONGS = 3;
-const LAST_PONG_WITHIN_MS = 500;
-/** The first answer can be lost while notifications start, so a probe asks more often. */
-const PROBE_EVERY_MS = 500;
-const PROBE_FOR_MS = 5000;
-
-type Options = { clock: Clock; ping(): void; onAnswered(silentMs: number): void; onSilent(): void };
+type Options = {
+  clock: Clock;
+  /** Writes a PING now, and resolves once the radio has taken it. */
+  probe(): Promise<void>;
+  /** Has a PING written at the next fitting moment. */
+  ping(): void;
+  /** The bar has answered a probe. */
+  onAnswered(): void;
+  /** So long has passed since the last PONG that the bar may have stopped itself. */
+  onLapse(): void;
+  onSilent(): void;
+};
 
 /** Tells whether the bar is there: first by a probe, then by a steady PING. */
 export class Heartbeat {
@@ -22,22 +28,26 @@ export class Heartbeat {
     this.verdict = new Timer(options.clock);
   }
 
-  probe(): void {
+  /** The wait begins once the radio has taken the first PING, which it holds while the phone pairs. */
+  async probe(): Promise<void> {
+    this.stop();
     this.state = 'probing';
-    this.verdict.start(PROBE_FOR_MS, this.options.onSilent);
-    this.ping();
+    await this.options.probe();
+    if (this.state !== 'probing') return;
+    this.verdict.start(LINK_MS.probeFor, this.options.onSilent);
+    this.probeAgainAfter(LINK_MS.probeAgainAfter);
   }
 
   pong(): void {
     if (this.state === 'stopped') return;
-    const silentMs = this.sinceLastPong();
+    if (this.hasLapsed) return this.options.onLapse();
     this.sinceLastPong = stopwatch(this.options.clock);
     this.unanswered = 0;
     this.verdict.stop();
     if (this.state === 'beating') return;
     this.state = 'beating';
-    this.nextPing.start(PING_EVERY_MS, () => this.ping());
-    this.options.onAnswered(silentMs);
+    this.nextPing.start(LINK_MS.pingEvery, () => this.beat());
+    this.options.onAnswered();
   }
 
   stop(): void {
@@ -46,12 +56,24 @@ export class Heartbeat {
     this.verdict.stop();
   }
 
-  private ping(): void {
-    const beating = this.state === 'beating';
-    this.nextPing.start(beating ? PING_EVERY_MS : PROBE_EVERY_MS, () => this.ping());
+  private get hasLapsed(): boolean {
+    return this.sinceLastPong() >= LINK_MS.silenceLimit;
+  }
+
+  /** Each wait is twice the last, so that PINGs do not pile up in a slow bar. */
+  private probeAgainAfter(ms: number): void {
+    this.nextPing.start(ms, () => {
+      this.probeAgainAfter(Math.min(2 * ms, LINK_MS.retryAfter));
+      void this.options.probe();
+    });
+  }
+
+  private beat(): void {
+    if (this.hasLapsed) return this.options.onLapse();
+    this.nextPing.start(LINK_MS.pingEvery, () => this.beat());
     this.unanswered += 1;
-    if (beating && this.unanswered === MISSED_PONGS)
-      this.verdict.start(LAST_PONG_WITHIN_MS, this.options.onSilent);
+    if (this.unanswered === MISSED_PONGS)
+      this.verdict.start(LINK_MS.lastPongWithin, this.options.onSilent);
     this.options.ping();
   }
 }

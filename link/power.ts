@@ -1,20 +1,22 @@
+import { LINK_MS } from '@/domain/linkTimings';
+
 import { type Clock, Timer } from './clock';
-import type { CommandQueue, Outcome } from './commandQueue';
+import type { Command, Failure, Outcome } from './command';
+import type { CommandQueue } from './commandQueue';
 import { type Emit, isPowerSurely, type PowerReport, UNKNOWN_POWER } from './events';
 import { POWER_OFF, POWER_ON } from './protocol';
 
 export const POWER_SLOT = 'power';
-const REPEAT_OFF_MS = 5000;
-/** A tap this soon after switching off is the cab bouncing. */
-const BOUNCE_MS = 1000;
 
 /** The bar's power on one connection. Whatever is uncertain ends in Power off. */
 export class Power {
   /** Power on was written, and no Power off has been confirmed since. */
   private mayBeOn = false;
+  private onStartEnded: ((isOn: boolean) => void) | null = null;
   private awaitingOff: ((outcome: Outcome | null) => void)[] = [];
+  private refusals = 0;
   private readonly repeat: Timer;
-  private readonly bounce: Timer;
+  private readonly rest: Timer;
 
   constructor(
     /** What the previous connection left. */
@@ -26,30 +28,78 @@ export class Power {
     private readonly onStopping: () => void,
   ) {
     this.repeat = new Timer(clock);
-    this.bounce = new Timer(clock);
+    this.rest = new Timer(clock);
   }
 
-  switchOn(): void {
-    if (!isPowerSurely(this.report, 'off') || this.bounce.running) return;
-    this.set({ requested: 'on', wasOn: false });
+  /** The bar has confirmed Power off, and no Power on has been written since. */
+  get isOff(): boolean {
+    return this.report.confirmed === 'off' && !this.mayBeOn && !this.report.inDoubt;
+  }
+
+  get canSwitchOn(): boolean {
+    const { wentQuiet, requested, inDoubt, resting } = this.report;
+    const mayHaveStopped = wentQuiet && requested === null && !inDoubt;
+    return (isPowerSurely(this.report, 'off') || mayHaveStopped) && !resting;
+  }
+
+  /** Shows the operator's request. `onEnded` runs once, however it ends. */
+  requestOn(onEnded: (isOn: boolean) => void): void {
+    this.repeat.stop();
+    this.queue.cancel(POWER_SLOT);
+    this.onStartEnded = onEnded;
+    this.set({ requested: 'on', stoppedByApp: false });
+  }
+
+  showResending(resending: { done: number; total: number }): void {
+    const shown = this.report.resending;
+    if (shown?.done !== resending.done || shown.total !== resending.total) this.set({ resending });
+  }
+
+  writeOn(mayRepeat: () => boolean): void {
     this.queue.enqueue({
       slot: POWER_SLOT,
       text: POWER_ON,
-      onWrite: () => (this.mayBeOn = true),
-      onOutcome: (outcome) => {
-        if (outcome.type === 'acknowledged') return this.set({ confirmed: 'on', requested: null });
-        this.mayBeOn = outcome.mayHaveApplied;
-        this.set({ requested: null, inDoubt: this.mayBeOn });
-        if (this.mayBeOn) this.repeatOff();
-        this.emit({ type: 'commandFailed', command: { kind: 'powerOn' }, failure: outcome });
+      mayRepeat,
+      onWrite: () => {
+        this.mayBeOn = true;
+        this.set({ resending: null });
+      },
+      onOutcome: (outcome) => this.onEnded(outcome),
+      onLateAck: () => {
+        if (!this.isOff) return;
+        this.mayBeOn = true;
+        this.endStart({ inDoubt: true });
+        this.repeatOff();
       },
     });
+  }
+
+  /** Power on is not written, or not again. An answer to one that has been is still heard. */
+  withdrawOn(): void {
+    if (this.report.requested === 'on' && !this.queue.stopWriting(POWER_SLOT)) this.endStart();
+  }
+
+  /** After a sign of a restart, a repeat of Power on could start a bar that has no settings. */
+  stopRepeatingOn(): void {
+    if (this.isOnWritten) this.queue.stopWriting(POWER_SLOT);
+  }
+
+  /** What had to go ahead of Power on has failed, so the bar would not run as the operator expects. */
+  abandonOn(failure: Failure): void {
+    if (this.report.requested !== 'on' || this.isOnWritten) return;
+    this.withdrawOn();
+    this.emit({ type: 'commandFailed', command: { kind: 'powerOn' }, failure });
+  }
+
+  /** A restart would have stopped the bar, and nothing would tell us. */
+  barMayHaveRestarted(): void {
+    if (this.report.confirmed === 'on') this.set({ confirmed: 'unknown', wentQuiet: true });
   }
 
   /** The operator's Power off. Resolves with null if the link ends first. */
   switchOff(): Promise<Outcome | null> {
     if (this.report.requested === 'on') this.queue.cancel(POWER_SLOT);
-    this.set({ requested: 'off', wasOn: false });
+    this.endStart({ requested: 'off', stoppedByApp: false, wentQuiet: false });
     return this.ensureOff();
   }
 
@@ -61,58 +111,89 @@ export class Power {
     });
   }
 
-  /** Nobody is watching, so Power on is not written again. */
-  leaveScreen(): void {
-    if (this.report.requested === 'on' && !this.queue.stopWriting(POWER_SLOT))
-      this.set({ requested: null });
-  }
-
   dismissWasOn(): void {
-    if (isPowerSurely(this.report, 'off')) this.set({ wasOn: false });
+    this.set({ stoppedByApp: false });
   }
 
   close(): void {
     this.repeat.stop();
-    this.bounce.stop();
-    const { inDoubt, wasOn } = this.report;
-    this.set({ ...UNKNOWN_POWER, inDoubt, wasOn: wasOn || this.mayBeOn });
+    this.rest.stop();
+    const { inDoubt, wasOn, stoppedByApp } = this.report;
+    this.endStart({ ...UNKNOWN_POWER, inDoubt, stoppedByApp, wasOn: wasOn || this.mayBeOn });
     this.resolveOff(null);
+  }
+
+  private get isOnWritten(): boolean {
+    return this.queue.inFlightIn(POWER_SLOT)?.text === POWER_ON;
+  }
+
+  private onEnded(outcome: Outcome): void {
+    if (outcome.type === 'acknowledged')
+      return this.endStart({ confirmed: 'on', wentQuiet: false });
+    const inDoubt = outcome.mayHaveApplied;
+    this.mayBeOn = inDoubt || this.report.wentQuiet;
+    this.endStart({ inDoubt });
+    if (inDoubt) this.repeatOff();
+    this.emit({ type: 'commandFailed', command: { kind: 'powerOn' }, failure: outcome });
+  }
+
+  private endStart(change: Partial<PowerReport> = {}): void {
+    const { onStartEnded } = this;
+    this.onStartEnded = null;
+    onStartEnded?.(change.confirmed === 'on');
+    this.set({ requested: null, resending: null, ...change });
   }
 
   private writeOff(): void {
     this.onStopping();
-    this.queue.sendNow({
+    const command: Command = {
       slot: POWER_SLOT,
       text: POWER_OFF,
+      urgent: true,
       onOutcome: (outcome) => this.offEnded(outcome),
-    });
+      onLateAck: () => this.barMayHaveRestarted(),
+    };
+    // No room is kept for it while the bar is off.
+    if (this.isOff) this.queue.enqueue(command);
+    else this.queue.sendNow(command);
   }
 
   private repeatOff(): void {
-    this.repeat.start(REPEAT_OFF_MS, () => this.repeatOff());
+    this.repeat.start(LINK_MS.repeatPowerOffEvery, () => this.repeatOff());
     this.writeOff();
   }
 
   private offEnded(outcome: Outcome): void {
-    const { confirmed, requested, inDoubt } = this.report;
+    const { confirmed, requested, inDoubt, wasOn } = this.report;
     if (outcome.type === 'acknowledged') {
+      const resting = requested !== null || inDoubt || confirmed === 'on';
+      const stoppedByApp = this.report.stoppedByApp || (wasOn && requested === null);
       this.mayBeOn = false;
+      this.refusals = 0;
       this.repeat.stop();
-      if (requested || inDoubt) this.bounce.start(BOUNCE_MS, () => {});
+      if (resting) this.rest.start(LINK_MS.restAfterPowerOff, () => this.set({ resting: false }));
       this.onStopping();
-      this.set({ confirmed: 'off', requested: null, inDoubt: false });
+      this.set({
+        confirmed: 'off',
+        requested: null,
+        inDoubt: false,
+        wasOn: false,
+        wentQuiet: false,
+        stoppedByApp,
+        resting,
+      });
     } else if (outcome.type === 'refused') {
-      this.repeat.stop();
-      const known =
-        confirmed === 'on' ? !outcome.mayHaveApplied : confirmed === 'off' && !this.mayBeOn;
+      // A busy bar soon takes it. One that keeps refusing is asked less and less often.
+      const waitMs = LINK_MS.repeatRefusedPowerOffAfter * 2 ** this.refusals++;
+      this.repeat.start(Math.min(waitMs, LINK_MS.repeatPowerOffEvery), () => this.repeatOff());
+      const known = confirmed === 'on' ? !outcome.mayHaveApplied : this.isOff;
       this.set({ requested: null, inDoubt: inDoubt || !known });
     } else {
-      this.set({ requested: null, inDoubt: true });
+      this.set({ requested: null, inDoubt: !this.isOff });
       if (!this.repeat.running) this.repeatOff();
     }
-    if (requested && outcome.type !== 'acknowledged') {
+    if (requested && outcome.type !== 'acknowledged' && !this.isOff)
       this.emit({ type: 'commandFailed', command: { kind: 'powerOff' }, failure: outcome });
-    }
     this.resolveOff(outcome);
   }
 

@@ -1,44 +1,31 @@
+import { LINK_MS } from '@/domain/linkTimings';
+
 import { type Clock, Timer } from './clock';
 import { type Emit, type PresenceReport, UNKNOWN_PRESENCE } from './events';
 import type { ModuleReport } from './protocol';
 
-/** Just under 3 s, so that the alert is drawn within them. */
-const MISSING_AFTER_MS = 2950;
-
 type Watch = { report: PresenceReport; heardAt: number; seenAt: number | null; deadline: Timer };
 
-/** Gives each module a deadline of its own, and reports only what changed. */
+/** Gives each address a deadline of its own, and reports only what changed. */
 export class Presence {
   private readonly watches = new Map<number, Watch>();
 
   constructor(
     private readonly clock: Clock,
     private readonly emit: Emit,
+    /** While the whole bar is quiet, that says nothing of one module. */
+    private readonly isBarPausing: () => boolean,
   ) {}
 
-  /** Watches exactly these addresses from now on. */
+  /** Expects reports from these addresses. Any other is watched only while it reports present. */
   watch(addresses: number[]): void {
-    for (const [address, watch] of this.watches) {
-      if (addresses.includes(address)) continue;
-      watch.deadline.stop();
-      this.watches.delete(address);
-      this.set(address, watch, UNKNOWN_PRESENCE);
-    }
-    for (const address of addresses) {
-      if (this.watches.has(address)) continue;
-      const watch = {
-        report: UNKNOWN_PRESENCE,
-        heardAt: this.clock.now(),
-        seenAt: null,
-        deadline: new Timer(this.clock),
-      };
-      this.watches.set(address, watch);
-      this.checkDeadline(address, watch);
-    }
+    for (const [address, { report }] of this.watches)
+      if (!addresses.includes(address) && report.presence !== 'present') this.unwatch(address);
+    for (const address of addresses) if (!this.watches.has(address)) this.startWatching(address);
   }
 
   heard({ address, present, heightMm }: ModuleReport): void {
-    const watch = this.watches.get(address);
+    const watch = this.watches.get(address) ?? (present ? this.startWatching(address) : undefined);
     if (!watch) return;
     if (!present) return this.markMissing(address, watch);
     watch.heardAt = this.clock.now();
@@ -49,14 +36,48 @@ export class Presence {
     if (!unchanged) this.set(address, watch, { presence: 'present', heightMm });
   }
 
+  /** The bar is silent, so what its modules last said is no longer current. */
+  forgetHeights(): void {
+    for (const [address, watch] of this.watches)
+      if (watch.report.presence === 'present') this.set(address, watch, UNKNOWN_PRESENCE);
+  }
+
+  /** After a pause of the whole bar, each module gets its full time to report. */
+  renewDeadlines(): void {
+    for (const [address, watch] of this.watches) {
+      if (watch.report.presence === 'missing') continue;
+      watch.heardAt = this.clock.now();
+      this.checkDeadline(address, watch);
+    }
+  }
+
   stop(): void {
     this.reportLastSeen([...this.watches]);
-    this.watch([]);
+    for (const address of this.watches.keys()) this.unwatch(address);
+  }
+
+  private startWatching(address: number): Watch {
+    const watch = {
+      report: UNKNOWN_PRESENCE,
+      heardAt: this.clock.now(),
+      seenAt: null,
+      deadline: new Timer(this.clock),
+    };
+    this.watches.set(address, watch);
+    this.checkDeadline(address, watch);
+    return watch;
+  }
+
+  private unwatch(address: number): void {
+    this.watches.get(address)?.deadline.stop();
+    this.watches.delete(address);
+    this.emit({ type: 'presence', address, report: UNKNOWN_PRESENCE });
   }
 
   private checkDeadline(address: number, watch: Watch): void {
-    const left = Math.round(watch.heardAt + MISSING_AFTER_MS - this.clock.now());
+    const left = Math.round(watch.heardAt + LINK_MS.moduleMissingAfter - this.clock.now());
     if (left > 0) return watch.deadline.start(left, () => this.checkDeadline(address, watch));
+    if (this.isBarPausing()) return;
     this.markMissing(address, watch);
     this.reportLastSeen([[address, watch]]);
   }

@@ -1,7 +1,6 @@
 // Everything that the app assumes about the bar's firmware. docs/protocol.md says which parts the
 // bar's maker has yet to confirm.
-import { FOLD_STATES, type FoldDirection, type FoldState, type Mode } from '@/domain/choices';
-import { LIMITS } from '@/domain/limits';
+import type { FoldDirection, Mode } from '@/domain/choices';
 import type { BarSettingName, ModuleSettingName, Setting } from '@/domain/settings';
 
 /** The Nordic UART Service. `write` and `notify` may be the same characteristic. */
@@ -13,7 +12,8 @@ export const BAR_UUIDS = {
 
 export const BAR_BUFFER_BYTES = 64;
 export const MAX_LINE_BYTES = 256;
-export const MAX_SEQUENCE = 999;
+/** A firmware may keep the number in one byte. */
+export const MAX_SEQUENCE = 255;
 
 // Keys are short so that every frame fits the 20 bytes of the smallest Bluetooth payload.
 const BAR_TARGETS: Record<BarSettingName, string> = {
@@ -58,37 +58,9 @@ export const numbered = (sequence: number, command: string): string => `#${seque
 /** The app's frames are ASCII, and each ends in a newline. */
 export const bytesOnWire = (frame: string): number => frame.length + 1;
 
-export type Answer =
-  { type: 'ack'; sequence: number } | { type: 'nak'; sequence: number; reason: string };
-export type ModuleReport = { type: 'stat'; address: number; present: boolean; heightMm: number };
-export type BarFrame =
-  | Answer
-  | ModuleReport
-  | { type: 'fold'; state: FoldState }
-  | { type: 'volt'; volts: number }
-  | { type: 'pong' };
+export const sequenceAfter = (sequence: number): number => (sequence % MAX_SEQUENCE) + 1;
 
-/** Null for a line that is blank, unknown, malformed or an echo of our own. */
-export function parseFrame(line: string): BarFrame | null {
-  const text = line.trim();
-  if (text === 'PONG') return { type: 'pong' };
+/** What sort of work one of the app's frames asks for: `H0`, `FOLD` or `PING`. */
+export const kindOf = (frame: string): string => frame.split(';')[1] ?? frame;
 
-  const stat = /^STAT;(\d{1,2});([01]);(-?\d{1,4})$/.exec(text);
-  if (stat) {
-    const address = Number(stat[1]);
-    if (address < LIMITS.address.min || address > LIMITS.address.max) return null;
-    return { type: 'stat', address, present: stat[2] === '1', heightMm: Number(stat[3]) };
-  }
-
-  const ack = /^ACK;(\d{1,3})$/.exec(text);
-  if (ack) return { type: 'ack', sequence: Number(ack[1]) };
-
-  const nak = /^NAK;(\d{1,3})(?:;([^]*))?$/.exec(text);
-  if (nak) return { type: 'nak', sequence: Number(nak[1]), reason: nak[2]?.trim() ?? '' };
-
-  const volt = /^VOLT;(\d{1,3}(?:\.\d+)?)$/.exec(text);
-  if (volt) return { type: 'volt', volts: Number(volt[1]) };
-
-  const state = FOLD_STATES.find((word) => text.toLowerCase() === `fold;${word}`);
-  return state ? { type: 'fold', state } : null;
-}
+export { type Answer, type BarFrame, isEcho, type ModuleReport, parseFrame } from './barFrames';

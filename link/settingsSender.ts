@@ -1,39 +1,42 @@
+import { putBack } from '@/domain/putBack';
 import type { BarConfig } from '@/domain/schemas';
-import type { Setting } from '@/domain/settings';
+import { type Setting, settingsOf, unlistedModuleOff } from '@/domain/settings';
 
-import { Batches, type Delivery } from './batches';
-import type { Command, CommandQueue, Failure } from './commandQueue';
+import type { Command, Failure } from './command';
+import type { CommandQueue } from './commandQueue';
 import { type Emit, NOTHING_CONFIRMED } from './events';
-import { ForkPair } from './forkPair';
-import { isForkHeight, Ledger, withPartners } from './ledger';
+import { ForkPair, isForkHeight, withPartners } from './forkPair';
 import { settingCommand } from './protocol';
+import { MODE, SendingOrder } from './sendingOrder';
+import { SettingBook } from './settingBook';
+import { isOpen } from './settingRecord';
 
-const MODE = 'mode';
 const slotOf = (key: string) => (isForkHeight(key) ? 'forks' : key);
+
+type Options = {
+  queue: CommandQueue;
+  emit: Emit;
+  /** Runs after each change, with the number of settings that are still on their way. */
+  onProgress(open: number): void;
+  onPutBack(failure: Failure): void;
+};
 
 /** Sends the difference between what the bar should hold and what it has confirmed. */
 export class SettingsSender {
   phase: 'awaitingPowerOff' | 'syncing' | 'working' = 'awaitingPowerOff';
+  readonly book = new SettingBook();
 
-  private readonly ledger: Ledger;
-  private readonly forks: ForkPair;
-  private readonly batches = new Batches();
-  /** Put back after silence; sent again once the bar acknowledges anything. */
-  private readonly parked = new Set<string>();
-  /** Failed with nothing to go back to; sent again by Resend. True if the bar was asked. */
-  private readonly failed = new Map<string, boolean>();
+  private readonly order = new SendingOrder(this.book);
+  private readonly forks = new ForkPair(this.book);
+  /** Addresses that belong to no module, and so should be off. True if the operator has to be told. */
+  private readonly unlisted = new Map<number, boolean>();
+  private acknowledgements = 0;
 
   constructor(
-    config: BarConfig,
-    private readonly queue: CommandQueue,
-    private readonly emit: Emit,
+    public config: BarConfig,
+    private readonly options: Options,
   ) {
-    this.ledger = new Ledger(config);
-    this.forks = new ForkPair(this.ledger.isConfirmed);
-  }
-
-  get config(): BarConfig {
-    return this.ledger.config;
+    this.want(config);
   }
 
   awaitPowerOff(): void {
@@ -41,178 +44,216 @@ export class SettingsSender {
     this.publish();
   }
 
-  /** Sends all that is not confirmed. What failed goes last, so that it cannot stall the rest again. */
+  /** Sends all that is not confirmed, while the controls wait. */
   sync(): void {
-    const keys = [...new Set([...this.failed.keys(), ...this.ledger.wanted.keys()])];
-    const wasAsked = (key: string) => this.failed.get(key) === true;
     this.phase = 'syncing';
-    this.send(
-      [...keys.filter((key) => !wasAsked(key)), ...keys.filter(wasAsked)],
-      () => (this.phase = 'working'),
-    );
+    this.resend(this.book.keysIn('failed', 'inDoubt'));
   }
 
   abandonSync(failure: Failure): void {
     this.phase = 'working';
-    this.fail([...this.ledger.wanted.keys()], undefined, failure);
+    for (const key of this.book.keysIn('due'))
+      this.book.apply(key, { type: 'givenUp', failure: null });
+    this.publish();
+    this.options.emit({ type: 'syncFailed', command: { kind: 'powerOff' }, failure });
   }
 
-  /** With `final`, a failure does not put the changed values back. */
-  update(config: BarConfig, final = false): Promise<Delivery> {
-    const { changed, dropped } = this.ledger.want(config);
-    if (changed.length + dropped.length === 0) return Promise.resolve('confirmed');
-    if (final) this.ledger.dropFallbacks(changed);
-    for (const key of dropped) {
-      this.queue.cancel(key);
-      this.failed.delete(key);
-      this.batches.settle(key, 'confirmed');
-    }
-    return new Promise((resolve) => this.send(changed, resolve));
+  update(config: BarConfig): void {
+    const changed = withPartners(this.want(config));
+    this.order.putFirst(changed);
+    this.resend(this.book.keysIn('failed', 'inDoubt').filter((key) => changed.includes(key)));
   }
 
-  repeatMode(): void {
-    this.ledger.confirmed.delete(MODE);
-    this.send([MODE]);
+  /** Sends these again. One that is confirmed goes on showing so. */
+  resend(keys: string[]): void {
+    for (const key of keys) this.book.apply(key, { type: 'resent' });
+    this.publish();
+    this.options.queue.advance();
+  }
+
+  /** The bar may have restarted, so nothing that it confirmed counts any more. */
+  forgetAll(): void {
+    this.forks.abandonPair();
+    this.forget(this.book.keysWhere(({ state }) => state !== 'failed'));
+    this.resend([]);
   }
 
   switchOffUnlisted(address: number): void {
-    if (this.phase !== 'working' || this.ledger.unlisted.has(address)) return;
-    this.ledger.unlisted.add(address);
-    void this.update(this.ledger.config);
+    if (this.phase !== 'working' || this.unlisted.has(address)) return;
+    this.unlisted.set(address, true);
+    this.update(this.config);
   }
 
+  /** The bar is answering again, so it is given what silence left in doubt. */
   barAcknowledged(): void {
-    if (this.parked.size > 0) this.send([...this.parked]);
+    this.acknowledgements += 1;
+    const inDoubt = this.book.keysIn('inDoubt');
+    if (inDoubt.length > 0) this.resend(inDoubt);
   }
 
   nextCommand(): Command | undefined {
     if (this.phase === 'awaitingPowerOff') return;
-    // The mode goes alone: the heights that follow belong to it.
-    for (const key of this.batches.has(MODE) ? [MODE] : this.batches.keys()) {
-      const command = this.commandFor(key);
-      if (command) return command;
+    for (const setting of this.order.sendable()) {
+      const { key } = setting;
+      const earlier = this.options.queue.inFlightIn(slotOf(key));
+      if (earlier && !earlier.replaceable) continue;
+      const next = isForkHeight(key) ? this.forks.next(earlier !== undefined) : undefined;
+      const command = this.commandFor(next?.half ?? setting, next?.onWrite);
+      if (command.text !== earlier?.text) return command;
     }
   }
 
   close(): void {
-    this.batches.keys().forEach((key) => this.batches.settle(key, 'pending'));
-    this.emit({ type: 'settings', report: NOTHING_CONFIRMED });
+    this.book.close();
+    this.options.emit({ type: 'settings', report: NOTHING_CONFIRMED });
   }
 
-  private send(keys: string[], onEnd: (delivery: Delivery) => void = () => {}): void {
-    const unheld = keys.filter((key) => !this.ledger.isHeld(key));
-    for (const key of keys) {
-      this.parked.delete(key);
-      this.failed.delete(key);
-      if (!unheld.includes(key)) this.batches.settle(key, 'confirmed');
-    }
-    this.batches.open(unheld, onEnd);
-    this.publish();
-    this.queue.pump();
+  /** Returns the keys whose value is new. */
+  private want(config: BarConfig): string[] {
+    for (const { address } of this.config.modules) this.unlisted.set(address, false);
+    for (const { address } of config.modules) this.unlisted.delete(address);
+    this.config = config;
+    const settings = [
+      ...[...this.unlisted.keys()].map(unlistedModuleOff),
+      ...settingsOf(config).values(),
+    ];
+    const written = this.book.keysIn('sent');
+    const changed = this.book.want(settings);
+    for (const key of written) if (!this.book.get(key)) this.options.queue.cancel(key);
+    return changed;
   }
 
-  private commandFor(key: string): Command | undefined {
-    const { wanted } = this.ledger;
-    const live = this.queue.liveIn(slotOf(key));
-    if (live && !live.replaceable) return;
-    if (isForkHeight(key)) {
-      const [cut, tear] = [wanted.get('cutHeightMm'), wanted.get('tearHeightMm')];
-      const next = cut && tear && this.forks.next(cut, tear, live !== undefined);
-      return next && this.command(next.half, next.onWrite);
-    }
-    const setting = wanted.get(key);
-    const command = setting && this.command(setting);
-    return command?.text === live?.text ? undefined : command;
-  }
-
-  private command(setting: Setting, onWrite?: () => void): Command {
-    const { key } = setting;
-    const heldBefore = this.ledger.confirmed.get(key);
+  private commandFor(setting: Setting, onWrite?: () => void): Command {
+    const { key, value } = setting;
+    const acknowledgedBefore = this.acknowledgements;
     return {
       slot: slotOf(key),
       text: settingCommand(setting),
       onWrite: () => {
         onWrite?.();
         // A retry of the old mode's height must not land in the new mode.
-        if (key === MODE) this.heightKeys().forEach((height) => this.queue.cancel(height));
-        if (this.ledger.confirmed.delete(key)) this.publish();
+        if (key === MODE) this.heightKeys().forEach((height) => this.options.queue.cancel(height));
+        const { held = null } = this.book.get(key) ?? {};
+        this.book.apply(key, { type: 'written', value });
+        if (held !== null && held !== value) this.publish();
       },
+      onDropped: (mayHaveApplied) => this.book.apply(key, { type: 'dropped', mayHaveApplied }),
       onOutcome: (outcome) => {
         if (outcome.type === 'acknowledged') return this.confirm(setting);
-        if (!outcome.mayHaveApplied && heldBefore !== undefined)
-          this.ledger.confirmed.set(key, heldBefore);
-        const endsBatch = outcome.type === 'unanswered' || key === MODE;
-        this.fail(
-          withPartners([key, ...(endsBatch ? this.batches.matesOf(key) : [])]),
-          setting,
-          outcome,
-        );
+        const barIsDeaf =
+          outcome.type === 'unanswered' && this.acknowledgements === acknowledgedBefore;
+        this.fail(setting, outcome, barIsDeaf);
       },
+      onLateAck: () => this.overwritten(setting),
     };
   }
 
   private confirm(setting: Setting): void {
-    this.ledger.confirm(setting);
-    this.forks.acknowledged(setting);
-    if (setting.key === MODE) {
-      // What the bar does with its heights when the mode changes is not known.
-      const heights = this.heightKeys();
-      heights.forEach((key) => this.ledger.forget(key));
-      this.batches.addBeside(MODE, heights);
-    }
-    if (this.ledger.isHeld(setting.key)) {
-      for (const key of withPartners([setting.key])) {
-        this.failed.delete(key);
-        this.batches.settle(key, 'confirmed');
-      }
-      if ('address' in setting && this.ledger.unlisted.has(setting.address)) {
-        this.emit({ type: 'unlistedSwitchedOff', address: setting.address });
-      }
+    const { key } = setting;
+    this.book.apply(key, { type: 'acknowledged' });
+    const { wanted = setting } = this.book.get(key) ?? {};
+    if (isForkHeight(key)) this.forks.acknowledged(setting);
+    else
+      this.book.apply(key, {
+        type: 'settled',
+        on: wanted.value === setting.value ? wanted : setting,
+      });
+    // What the bar does with its heights when it is given a mode is not known.
+    if (key === MODE) this.forget(this.heightKeys());
+    if ('address' in setting && this.unlisted.get(setting.address)) {
+      this.unlisted.set(setting.address, false);
+      this.options.emit({ type: 'unlistedSwitchedOff', address: setting.address });
     }
     this.publish();
   }
 
-  private fail(keys: string[], culprit: Setting | undefined, failure: Failure): void {
-    const { undo, moved } = this.ledger.revert(keys);
-    const stuck = keys.filter((key) => !moved.includes(key) && !this.ledger.isHeld(key));
-    if (keys.some(isForkHeight)) this.forks.drop(culprit?.key);
-    for (const key of new Set([...keys, ...moved])) {
-      const asked = this.queue.cancel(slotOf(key)) || key === culprit?.key;
-      if (stuck.includes(key)) this.failed.set(key, asked);
-      this.batches.settle(key, stuck.includes(key) ? 'incomplete' : 'reverted');
-    }
-    const silent = failure.type === 'unanswered';
-    if (silent) moved.forEach((key) => this.parked.add(key));
+  /** The bar has carried out an old value after the one that it confirmed. */
+  private overwritten(old: Setting): void {
+    const record = this.book.get(old.key);
+    if (!record || record.held === null || record.held === old.value) return;
+    if (isForkHeight(old.key)) this.forks.overwritten(old);
+    this.forget([old.key]);
     this.publish();
-    if (undo) this.emit({ type: 'reverted', undo });
-    const type = stuck.length > 0 && moved.length === 0 ? 'syncFailed' : 'commandFailed';
-    this.emit({
-      type,
-      command: culprit ? { kind: 'setting', setting: culprit } : { kind: 'powerOff' },
-      failure,
-    });
+  }
 
-    if (!silent) this.send(moved);
+  /** Puts a failed edit back, and gives up on what has nothing to go back to. */
+  private fail(culprit: Setting, failure: Failure, barIsDeaf: boolean): void {
+    const { book } = this;
+    const { queue, emit } = this.options;
+    const keys = this.failingWith(culprit.key, barIsDeaf);
+    const before = keys.flatMap((key) => book.get(key) ?? []);
+    book.apply(culprit.key, { type: 'dropped', mayHaveApplied: failure.mayHaveApplied });
+
+    // A bar that takes other values, but not the one that it had confirmed, leaves no way back.
+    const refusesFallback = !barIsDeaf && book.get(culprit.key)?.fallback?.value === culprit.value;
+    const fallbacks = refusesFallback ? [] : keys.flatMap((key) => this.fallbackOf(key) ?? []);
+    const goingBack = new Set([
+      ...fallbacks.map(({ key }) => key),
+      ...this.want(putBack(fallbacks)(this.config)),
+    ]);
+    if (keys.some(isForkHeight)) this.forks.abandonPair();
+    for (const key of [...keys, ...goingBack]) queue.cancel(slotOf(key));
+    for (const key of new Set([...keys, ...goingBack])) {
+      const record = book.get(key);
+      if (record && goingBack.has(key))
+        book.apply(key, { type: 'putBack', to: record.wanted, failure });
+      else if (record && isOpen(record))
+        book.apply(key, { type: 'givenUp', failure: key === culprit.key ? failure : null });
+    }
+
+    if (fallbacks.length > 0) {
+      emit({ type: 'reverted', to: fallbacks });
+      this.options.onPutBack(failure);
+    }
+    this.publish();
+    for (const { wanted, fallback } of before.filter(isOpen)) {
+      const asked =
+        wanted.key === culprit.key && wanted.value === fallback?.value ? culprit : wanted;
+      const command = { kind: 'setting', setting: wanted } as const;
+      const { state } = book.get(wanted.key) ?? {};
+      const gotItsWay = state === 'confirmed' && wanted.value === fallback?.value;
+      if (state === 'failed') emit({ type: 'syncFailed', command, failure });
+      else if (asked.value !== fallback?.value && !gotItsWay)
+        emit({ type: 'commandFailed', command, failure });
+    }
+  }
+
+  /** A deaf bar ends the whole edit. Otherwise one setting's failure holds back no other. */
+  private failingWith(key: string, barIsDeaf: boolean): string[] {
+    const canGoBack = this.fallbackOf(key) !== undefined;
+    if (!canGoBack && this.forks.isUnknown) return [key];
+    const mates = barIsDeaf && canGoBack ? this.order.matesOf(key) : [];
+    // The heights go back with their mode, and not one by one.
+    const modeChanges =
+      key === MODE && this.book.get(MODE)?.fallback?.value !== this.config.bar.mode;
+    const following = modeChanges ? this.heightKeys() : [];
+    return withPartners([key, ...mates.filter((mate) => !following.includes(mate))]);
+  }
+
+  /** A fallback that would not bring its value back belongs to a module that has left that address. */
+  private fallbackOf(key: string): Setting | undefined {
+    const keys = withPartners([key]);
+    const fallbacks = keys.flatMap((each) => this.book.get(each)?.fallback ?? []);
+    if (fallbacks.length < keys.length) return;
+    const restored = settingsOf(putBack(fallbacks)(this.config)).get(key);
+    return fallbacks.find((each) => each.key === key && each.value === restored?.value);
+  }
+
+  private forget(keys: string[]): void {
+    for (const key of keys) this.options.queue.cancel(slotOf(key));
+    for (const key of keys) this.book.apply(key, { type: 'forgotten' });
   }
 
   private heightKeys(): string[] {
-    return [...this.ledger.wanted.values()]
-      .filter(({ name }) => name === 'initialHeight')
-      .map(({ key }) => key);
+    return this.book.keysWhere(({ wanted }) => wanted.name === 'initialHeight');
   }
 
   private publish(): void {
-    const { confirmed, wanted, isConfirmed } = this.ledger;
-    const unconfirmed = (keys: Iterable<string>) =>
-      [...keys].flatMap((key) => wanted.get(key) ?? []).filter((setting) => !isConfirmed(setting));
-    this.emit({
-      type: 'settings',
-      report: {
-        syncing: this.phase !== 'working',
-        confirmed: Object.fromEntries(confirmed),
-        failed: unconfirmed(this.failed.keys()).map((setting) => ({ ...setting, failure: null })),
-        inDoubt: unconfirmed(this.parked),
-      },
-    });
+    const open = this.book.keysWhere(isOpen).length;
+    if (this.phase === 'syncing' && open === 0) this.phase = 'working';
+    const report = { syncing: this.phase !== 'working', ...this.book.report() };
+    this.options.emit({ type: 'settings', report });
+    this.book.announceVerdicts();
+    this.options.onProgress(open);
   }
 }

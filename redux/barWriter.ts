@@ -1,18 +1,15 @@
 import type { BarDatabase } from '@/db/barDatabase';
-import type { BarConfig } from '@/domain/schemas';
+import type { BarConfig, Edit } from '@/domain/schemas';
 import type { BarSession } from '@/link/barSession';
-import type { Delivery } from '@/link/batches';
 
-export type WriteResult = Delivery | 'unsaved';
-
-type Results = Map<string, Promise<WriteResult>>;
-type Job = { configs: Map<string, BarConfig>; reverted: Set<string>; results: Promise<Results> };
+type Job = { configs: Map<string, BarConfig>; stored: Promise<boolean> };
 
 /**
  * Stores edits, and only then hands them to the link. Edits that come during a write share the
  * next one, so that a held stepper cannot outrun slow storage.
  */
 export class BarWriter {
+  private writing: Job | null = null;
   private waiting: Job | null = null;
   private lastTurn: Promise<unknown> = Promise.resolve();
 
@@ -22,13 +19,22 @@ export class BarWriter {
     private readonly onUnsaved: (barIds: string[]) => void,
   ) {}
 
-  /** Saves that are made in one go are stored all or none. */
-  async save(config: BarConfig, isRevert: boolean): Promise<WriteResult> {
-    const barId = config.bar.id;
+  /** Resolves once every edit made so far has reached the link, or has been dropped. */
+  get settled(): Promise<unknown> {
+    return (this.waiting ?? this.writing)?.stored ?? Promise.resolve();
+  }
+
+  /** Resolves with whether it was stored. Saves that are made in one go are stored all or none. */
+  save(config: BarConfig): Promise<boolean> {
     const job = (this.waiting ??= this.newJob());
-    job.configs.set(barId, config);
-    if (isRevert) job.reverted.add(barId);
-    return resultOf(job, barId);
+    job.configs.set(config.bar.id, config);
+    return job.stored;
+  }
+
+  /** The write under way still holds a value that the link has put back, and must not send it again. */
+  amendWriteUnderWay(barId: string, edit: Edit): void {
+    const config = this.writing?.configs.get(barId);
+    if (config) this.writing?.configs.set(barId, edit(config));
   }
 
   remove(barId: string): Promise<void> {
@@ -39,30 +45,21 @@ export class BarWriter {
   }
 
   private newJob(): Job {
-    const job: Job = {
-      configs: new Map(),
-      reverted: new Set(),
-      results: this.inTurn(() => this.run(job)),
-    };
+    const job: Job = { configs: new Map(), stored: this.inTurn(() => this.run(job)) };
     return job;
   }
 
-  private async run(job: Job): Promise<Results> {
-    if (this.waiting !== job) return new Map();
-    this.waiting = null;
-    try {
-      await this.database.save([...job.configs.values()]);
-    } catch {
-      this.dropUnsaved(job);
-      return new Map();
-    }
-    return new Map([...job.configs].map(([barId, config]) => [barId, this.deliver(config)]));
-  }
-
-  private deliver(config: BarConfig): Promise<WriteResult> {
-    // This one still holds the value that the link has just put back, and must not send it again.
-    if (this.waiting?.reverted.has(config.bar.id)) return resultOf(this.waiting, config.bar.id);
-    return this.session.update(config);
+  private async run(job: Job): Promise<boolean> {
+    if (this.waiting !== job) return false;
+    [this.writing, this.waiting] = [job, null];
+    const stored = await this.database.save([...job.configs.values()]).then(
+      () => true,
+      () => false,
+    );
+    this.writing = null;
+    if (stored) job.configs.forEach((config) => this.session.update(config));
+    else this.dropUnsaved(job);
+    return stored;
   }
 
   /** The edits that wait were made on top of the failed ones, so they go too. */
@@ -78,6 +75,3 @@ export class BarWriter {
     return turn;
   }
 }
-
-const resultOf = async (job: Job, barId: string): Promise<WriteResult> =>
-  (await job.results).get(barId) ?? 'unsaved';

@@ -5,9 +5,10 @@ import { forkLimit, moveForks } from '@/domain/forkHeights';
 import { HEIGHT_STEP_MM } from '@/domain/limits';
 import { type Edit, firstProblem } from '@/domain/schemas';
 import { typedNumber } from '@/domain/typedNumber';
+import type { StartResult } from '@/link/startUp';
 
 import { editOrResend } from './editThunks';
-import { selectControlsReady, selectLinkedConfig, selectSyncIncomplete } from './selectors';
+import { selectControlsReady, selectLinkedConfig } from './selectors';
 import type { AppThunk } from './types';
 
 export const operate =
@@ -49,16 +50,13 @@ export const chooseResponsiveness = (responsiveness: Level) =>
   operate(changeBar({ responsiveness }));
 
 export const enableModule = (moduleId: string, enabled: boolean) =>
-  operate(changeModule(moduleId, { enabled }));
+  operate(changeModule(moduleId, { enabled, offByHand: !enabled }));
 
-/** `incomplete`: the bar lacks settings, and is switched on only `anyway`. */
+/** Follows the edits made before it. A bar that lacks settings is switched on only `anyway`. */
 export const switchOn =
-  (anyway = false): AppThunk<Promise<'on' | 'notOn' | 'incomplete'>> =>
-  async (_dispatch, getState, { session }) => {
-    if (selectSyncIncomplete(getState()) && !anyway) return 'incomplete';
-    session.bar?.switchOn();
-    return getState().live.power.requested === 'on' ? 'on' : 'notOn';
-  };
+  (anyway = false): AppThunk<Promise<StartResult>> =>
+  async (_dispatch, _getState, { session, writer }) =>
+    session.bar?.switchOn(anyway, writer.settled) ?? 'notOn';
 
 /** Resolves with whether the bar confirmed it. */
 export const switchOff =

@@ -1,12 +1,12 @@
-// The one way down for every edit: check, show as pending, store, send.
+// Every edit takes the same way down: check it, show it as pending, store it, send it.
+import { putBack } from '@/domain/putBack';
+import { rewires } from '@/domain/rewiring';
 import { type BarConfig, barConfigSchema, type Edit, firstProblem } from '@/domain/schemas';
-import { changedSettings, flagPending, settingsOf } from '@/domain/settings';
+import { changedSettings, flagPending, type Setting, settingsOf } from '@/domain/settings';
 import type { SettingVerdict } from '@/link/events';
 
-import { reviewMissingModules } from './alertThunks';
 import { barChanged, barRemoved, writeEnded } from './barsSlice';
-import type { WriteResult } from './barWriter';
-import { isConfirmed, selectConfig, selectRemedy } from './selectors';
+import { isConfirmed, selectConfig, selectMayBeRunning, selectRemedy } from './selectors';
 import type { AppThunk } from './types';
 
 export type { SettingVerdict };
@@ -17,42 +17,57 @@ export type EditResult =
   | { saved: true; settings: SettingVerdict[]; resending?: true };
 
 export const storeConfig =
-  (config: BarConfig, isRevert = false): AppThunk<Promise<WriteResult>> =>
-  async (dispatch, getState, { writer, feedback }) => {
+  (config: BarConfig): AppThunk<Promise<EditResult>> =>
+  async (dispatch, _getState, { feedback }) => {
     const { error } = barConfigSchema.safeParse(config);
     if (error) {
       feedback.toast('alarm', firstProblem(error));
-      return 'unsaved';
+      return { saved: false, cause: 'invalid' };
     }
     dispatch(barChanged(config));
-    dispatch(reviewMissingModules());
-    const result = await writer.save(config, isRevert);
-    if (result !== 'unsaved' && getState().bars.storageFailing) dispatch(writeEnded(true));
-    return result;
+    return (await dispatch(writeConfig(config)))
+      ? { saved: true, settings: [] }
+      : { saved: false, cause: 'storage' };
   };
 
-export const editBar =
-  (barId: string | null, edit: Edit, isRevert = false): AppThunk<Promise<EditResult>> =>
-  async (dispatch, getState) => {
-    const state = getState();
-    const before = selectConfig(state, barId);
-    if (!before) return { saved: false, cause: 'invalid' };
-    const edited = edit(before);
-    const after = flagPending(before, edited, (key) => isConfirmed(state, edited, key));
-    const result = await dispatch(storeConfig(after, isRevert));
+export const writeConfig =
+  (config: BarConfig): AppThunk<Promise<boolean>> =>
+  async (dispatch, getState, { writer }) => {
+    const stored = await writer.save(config);
+    if (stored && getState().bars.storageFailing) dispatch(writeEnded(true));
+    return stored;
+  };
 
-    const latest = selectConfig(getState(), barId);
-    if (result === 'unsaved' || !latest) return { saved: false, cause: 'storage' };
-    const settings = changedSettings(settingsOf(before), settingsOf(after)).map(
-      ({ key, value }): SettingVerdict => {
-        if (settingsOf(latest).get(key)?.value !== value)
-          return { key, verdict: 'reverted', failure: null };
-        if (isConfirmed(getState(), latest, key))
-          return { key, verdict: 'confirmed', failure: null };
-        return { key, verdict: result === 'pending' ? result : 'failed', failure: null };
-      },
-    );
-    return { saved: true, settings };
+/** A bar that may be running is switched off before it is rewired, or is left as it is. */
+export const editBar =
+  (barId: string | null, edit: Edit): AppThunk<Promise<EditResult>> =>
+  async (dispatch, getState, { session }) => {
+    const before = selectConfig(getState(), barId);
+    if (!before) return { saved: false, cause: 'invalid' };
+    const after = edit(before);
+    const mayRun = () => getState().live.barId === barId && selectMayBeRunning(getState());
+    if (!mayRun() || !rewires(before, after)) return dispatch(storeAndSend(before, after));
+    await session.bar?.power.switchOff();
+    return mayRun() ? { saved: false, cause: 'running' } : dispatch(editBar(barId, edit));
+  };
+
+/** Makes the screen and storage follow the link, which has gone back to these values. */
+export const followRevert =
+  (barId: string, settings: Setting[]): AppThunk =>
+  (dispatch, getState, { writer }) => {
+    const before = selectConfig(getState(), barId);
+    writer.amendWriteUnderWay(barId, putBack(settings));
+    if (before) void dispatch(storeAndSend(before, putBack(settings)(before)));
+  };
+
+const storeAndSend =
+  (before: BarConfig, edited: BarConfig): AppThunk<Promise<EditResult>> =>
+  async (dispatch, getState, { session }) => {
+    const after = flagPending(before, edited, (key) => isConfirmed(getState(), edited, key));
+    const result = await dispatch(storeConfig(after));
+    if (!result.saved) return result;
+    const changed = changedSettings(settingsOf(before), settingsOf(after));
+    return { saved: true, settings: await session.verdictsOn(after.bar.id, changed) };
   };
 
 /** Someone who enters the value that already shows is trying again, if the bar lacks anything. */
@@ -66,18 +81,15 @@ export const editOrResend =
     return { ...result, resending: true };
   };
 
-/** After a failed write, the screen and the link go back to what is stored. */
+/** After a failed write, the screen goes back to what the link was last given, or else to what is stored. */
 export const restoreStored =
   (barIds: string[]): AppThunk =>
-  (dispatch, _getState, { database, session, feedback }) => {
+  (dispatch, _getState, { database, session }) => {
     for (const barId of barIds) {
-      const stored = database.read(barId);
-      dispatch('bar' in stored ? barChanged(stored) : barRemoved(barId));
-      if ('bar' in stored) void session.update(stored, true);
+      const kept = session.configOf(barId) ?? database.read(barId);
+      dispatch('bar' in kept ? barChanged(kept) : barRemoved(barId));
     }
     dispatch(writeEnded(false));
-    dispatch(reviewMissingModules());
-    feedback.toast('alarm', 'Could not save. The phone’s storage may be full.');
   };
 
 function saveMessage(result: EditResult): string | null {

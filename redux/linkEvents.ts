@@ -6,10 +6,12 @@ import type { SessionEvent } from '@/link/events';
 
 import { flagsChanged } from './barsSlice';
 import { unpairOtherOwner } from './barThunks';
-import { editBar } from './editThunks';
+import { editBar, followRevert, writeConfig } from './editThunks';
 import { barReported, liveChanged, moduleReported } from './liveSlice';
-import { isConfirmed, selectLinkedConfig } from './selectors';
+import { isConfirmed, selectConfig, selectLinkedConfig } from './selectors';
 import type { AppThunk } from './types';
+
+const STORE_CLEARED_FLAGS_AFTER_MS = 300;
 
 const isoTime = (wallTime: number) => new Date(wallTime).toISOString();
 
@@ -23,10 +25,13 @@ const markSeen =
       }),
     )(config);
 
-/** Keeps the stored flags true, for when the link ends: they go with an ACK, and come with a write. */
+/**
+ * Sets pending on a write, and clears it on its ACK. A cleared flag is stored a little later, so
+ * that its write does not stand in the way of the next tap. One left behind only costs a resend.
+ */
 const reviewPending =
   (wasConfirmed: Confirmed): AppThunk =>
-  (dispatch, getState, { writer }) => {
+  (dispatch, getState, { clock }) => {
     const state = getState();
     const config = selectLinkedConfig(state);
     if (!config) return;
@@ -38,7 +43,12 @@ const reviewPending =
     if (overwritten.length === 0 && unconfirmed.length === config.pending.length) return;
     const flagged = withPending(config, [...unconfirmed, ...overwritten]);
     dispatch(flagsChanged(flagged));
-    void writer.save(flagged, false);
+    const store = () => {
+      // A later change has been stored with these flags, or is about to be.
+      if (selectConfig(getState(), config.bar.id) === flagged) void dispatch(writeConfig(flagged));
+    };
+    if (overwritten.length > 0) store();
+    else clock.after(STORE_CLEARED_FLAGS_AFTER_MS, store);
   };
 
 /** Only the user's own connect pairs: the device may since have been given to another bar. */
@@ -75,7 +85,10 @@ export const applyLinkEvent =
         dispatch(reviewUnlisted());
         return dispatch(reviewPending(settings.confirmed));
       case 'power':
-        return void dispatch(liveChanged({ power: event.report }));
+        // The progress of a resend comes at the bar's pace.
+        return void dispatch(
+          (event.report.resending ? barReported : liveChanged)({ power: event.report }),
+        );
       case 'fold':
         return void dispatch(barReported({ fold: event.report }));
       case 'presence':
@@ -85,7 +98,7 @@ export const applyLinkEvent =
       case 'lastSeen':
         return void dispatch(editBar(barId, markSeen(event.times)));
       case 'reverted':
-        return void dispatch(editBar(barId, event.undo, true));
+        return barId === null ? undefined : dispatch(followRevert(barId, event.to));
       case 'unlistedSwitchedOff':
         return void dispatch(liveChanged({ unlisted: [...new Set([...unlisted, event.address])] }));
     }

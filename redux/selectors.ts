@@ -55,8 +55,10 @@ export const selectMayBeRunning = (state: RootState): boolean => mayBeRunning(st
 export const selectSyncIncomplete = ({ live }: RootState): boolean =>
   !live.settings.syncing && live.settings.failed.length > 0;
 
-export function selectRemedy(state: RootState): 'reconnect' | 'resend' | null {
-  if (state.live.link.status === 'lost') return 'reconnect';
+export function selectRemedy(state: RootState): 'reconnect' | 'switchOnAgain' | 'resend' | null {
+  const { link, power } = state.live;
+  if (link.status === 'lost') return 'reconnect';
+  if (power.wentQuiet && !power.requested && selectControlsReady(state)) return 'switchOnAgain';
   return selectSyncIncomplete(state) || state.live.settings.inDoubt.length > 0 ? 'resend' : null;
 }
 

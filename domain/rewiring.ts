@@ -1,0 +1,12 @@
+import { BAR_FUNCTIONS } from './choices';
+import type { BarConfig } from './schemas';
+
+const wiringOf = ({ modules, assignments }: BarConfig) =>
+  [
+    ...modules.map(({ id, address }) => `${id}@${address}`),
+    ...BAR_FUNCTIONS.map((name) => assignments[name]),
+  ].join();
+
+/** Whether an edit changes which modules there are, their order or addresses, or their functions. */
+export const rewires = (before: BarConfig, after: BarConfig): boolean =>
+  wiringOf(before) !== wiringOf(after);

@@ -1,0 +1,119 @@
+import { LINK_MS } from '@/domain/linkTimings';
+
+import { type Clock, Timer } from './clock';
+import { ReportRhythm } from './reportRhythm';
+import type { Wire } from './wire';
+
+const LOOK_EVERY_MS = 100;
+/** Answers that were held up by the pause get this long to follow the line that ended it. */
+const STRAGGLERS_MS = 200;
+
+type Options = {
+  clock: Clock;
+  wire: Wire;
+  isOnScreen(): boolean;
+  onSilent(silent: boolean): void;
+  /** Traffic is back after a pause that was clearly longer than this bar's own pace. */
+  onPauseEnded(): void;
+  /** Work on our commands does not explain that pause. */
+  onRestartSuspected(): void;
+};
+
+/**
+ * Notices pauses in the bar's traffic. No frame tells of a restart, so a pause is the best sign of
+ * one. A bar that is late is sent PINGs at once, so that a few lost frames do not make a pause.
+ */
+export class QuietWatch {
+  silent = false;
+
+  /** Runs like the clock, less the time in which the app itself was frozen. */
+  private watchedMs = 0;
+  private lookedAt = 0;
+  private lastLineAt = 0;
+  private rhythm = new ReportRhythm();
+  private pause: { endedAt: number; isExplained(): boolean | null } | null = null;
+  private readonly nextLook: Timer;
+
+  constructor(private readonly options: Options) {
+    this.nextLook = new Timer(options.clock);
+  }
+
+  /** Nothing has come for clearly longer than this bar's own pace. */
+  get isPausing(): boolean {
+    this.catchUp();
+    return (
+      this.quietMs > this.usualGapMs + LINK_MS.pauseMargin + this.options.wire.buffer.pace.pongMs
+    );
+  }
+
+  /** A pause is going on, or has not been judged yet. */
+  get isUnsettled(): boolean {
+    return this.isPausing || this.pause !== null;
+  }
+
+  start(): void {
+    this.lookedAt = this.options.clock.now();
+    this.lastLineAt = this.watchedMs;
+    this.rhythm = new ReportRhythm();
+    this.nextLook.start(LOOK_EVERY_MS, () => this.look());
+  }
+
+  stop(): void {
+    this.nextLook.stop();
+    this.setSilent(false);
+  }
+
+  /** Call for every line, before it is acted on. `address` is that of a STAT. */
+  heard(address: number | null): void {
+    if (!this.nextLook.running) return;
+    const pauseMs = this.isPausing ? this.quietMs : 0;
+    if (pauseMs > 0) this.rhythm.interrupted();
+    const missedRoundMs = address === null ? 0 : this.rhythm.reported(address, this.watchedMs);
+    this.lastLineAt = this.watchedMs;
+    if (pauseMs + missedRoundMs === 0) return;
+
+    const isExplained = this.options.wire.buffer.explainsPause(pauseMs + missedRoundMs);
+    this.pause ??= { endedAt: this.watchedMs, isExplained };
+    this.options.onPauseEnded();
+  }
+
+  private get quietMs(): number {
+    return this.watchedMs - this.lastLineAt;
+  }
+
+  private get usualGapMs(): number {
+    return this.rhythm.usualGapMs(this.lastLineAt);
+  }
+
+  private look(): void {
+    this.nextLook.start(LOOK_EVERY_MS, () => this.look());
+    const silent = this.isPausing && this.quietMs >= LINK_MS.silentAfter;
+    if (this.quietMs >= this.usualGapMs + LOOK_EVERY_MS) this.options.wire.pingQuietBar();
+    this.judgePause();
+    if (silent || !this.pause) this.setSilent(silent);
+  }
+
+  private judgePause(): void {
+    if (!this.pause || this.watchedMs - this.pause.endedAt < STRAGGLERS_MS) return;
+    const explained = this.pause.isExplained();
+    if (explained !== null) this.pause = null;
+    if (explained === false) this.options.onRestartSuspected();
+  }
+
+  /**
+   * On screen, a late timer means that the app was frozen and could not have heard the bar. Off
+   * screen, timers are frozen all the time, while frames still arrive.
+   */
+  private catchUp(): void {
+    const now = this.options.clock.now();
+    const passed = now - this.lookedAt;
+    this.lookedAt = now;
+    this.watchedMs += this.options.isOnScreen() ? Math.min(passed, 1.5 * LOOK_EVERY_MS) : passed;
+  }
+
+  private setSilent(silent: boolean): void {
+    if (silent === this.silent) return;
+    this.silent = silent;
+    this.options.onSilent(silent);
+  }
+}

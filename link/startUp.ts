@@ -1,0 +1,119 @@
+import { LINK_MS } from '@/domain/linkTimings';
+
+import type { BarBuffer } from './barBuffer';
+import { type Clock, stopwatch } from './clock';
+import type { Power } from './power';
+import type { QuietWatch } from './quietWatch';
+import type { SettingsSender } from './settingsSender';
+
+/** `incomplete`: the bar lacks settings that the operator has not agreed to do without. */
+export type StartResult = 'on' | 'notOn' | 'incomplete';
+
+/** A poor radio gives a sign in every round, and must not keep the bar off for good. */
+const MOST_ROUNDS = 3;
+
+type Options = {
+  clock: Clock;
+  buffer: BarBuffer;
+  quiet: QuietWatch;
+  settings: SettingsSender;
+  power: Power;
+};
+
+type Attempt = {
+  /** The keys that the operator has agreed to do without. */
+  excused: string[];
+  /** Edits made before the tap are still being stored. */
+  awaitsEdits: boolean;
+  rounds: number;
+  total: number;
+  resolve(result: StartResult): void;
+};
+
+/** Lets Power on reach only a bar that cannot have restarted since its settings were confirmed. */
+export class StartUp {
+  private attempt: Attempt | null = null;
+  /** There has been a sign of a restart since the latest full sync began. */
+  private signSeen = false;
+  /** The bar's working time when the full sync that is under way began. */
+  private syncBeganAt: number | null = null;
+  private quickestSyncMs = Infinity;
+  private sinceSync = () => Infinity;
+
+  constructor(private readonly options: Options) {}
+
+  /** A lost frame, a missed PONG or stray text. */
+  noteSign(): void {
+    this.signSeen = true;
+  }
+
+  /** Call when every setting is about to be sent. */
+  fullSyncBegins(): void {
+    this.signSeen = false;
+    this.syncBeganAt = this.options.buffer.workMs;
+  }
+
+  switchOn(anyway: boolean, editsStored: Promise<unknown>): Promise<StartResult> {
+    const { power, settings } = this.options;
+    const excused = settings.book.keysIn('failed');
+    if (!power.canSwitchOn) return Promise.resolve('notOn');
+    if (excused.length > 0 && !anyway) return Promise.resolve('incomplete');
+    return new Promise((resolve) => {
+      const attempt = { excused, awaitsEdits: true, rounds: 0, total: 0, resolve };
+      this.attempt = attempt;
+      power.requestOn((isOn) => {
+        if (this.attempt === attempt) this.attempt = null;
+        resolve(isOn ? 'on' : 'notOn');
+      });
+      void editsStored.then(() => {
+        attempt.awaitsEdits = false;
+        if (this.attempt === attempt) settings.resend(settings.book.keysIn('inDoubt'));
+      });
+    });
+  }
+
+  /** Call after each change of the settings, with the number that are still on their way. */
+  follow(open: number): void {
+    const { clock, buffer, power } = this.options;
+    if (open === 0 && this.syncBeganAt !== null) {
+      this.quickestSyncMs = Math.min(this.quickestSyncMs, buffer.workMs - this.syncBeganAt);
+      this.syncBeganAt = null;
+      this.sinceSync = stopwatch(clock);
+    }
+    const { attempt } = this;
+    if (!attempt || attempt.awaitsEdits) return;
+    if (open === 0) return this.decide(attempt);
+    attempt.total = Math.max(attempt.total, open);
+    power.showResending({ done: attempt.total - open, total: attempt.total });
+  }
+
+  private decide(attempt: Attempt): void {
+    const { settings, power } = this.options;
+    if (settings.book.keysIn('failed').some((key) => !attempt.excused.includes(key))) {
+      attempt.resolve('incomplete');
+      return power.withdrawOn();
+    }
+    const keys = settings.book.keysIn('confirmed', 'inDoubt');
+    if (this.needsResend && attempt.rounds < MOST_ROUNDS && keys.length > 0) {
+      attempt.rounds += 1;
+      this.fullSyncBegins();
+      return settings.resend(keys);
+    }
+    this.attempt = null;
+    power.writeOn(() => !this.mayBeRestarting);
+  }
+
+  private get needsResend(): boolean {
+    const isQuick = this.quickestSyncMs <= LINK_MS.slowSync;
+    return (
+      this.signSeen ||
+      this.mayBeRestarting ||
+      (isQuick && this.sinceSync() > LINK_MS.syncStaysFresh)
+    );
+  }
+
+  private get mayBeRestarting(): boolean {
+    const { quiet, buffer } = this.options;
+    return quiet.isUnsettled || buffer.pings.some(buffer.isOverdue);
+  }
+}
