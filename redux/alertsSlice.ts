@@ -1,48 +1,51 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-const ALERTS_KEPT = 50;
+import type { FailedCommand } from '@/alerts/failedCommands';
+import type { AlertEvent } from '@/alerts/history';
 
-export type AlertEvent = {
-  id: number;
-  barId: string;
-  kind: 'linkLost' | 'moduleMissing' | 'commandRejected' | 'foldTimeout';
-  /** What it is about. A subject has one open alert at most. */
-  subject: string;
-  moduleId: string | null;
-  title: string;
-  advice: string;
-  /** Wall time. */
-  at: number;
-  cleared: boolean;
+export type { AlertEvent };
+
+/** Only what cannot be derived from the rest of the state. Which alerts are open is in notices.ts. */
+type AlertsState = {
+  /** The history, newest first. */
+  events: AlertEvent[];
+  failedCommands: FailedCommand[];
+  foldTimedOut: boolean;
+  /** The faults that make no sound, by id, with the reason. */
+  muted: Record<string, 'answered' | 'flickering'>;
+  /** Rises by one for each short cue that is due. */
+  cueCount: number;
 };
 
-const initialState = { lastId: 0, /** Newest first. */ events: [] as AlertEvent[] };
+const initialState: AlertsState = {
+  events: [],
+  failedCommands: [],
+  foldTimedOut: false,
+  muted: {},
+  cueCount: 0,
+};
 
 export const alertsSlice = createSlice({
   name: 'alerts',
   initialState,
   reducers: {
-    /** A `repeat` takes the place of the subject's latest alert, so that it cannot fill the history. */
-    alertRaised(
-      state,
-      { payload }: PayloadAction<Omit<AlertEvent, 'id' | 'cleared'> & { repeat: boolean }>,
-    ) {
-      const { repeat, ...alert } = payload;
-      const { events } = state;
-      const latest = events.find(({ subject }) => subject === alert.subject);
-      if (latest) latest.cleared = true;
-      if (latest && repeat) events.splice(events.indexOf(latest), 1);
-      state.lastId += 1;
-      events.unshift({ ...alert, id: state.lastId, cleared: false });
-      // An open alert is never the one to go.
-      if (events.length > ALERTS_KEPT)
-        events.splice(events.map(({ cleared }) => cleared).lastIndexOf(true), 1);
+    alertsChanged(state, { payload }: PayloadAction<Partial<AlertsState>>) {
+      Object.assign(state, payload);
     },
-    alertCleared(state, { payload: id }: PayloadAction<number>) {
-      const alert = state.events.find((event) => event.id === id);
-      if (alert) alert.cleared = true;
+    faultsAnswered({ muted }, { payload: faultIds }: PayloadAction<string[]>) {
+      for (const id of faultIds) muted[id] = 'answered';
+    },
+    faultMayFlicker({ muted }, { payload: faultId }: PayloadAction<string>) {
+      muted[faultId] ??= 'flickering';
+    },
+    faultUnmuted({ muted }, { payload: faultId }: PayloadAction<string>) {
+      delete muted[faultId];
+    },
+    cueRequested(state) {
+      state.cueCount += 1;
     },
   },
 });
 
-export const { alertRaised, alertCleared } = alertsSlice.actions;
+export const { alertsChanged, faultsAnswered, faultMayFlicker, faultUnmuted, cueRequested } =
+  alertsSlice.actions;

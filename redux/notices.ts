@@ -1,158 +1,134 @@
-// What the status row says, derived from the live state and the open alerts.
-import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+// Which alerts are open. They are derived from the state, so that none can outlive its cause.
+import { createSelector, createSelectorCreator, lruMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 
-import type { FoldState } from '@/domain/choices';
-import type { BarModule } from '@/domain/schemas';
-import { moduleSettingKey, type Setting, settingLabel } from '@/domain/settings';
-import { countOf, listOf } from '@/utils/words';
+import { type CalmFacts, calmMark, calmWords } from '@/alerts/calmStatus';
+import { isAlert, type Notice, noticesOf } from '@/alerts/catalogue';
+import { commandFaultId } from '@/alerts/entries/commands';
+import { missingFaultId } from '@/alerts/entry';
+import type { Situation } from '@/alerts/situation';
+import { moduleSettingKey, settingsOf } from '@/domain/settings';
 
-import { selectLinkedConfig } from './selectors';
+import { selectUnwatched } from './phoneSlice';
+import { selectLinkedBarId, selectLinkedConfig } from './selectors';
 import type { RootState } from './types';
 
-export type Notice = {
-  tone: 'calm' | 'pending' | 'alarm';
-  title: string;
-  advice: string;
-  dismissible?: boolean;
-  /** Calm, but not all is known. */
-  unsure?: boolean;
-};
-
-const FOLD_LABELS: Record<FoldState, string> = {
-  folded: 'Folded',
-  unfolding: 'Unfolding…',
-  unfolded: 'Unfolded',
-  folding: 'Folding…',
-  unknown: 'Wings unknown',
-};
-
-export const selectOpenAlerts = createSelector(
-  [(state: RootState) => state.alerts.events],
-  (events) => events.filter(({ cleared }) => !cleared),
-);
-
-/** The enabled ones. The list keeps its identity while heights change. */
-export const selectMissingModules = createSelector(
-  [
-    (state: RootState) => selectLinkedConfig(state)?.modules,
-    (state: RootState) => state.live.modules,
-  ],
-  (modules = [], reports) =>
-    modules.filter(({ enabled, address }) => enabled && reports[address]?.presence === 'missing'),
-  { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: shallowEqual } },
-);
-
-export function missingNotice(modules: BarModule[]): Notice {
-  const positions = listOf(modules.map(({ position }) => position));
-  if (modules.length === 1) {
-    return {
-      tone: 'alarm',
-      title: `Module ${positions} is missing`,
-      advice: 'Stop and check its cable, or disable it',
-    };
-  }
-  return {
-    tone: 'alarm',
-    title:
-      modules.length > 3
-        ? `${modules.length} modules are missing`
-        : `Modules ${positions} are missing`,
-    advice: `Stop and check the cables of ${positions}`,
-  };
-}
-
-function labelsOf(state: RootState, settings: Setting[]): string {
-  const config = selectLinkedConfig(state);
-  return config
-    ? listOf(
-        settings.map((setting) => settingLabel(config, setting)),
-        4,
-      )
-    : '';
-}
-
-const caution = (title: string, advice: string, dismissible = false): Notice => ({
-  tone: 'pending',
-  title,
-  advice,
-  dismissible,
+/** Its result keeps its identity while the parts are the same, as they are after most STATs. */
+const createStableSelector = createSelectorCreator({
+  memoize: lruMemoize,
+  memoizeOptions: { resultEqualityCheck: shallowEqual },
+  argsMemoize: lruMemoize,
 });
 
-/** Everything that needs the operator's attention, the most urgent first. */
-export const selectNotices = createSelector(
+/** The modules that raise an alert. One that the driver disables stays until the bar confirms it. */
+export const selectMissingModules = createStableSelector(
   [
-    selectOpenAlerts,
-    selectMissingModules,
-    ({ live }: RootState) => live.link.status,
-    ({ live }: RootState) => live.power,
-    ({ live }: RootState) => live.settings.syncing,
-    (state: RootState) => labelsOf(state, state.live.settings.failed),
-    (state: RootState) => labelsOf(state, state.live.settings.inDoubt),
-    ({ live }: RootState) => listOf(live.unlisted),
+    (state: RootState) => selectLinkedConfig(state)?.modules,
+    ({ live }: RootState) => live.modules,
+    ({ live }: RootState) => live.settings.confirmed,
+    ({ alerts }: RootState) => alerts.events,
   ],
-  (alerts, missing, status, power, syncing, failed, doubtful, unlisted): Notice[] => {
-    const newestMissing = alerts.find(({ moduleId }) => moduleId);
-    const alarms = (...subjects: (string | undefined)[]) =>
-      alerts
-        .filter(({ subject }) => subjects.includes(subject))
-        .map(({ moduleId, subject, title, advice }): Notice =>
-          moduleId
-            ? missingNotice(missing)
-            : { tone: 'alarm', title, advice, dismissible: subject !== 'link' },
-        );
-    const notices: (Notice | false)[] = [
-      ...alarms('link'),
-      power.inDoubt && {
-        tone: 'alarm',
-        title: 'The bar may be running',
-        advice: 'Use the machine’s own stop',
-      },
-      ...alarms('command', 'fold', newestMissing?.subject),
-      status === 'reconnecting' &&
-        caution('Link dropped', 'The bar switches off when the link is back'),
-      status === 'checking' &&
-        caution('Checking the link…', 'Controls return when the bar answers'),
-      syncing && caution('Syncing…', 'Sending this phone’s settings to the bar'),
-      failed !== '' && caution('Sync incomplete', `Not set: ${failed}`),
-      doubtful !== '' && caution('Not confirmed', `May differ on the bar: ${doubtful}`),
-      power.wasOn &&
-        power.confirmed === 'off' &&
-        caution('Switched off after reconnecting', 'Check the bar, then switch it on again', true),
-      unlisted !== '' &&
-        caution(
-          'Unlisted module switched off',
-          `No module of this bar has address ${unlisted}`,
-          true,
-        ),
-    ];
-    return notices.filter((notice) => notice !== false);
-  },
+  (modules = [], reports, confirmed, events) =>
+    modules.filter((module) => {
+      if (reports[module.address]?.presence !== 'missing') return false;
+      if (module.enabled) return true;
+      return (
+        confirmed[moduleSettingKey('enabled', module.address)] !== 0 &&
+        events.some(({ faultIds }) => faultIds.includes(missingFaultId(module)))
+      );
+    }),
 );
 
-function calmStatus(state: RootState): Notice {
-  const { power, fold, settings, modules: reports } = state.live;
-  const { bar, modules = [] } = selectLinkedConfig(state) ?? {};
-  const enabled = modules.filter(
-    ({ address }) => settings.confirmed[moduleSettingKey('enabled', address)] === 1,
+const selectNeverHeard = createStableSelector(
+  [selectMissingModules, ({ live }: RootState) => live.modules],
+  (missing, reports) =>
+    missing.filter(({ address }) => {
+      const report = reports[address];
+      return report?.presence === 'missing' && report.seenAt === null;
+    }),
+);
+
+export const selectSituation = lruMemoize(
+  (state: RootState): Situation => ({
+    config: selectLinkedConfig(state),
+    link: state.live.link,
+    power: state.live.power,
+    settings: state.live.settings,
+    missing: selectMissingModules(state),
+    neverHeard: selectNeverHeard(state),
+    heard: state.live.heard,
+    unlisted: state.live.unlisted,
+    failedCommands: state.alerts.failedCommands,
+    foldTimedOut: state.alerts.foldTimedOut,
+    storageFailing: state.bars.storageFailing,
+    unwatched: selectUnwatched(state),
+  }),
+  { resultEqualityCheck: shallowEqual },
+);
+
+/** Everything that needs the driver's attention, the most urgent first. */
+export const selectNotices = createStableSelector([selectSituation], noticesOf);
+
+export const selectOpenAlerts = createSelector([selectNotices], (notices) =>
+  notices.filter(isAlert),
+);
+
+/** Whether the driver has answered this fault with a change that is still on its way to the bar. */
+function isBeingMended({ config, missing, failedCommands }: Situation, faultId: string): boolean {
+  return (
+    missing.some((module) => !module.enabled && missingFaultId(module) === faultId) ||
+    failedCommands
+      .flatMap(({ settings }) => settings)
+      .some(
+        ({ key, asked, kept }) =>
+          commandFaultId(key) === faultId &&
+          asked !== kept &&
+          asked === (config && settingsOf(config).get(key)?.value),
+      )
   );
-  const reporting = modules.filter(
-    ({ address }) => reports[address]?.presence === 'present',
-  ).length;
-  const powerLabel = power.requested
-    ? `Switching ${power.requested}…`
-    : { on: 'Running', off: 'Switched off', unknown: 'Power unknown' }[power.confirmed];
+}
+
+export const selectAlarmSounding = (state: RootState): boolean =>
+  selectOpenAlerts(state).some(
+    ({ sound, faults }) =>
+      sound === 'alarm' &&
+      faults.some(
+        ({ id }) => !state.alerts.muted[id] && !isBeingMended(selectSituation(state), id),
+      ),
+  );
+
+/** One short cue is due each time that this rises. */
+export const selectCueCount = ({ alerts }: RootState): number => alerts.cueCount;
+
+function selectCalmFacts(state: RootState): CalmFacts {
+  const { power, fold, settings, heard } = state.live;
+  const { bar, modules = [] } = selectLinkedConfig(state) ?? {};
+  const count = (test: (address: number) => boolean) =>
+    modules.filter(({ address }) => test(address)).length;
   return {
-    tone: 'calm',
-    ...(bar?.foldingType !== 'none' && fold.state === 'unknown' && { unsure: true }),
-    title: bar?.foldingType === 'none' ? powerLabel : `${powerLabel} · ${FOLD_LABELS[fold.state]}`,
-    advice:
-      bar?.foldingType === 'manual' && fold.state !== 'unfolded'
-        ? 'Manual folding: move the wings by hand'
-        : `${enabled.length} of ${countOf(modules.length, 'module')} enabled, ${reporting === modules.length ? 'all' : reporting} reporting`,
+    power,
+    foldingType: bar?.foldingType ?? 'none',
+    foldState: fold.state,
+    modules: {
+      listed: modules.length,
+      enabled: count((address) => settings.confirmed[moduleSettingKey('enabled', address)] === 1),
+      reporting: count((address) => heard.includes(address)),
+    },
   };
 }
 
-/** Builds a new object each time: compare it shallowly. */
-export const selectStatus = (state: RootState): Notice =>
-  selectNotices(state)[0] ?? calmStatus(state);
+export type Status = { tone: Notice['tone'] | 'calm'; title: string; advice: string };
+
+/** What the status row says. It builds a new object each time: compare it shallowly. */
+export function selectStatus(state: RootState): Status {
+  const [notice] = selectNotices(state);
+  if (!notice) return { tone: 'calm', ...calmWords(selectCalmFacts(state)) };
+  return { tone: notice.tone, title: notice.title, advice: notice.advice };
+}
+
+export const selectStatusLook = (state: RootState) =>
+  selectNotices(state)[0]?.tone ?? calmMark(selectCalmFacts(state));
+
+/** A bar is linked, or the phone itself is in trouble. */
+export const selectHasStatus = (state: RootState): boolean =>
+  selectLinkedBarId(state) !== null || state.bars.storageFailing;

@@ -1,69 +1,74 @@
-// The one way up: what the link reports becomes state, and then alerts.
-import { type LinkReport, mayBeRunning, type SessionEvent } from '@/link/events';
+// The one way up. What the link reports becomes live state, and the failures that it reports are
+// remembered until they are made good.
+import { commandFaultId } from '@/alerts/entries/commands';
+import {
+  afterFolding,
+  afterPower,
+  afterSettings,
+  type FailedCommand,
+  withFailure,
+} from '@/alerts/failedCommands';
+import type { SessionEvent } from '@/link/events';
 
-import { alertCleared } from './alertsSlice';
-import { clearAlert, raiseAlert, raiseFailure, reviewMissingModules } from './alertThunks';
+import { alertsChanged, faultsAnswered, faultUnmuted } from './alertsSlice';
+import { silence } from './alertThunks';
 import { applyLinkEvent } from './linkEvents';
 import { selectOpenAlerts } from './notices';
 import { selectConfig } from './selectors';
 import type { AppThunk } from './types';
 
-const followLink =
-  (link: LinkReport, before: LinkReport): AppThunk =>
-  (dispatch, getState, { feedback }) => {
-    const { barId, device, power } = getState().live;
-    if (link.status === before.status || !barId || !device) return;
-
-    if (link.status === 'connected') {
-      dispatch(clearAlert('link'));
-    } else if (link.status === 'lost') {
-      const advice = mayBeRunning(power)
-        ? 'The bar may still be running. Check it.'
-        : 'Check that the bar is near and has power.';
-      dispatch(raiseAlert({ kind: 'linkLost', subject: 'link', title: 'Link lost', advice }));
-      feedback.vibrateAlarm();
-    } else if (link.status === 'idle') {
-      selectOpenAlerts(getState()).forEach(({ id }) => dispatch(alertCleared(id)));
-    }
-  };
+/** A new run sounds again for the rows that are still at fault, but not for the start before it. */
+const rearmAlarms = (): AppThunk => (dispatch, getState) => {
+  const answered = selectOpenAlerts(getState())
+    .filter(({ moduleIds }) => moduleIds.length === 0)
+    .flatMap(({ faults }) => faults.map(({ id }) => [id, 'answered'] as const));
+  dispatch(alertsChanged({ muted: Object.fromEntries(answered) }));
+};
 
 export const handleSessionEvent =
   (event: SessionEvent): AppThunk =>
-  (dispatch, getState) => {
-    const { link, power, fold, modules, settings } = getState().live;
+  (dispatch, getState, { clock }) => {
+    const before = getState().live;
     dispatch(applyLinkEvent(event));
-    const config = selectConfig(getState(), getState().live.barId);
+    const { failedCommands, foldTimedOut } = getState().alerts;
+    const remember = (commands: FailedCommand[]) => {
+      if (commands !== failedCommands) dispatch(alertsChanged({ failedCommands: commands }));
+    };
+
     switch (event.type) {
       case 'link':
-        return dispatch(followLink(event.report, link));
+        if (event.report.status === 'idle')
+          dispatch(alertsChanged({ failedCommands: [], foldTimedOut: false }));
+        return;
       case 'settings':
-        if (event.report.syncing || event.report.failed.length > 0) return;
-        if (settings.syncing) dispatch(clearAlert('command'));
-        return dispatch(clearAlert('sync'));
-      case 'power':
-        if (event.report.confirmed !== power.confirmed || (power.inDoubt && !event.report.inDoubt))
-          dispatch(clearAlert('command'));
-        return;
-      case 'fold':
-        if (event.report.state === 'unknown' || event.report.state === fold.state) return;
-        if (fold.requested) dispatch(clearAlert('command'));
-        return dispatch(clearAlert('fold'));
-      case 'presence':
-        if (event.report.presence !== modules[event.address]?.presence)
-          dispatch(reviewMissingModules());
-        return;
-      case 'commandFailed':
-        return config && dispatch(raiseFailure('command', config, event.command, event.failure));
-      case 'syncFailed':
-        return config && dispatch(raiseFailure('sync', config, event.command, event.failure));
-      case 'foldTimedOut':
-        return dispatch(
-          raiseAlert({
-            kind: 'foldTimeout',
-            subject: 'fold',
-            title: 'Folding not confirmed',
-            advice: 'Look at the wings before you drive on.',
-          }),
+        return remember(
+          afterSettings(failedCommands, before.settings.confirmed, event.report.confirmed),
         );
+      case 'power': {
+        remember(afterPower(failedCommands, before.power, event.report));
+        const tapped = event.report.requested !== before.power.requested && event.report.requested;
+        // A driver who switches off has answered whatever was sounding.
+        if (tapped) dispatch(tapped === 'off' ? silence() : rearmAlarms());
+        return;
+      }
+      case 'fold': {
+        const { state, requested } = event.report;
+        remember(afterFolding(failedCommands, before.fold.state, state));
+        if (!foldTimedOut) return;
+        if (requested) dispatch(faultsAnswered(['foldTimeout']));
+        if (state !== 'unknown' && state !== before.fold.state)
+          dispatch(alertsChanged({ foldTimedOut: false }));
+        return;
+      }
+      case 'commandFailed': {
+        const { command, failure } = event;
+        const config = selectConfig(getState(), before.barId);
+        if (!config) return;
+        remember(withFailure(failedCommands, { command, failure, config, at: clock.now() }));
+        const subject = command.kind === 'setting' ? command.setting.key : command.kind;
+        return void dispatch(faultUnmuted(commandFaultId(subject)));
+      }
+      case 'foldTimedOut':
+        return void dispatch(alertsChanged({ foldTimedOut: true }));
     }
   };

@@ -8,3 +8,7 @@ export const goHome = (): void => router.dismissTo('/');
 /** `navigate`, not `push`: a bounced second tap must not open the screen twice. */
 export const open = (pathname: string, params?: { barId: string; moduleId?: string }): void =>
   router.navigate({ pathname, params });
+
+/** `entry` is the code of an alert. */
+export const openManualAt = (entry: string): void =>
+  router.navigate({ pathname: '/manual', params: { entry } });

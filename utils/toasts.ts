@@ -1,11 +1,10 @@
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
-export type ToastTone = 'info' | 'alarm';
+import { ToastQueue } from './toastQueue';
 
-const SHOWN_FOR_MS: Record<ToastTone, number> = { info: 2500, alarm: 4000 };
-
-export function toast(tone: ToastTone, text: string): void {
-  Toast.show({ type: tone, text1: text, visibilityTime: SHOWN_FOR_MS[tone] });
-  AccessibilityInfo.announceForAccessibility(text);
-}
+export const toast = new ToastQueue((shown) => {
+  if (!shown) return Toast.hide();
+  Toast.show({ type: shown.tone, text1: shown.text, autoHide: false });
+  AccessibilityInfo.announceForAccessibility(shown.text);
+}).add;

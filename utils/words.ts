@@ -14,3 +14,7 @@ export const pairingLabel = (bar: {
   deviceId: string | null;
   deviceName: string | null;
 }): string => (bar.deviceId ? deviceLabel(bar.deviceName) : 'Not paired');
+
+/** "4.5 s" or "10 minutes", for running text. The space does not break. */
+export const duration = (ms: number): string =>
+  ms < 60_000 ? `${Math.round(ms / 100) / 10}\u00a0s` : countOf(ms / 60_000, 'minute');

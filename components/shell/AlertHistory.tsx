@@ -1,44 +1,96 @@
 import { StyleSheet, View } from 'react-native';
 
+import { type AlertCode, CATALOGUE, type Notice } from '@/alerts/catalogue';
 import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
 import { Key } from '@/components/ui/Key';
 import { Pill } from '@/components/ui/Pill';
 import { Row } from '@/components/ui/Row';
 import { sheetRow } from '@/components/ui/Sheet';
-import { radii } from '@/components/ui/theme';
+import { GAP, radii } from '@/components/ui/theme';
+import { Touch } from '@/components/ui/Touch';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
-import { dismissNotices } from '@/redux/alertThunks';
-import { selectNotices } from '@/redux/notices';
+import type { AlertEvent } from '@/redux/alertsSlice';
+import { dismissNotices, silence } from '@/redux/alertThunks';
+import { selectAlarmSounding, selectNotices } from '@/redux/notices';
+import { selectConfig } from '@/redux/selectors';
 import { formatMoment } from '@/utils/dates';
+import { openManualAt } from '@/utils/navigation';
 
 import { ModalSheet } from './ModalSheet';
 import { NOTICE_LOOKS } from './noticeLooks';
 import { RemedyKey } from './RemedyKey';
 
+function OpenNotice({ notice, onHelp }: { notice: Notice; onHelp(): void }) {
+  const { tone, title, advice, detail } = notice;
+  const { ground, ink } = NOTICE_LOOKS[tone];
+  return (
+    <Touch
+      aria-label={`Help: ${title}`}
+      accessibilityHint={[advice, detail].join(' ')}
+      onPress={onHelp}
+      style={[styles.notice, { backgroundColor: ground }]}
+    >
+      <View style={styles.words}>
+        <AppText variant="button" color={ink}>
+          {title}
+        </AppText>
+        <AppText color={ink}>{advice}</AppText>
+        {detail !== undefined && <AppText color={ink}>{detail}</AppText>}
+      </View>
+      <View style={styles.help}>
+        <Icon name="book-open-variant" color={ink} />
+        <AppText variant="tag" color={ink}>
+          Help
+        </AppText>
+      </View>
+    </Touch>
+  );
+}
+
+function HistoryRow({ event, onHelp }: { event: AlertEvent; onHelp(): void }) {
+  const { barId, title, advice, detail, at, firstAt, times, cleared } = event;
+  const barName = useAppSelector((state) =>
+    barId === null ? 'This phone' : (selectConfig(state, barId)?.bar.name ?? 'Deleted bar'),
+  );
+  const details = [
+    advice,
+    ...(detail === undefined ? [] : [detail]),
+    `${formatMoment(at)} · ${barName}`,
+    ...(times > 1 ? [`${times} times · First: ${formatMoment(firstAt)}`] : []),
+  ];
+  return (
+    <Row title={title} details={details} style={sheetRow} onPress={onHelp}>
+      <Pill label={cleared ? 'Cleared' : 'Active'} tone={cleared ? 'go' : 'alarm'} />
+    </Row>
+  );
+}
+
+/** The whole text of what is wrong now, what can be done about it, and the last alerts. */
 export function AlertHistory({ onClose }: { onClose(): void }) {
   const dispatch = useAppDispatch();
   const notices = useAppSelector(selectNotices);
-  const alerts = useAppSelector((state) => state.alerts.events);
-  const configs = useAppSelector((state) => state.bars.configs);
+  const sounding = useAppSelector(selectAlarmSounding);
+  const events = useAppSelector((state) => state.alerts.events);
   const dismiss = () => {
     dispatch(dismissNotices());
     onClose();
   };
+  const helpOn = (code: AlertCode) => () => {
+    onClose();
+    openManualAt(code);
+  };
   return (
     <ModalSheet title="Alert history" height="72%" onClose={onClose}>
-      {notices.map(({ tone, title, advice }) => (
-        <View key={title} style={[styles.notice, { backgroundColor: NOTICE_LOOKS[tone].ground }]}>
-          <AppText variant="key" color={NOTICE_LOOKS[tone].ink}>
-            {title}
-          </AppText>
-          <AppText color={NOTICE_LOOKS[tone].ink}>{advice}</AppText>
-        </View>
+      {notices.map((notice) => (
+        <OpenNotice key={notice.id} notice={notice} onHelp={helpOn(notice.code)} />
       ))}
       <RemedyKey />
-      {notices.some(({ dismissible }) => dismissible) && (
+      {notices.some(({ code }) => CATALOGUE[code].dismissible) && (
         <Key label="Dismiss" icon="check" onPress={dismiss} />
       )}
-      {alerts.length === 0 && (
+      {sounding && <Key label="Silence" icon="bell-off" onPress={() => dispatch(silence())} />}
+      {events.length === 0 && (
         <Row
           badge="check"
           title="No alerts"
@@ -47,19 +99,22 @@ export function AlertHistory({ onClose }: { onClose(): void }) {
         />
       )}
       <View>
-        {alerts.map(({ id, barId, title, advice, at, cleared }) => (
-          <Row
-            key={id}
-            title={title}
-            details={[advice, `${formatMoment(at)} · ${configs[barId]?.bar.name ?? 'Deleted bar'}`]}
-            style={sheetRow}
-          >
-            <Pill label={cleared ? 'Cleared' : 'Active'} tone={cleared ? 'go' : 'alarm'} />
-          </Row>
+        {events.map((event) => (
+          <HistoryRow key={event.id} event={event} onHelp={helpOn(event.code)} />
         ))}
       </View>
     </ModalSheet>
   );
 }
 
-const styles = StyleSheet.create({ notice: { padding: 12, borderRadius: radii.key } });
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP,
+    padding: 12,
+    borderRadius: radii.button,
+  },
+  words: { flex: 1 },
+  help: { alignItems: 'center' },
+});

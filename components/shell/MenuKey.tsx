@@ -4,15 +4,19 @@ import { View } from 'react-native';
 import { IconKey } from '@/components/ui/IconKey';
 import { Row } from '@/components/ui/Row';
 import { sheetRow } from '@/components/ui/Sheet';
-import { useAppSelector } from '@/hooks/store';
+import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { useDisconnect } from '@/hooks/usePowerOffFirst';
+import { testAlarm } from '@/redux/phoneThunks';
 import { selectLinkedConfig } from '@/redux/selectors';
 import { open } from '@/utils/navigation';
 
+import { AlertHistory } from './AlertHistory';
 import { ModalSheet } from './ModalSheet';
 
 export function MenuKey() {
   const [shown, setShown] = useState(false);
+  const [historyShown, setHistoryShown] = useState(false);
+  const dispatch = useAppDispatch();
   const linkedName = useAppSelector((state) => selectLinkedConfig(state)?.bar.name);
   const disconnect = useDisconnect();
   const item = (act: () => unknown) => ({
@@ -40,6 +44,25 @@ export function MenuKey() {
               details={['Safety, daily work and alerts']}
               {...item(() => open('/manual'))}
             />
+            <Row
+              badge="history"
+              title="Alert history"
+              details={['What went wrong, and when']}
+              {...item(() => setHistoryShown(true))}
+            />
+            <Row
+              badge="bell-ring"
+              title="Test alarm"
+              details={['Set the volume while it sounds']}
+              style={sheetRow}
+              onPress={() => dispatch(testAlarm())}
+            />
+            <Row
+              badge="stethoscope"
+              title="Link check"
+              details={['Find out why a bar does not work']}
+              {...item(() => open('/link-check'))}
+            />
             {linkedName !== undefined && (
               <Row
                 badge="bluetooth-off"
@@ -51,6 +74,7 @@ export function MenuKey() {
           </View>
         </ModalSheet>
       )}
+      {historyShown && <AlertHistory onClose={() => setHistoryShown(false)} />}
     </>
   );
 }

@@ -1,6 +1,7 @@
 import { Key, type KeyProps } from '@/components/ui/Key';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { useSecondsLeft } from '@/hooks/useSecondsLeft';
+import { useSwitchOn } from '@/hooks/useSwitchOn';
 import { reconnect } from '@/redux/connectThunks';
 import { resend } from '@/redux/controlThunks';
 import { selectRemedy } from '@/redux/selectors';
@@ -8,14 +9,35 @@ import { countOf } from '@/utils/words';
 
 type Props = Pick<KeyProps, 'style'>;
 
-/** Reconnect or Resend, when one of them is what the link needs. */
+const BUTTONS = {
+  reconnect: ReconnectButton,
+  switchOnAgain: SwitchOnAgainButton,
+  resend: ResendButton,
+};
+
+/** The one button that answers what is wrong with the link, when there is one. */
 export function RemedyKey({ style }: Props) {
   const remedy = useAppSelector(selectRemedy);
   if (remedy === null) return null;
-  return remedy === 'reconnect' ? <ReconnectKey style={style} /> : <ResendKey style={style} />;
+  const Button = BUTTONS[remedy];
+  return <Button style={style} />;
 }
 
-function ReconnectKey({ style }: Props) {
+function SwitchOnAgainButton({ style }: Props) {
+  const switchOn = useSwitchOn();
+  return (
+    <Key
+      tone="primary"
+      icon="restart"
+      label="Switch on again"
+      caption="Check the bar first"
+      style={style}
+      onPress={switchOn}
+    />
+  );
+}
+
+function ReconnectButton({ style }: Props) {
   const dispatch = useAppDispatch();
   const seconds = useSecondsLeft(useAppSelector(({ live }) => live.link.nextTryAt));
   const caption = seconds === null ? 'Trying now…' : `Next try in ${seconds} s`;
@@ -31,7 +53,7 @@ function ReconnectKey({ style }: Props) {
   );
 }
 
-function ResendKey({ style }: Props) {
+function ResendButton({ style }: Props) {
   const dispatch = useAppDispatch();
   const count = useAppSelector(
     ({ live: { settings } }) => settings.failed.length + settings.inDoubt.length,

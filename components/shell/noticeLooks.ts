@@ -1,16 +1,27 @@
+import type { CalmMark } from '@/alerts/calmStatus';
+import type { Notice } from '@/alerts/catalogue';
 import type { IconName } from '@/components/ui/Icon';
 import { colors } from '@/components/ui/theme';
-import type { Notice } from '@/redux/notices';
 
 type Look = { icon: IconName; ground: string; ink: string; accent: string };
 
-export const NOTICE_LOOKS: Record<Notice['tone'], Look> = {
-  calm: { icon: 'check-circle', ground: colors.card, ink: colors.ink, accent: colors.go },
+const calm = (icon: IconName, accent: string = colors.onSurfaceVariant): Look => ({
+  icon,
+  ground: colors.surface,
+  ink: colors.onSurface,
+  accent,
+});
+
+export const NOTICE_LOOKS: Record<Notice['tone'] | CalmMark, Look> = {
+  running: calm('check-circle', colors.primary),
+  off: calm('stop-circle-outline'),
+  switching: calm('clock-outline', colors.pending),
+  unsure: calm('help-circle-outline'),
   pending: {
     icon: 'clock-alert-outline',
-    ground: colors.pendingTint,
+    ground: colors.pendingContainer,
     ink: colors.pending,
     accent: colors.pending,
   },
-  alarm: { icon: 'alert', ground: colors.alarm, ink: colors.card, accent: colors.card },
+  alarm: { icon: 'alert', ground: colors.error, ink: colors.onError, accent: colors.onError },
 };

@@ -1,0 +1,109 @@
+import { LINK_MS, MISSED_PONGS } from '@/domain/linkTimings';
+import { type ConnectFailure, mayBeRunning } from '@/link/events';
+import { duration } from '@/utils/words';
+
+import type { Entry } from '../entry';
+
+export const UNKNOWN_WORDS = 'The bar answers in words that the app does not know';
+
+const WHY_RECONNECTING_FAILS: Record<ConnectFailure, string> = {
+  unreachable: 'It is out of range, has no power, or is linked to another phone.',
+  noAnswer: 'Its radio connects, but its controller does not answer.',
+  unknownWords: `${UNKNOWN_WORDS}.`,
+  incompatible: 'The device no longer offers a bar’s Bluetooth service.',
+  forgotten: 'This phone no longer knows the device. Pair it again.',
+  bluetoothOff: 'Bluetooth is off on this phone.',
+  denied: 'The app is not allowed to use Bluetooth.',
+  unsupported: 'This phone’s Bluetooth is not available.',
+  locationOff: 'Location is off on this phone.',
+  scanThrottled: 'The phone allows no more scans for now.',
+  cancelled: 'The last attempt was interrupted.',
+};
+
+export const linkLost: Entry = {
+  kind: 'linkLost',
+  tone: 'alarm',
+  alarm: 'whileRunning',
+  growsFrom: ['barSilent', 'droppedWhileRunning'],
+  find({ link, power }) {
+    if (link.status !== 'lost') return false;
+    const why = link.failure && WHY_RECONNECTING_FAILS[link.failure];
+    return {
+      title: 'Link lost',
+      advice: mayBeRunning(power)
+        ? `The bar may still be running. ${why ?? 'Check it.'}`
+        : (why ?? 'Check that the bar is near and has power.'),
+    };
+  },
+  manual: {
+    titles: ['Link lost'],
+    meaning: `The bar has missed ${MISSED_PONGS} checks in a row, or the radio link did not come back.
+      The badge says <b>Lost</b>, and the controls are locked. The banner says whether the bar may
+      still be running, and why reconnecting fails.`,
+    whatToDo: `Stop driving and check the bar. Use the machine’s own stop if it runs. The app tries
+      again by itself every ${duration(LINK_MS.retryLostEvery)}, or you can tap <b>Reconnect</b>.`,
+    endsWhen: 'the bar answers again, or you disconnect.',
+  },
+};
+
+export const barSilent: Entry = {
+  kind: 'linkLost',
+  tone: 'alarm',
+  alarm: 'whileRunning',
+  find: ({ link, power }) =>
+    link.status === 'connected' &&
+    link.silent &&
+    !link.unreadable && {
+      title: 'The bar is silent',
+      advice: mayBeRunning(power)
+        ? 'It may have stopped. Stop and check it.'
+        : 'Check that its controller has power.',
+    },
+  manual: {
+    titles: ['The bar is silent'],
+    meaning:
+      'The radio is connected, but nothing at all comes from the bar. Its controller may hang, or be restarting.',
+    whatToDo: 'Stop driving and look at the bar. Use the machine’s own stop if you need to.',
+    endsWhen: 'the bar is heard again. If it stays silent, the alert becomes “Link lost”.',
+  },
+};
+
+const DROPPED = { title: 'Link dropped', advice: 'The bar switches off when the link is back' };
+
+export const linkDropped: Entry = {
+  tone: 'pending',
+  find: ({ link, power }) => link.status === 'reconnecting' && !mayBeRunning(power) && DROPPED,
+  manual: {
+    titles: [DROPPED.title, 'Reconnecting'],
+    meaning:
+      'The radio link broke, and the app is connecting again. Every connection begins by switching the bar off.',
+    whatToDo: 'If the bar was running, stop driving until you have switched it on again.',
+    endsWhen: `the link is back. After ${duration(LINK_MS.reconnectWithin)} it becomes “Link lost”.`,
+  },
+};
+
+export const droppedWhileRunning: Entry = {
+  ...linkDropped,
+  kind: 'linkLost',
+  tone: 'alarm',
+  alarm: 'always',
+  noToast: true,
+  growsFrom: ['barSilent'],
+  find: ({ link, power }) => link.status === 'reconnecting' && mayBeRunning(power) && DROPPED,
+};
+
+export const checkingLink: Entry = {
+  tone: 'pending',
+  find: ({ link }) =>
+    link.status === 'checking' && {
+      title: 'Checking the link…',
+      advice: 'Controls return when the bar answers',
+    },
+  manual: {
+    titles: ['Checking the link…'],
+    meaning:
+      'The app did not watch the bar while it was off the screen, and now asks whether the bar is still there.',
+    whatToDo: 'Wait a moment. You can still switch off.',
+    endsWhen: `the bar answers. After ${duration(LINK_MS.probeFor)} it becomes “Link lost”.`,
+  },
+};

@@ -1,0 +1,142 @@
+import { LINK_MS } from '@/domain/linkTimings';
+import type { BarModule } from '@/domain/schemas';
+import { duration, listOf } from '@/utils/words';
+
+import { type Entry, type Finding, missingFaultId, type Words } from '../entry';
+import type { Situation } from '../situation';
+import { ALERT_MS } from '../timings';
+import { UNKNOWN_WORDS } from './link';
+
+const strangeAddresses = ({ config, heard }: Situation) =>
+  heard.filter((each) => !config?.modules.some(({ address }) => address === each));
+
+/** The likeliest reason that a missing module does not report. */
+function diagnose(situation: Situation, module: BarModule) {
+  const nothingHeard = situation.heard.length === 0;
+  if (nothingHeard && situation.link.unreadable) return 'unreadable';
+  if (!situation.neverHeard.includes(module)) return 'cable';
+  if (nothingHeard) return 'noReports';
+  return strangeAddresses(situation).length > 0 ? 'address' : 'cable';
+}
+
+function missingFor(
+  situation: Situation,
+  diagnosis: ReturnType<typeof diagnose>,
+  words: (modules: BarModule[]) => Words,
+): Finding | false {
+  const modules = situation.missing.filter((module) => diagnose(situation, module) === diagnosis);
+  const faults = modules.map((module) => ({ id: missingFaultId(module) }));
+  return modules.length > 0 && { ...words(modules), modules, faults };
+}
+
+const positionsOf = (modules: BarModule[]) => listOf(modules.map(({ position }) => position));
+
+function missingTitle(modules: BarModule[]): string {
+  if (modules.length > 3) return `${modules.length} modules are missing`;
+  return modules.length > 1
+    ? `Modules ${positionsOf(modules)} are missing`
+    : `Module ${positionsOf(modules)} is missing`;
+}
+
+export const moduleMissing: Entry = {
+  kind: 'moduleMissing',
+  tone: 'alarm',
+  alarm: 'whileRunning',
+  find: (situation) =>
+    missingFor(situation, 'cable', (modules) => ({
+      title: missingTitle(modules),
+      advice:
+        modules.length > 1
+          ? `Stop and check the cables of ${positionsOf(modules)}`
+          : 'Stop and check its cable, or disable it',
+    })),
+  manual: {
+    titles: ['Module 2 is missing', 'Modules 2 and 3 are missing', '8 modules are missing'],
+    meaning: `An enabled module has been silent for ${duration(LINK_MS.moduleMissingAfter)}, or the
+      bar reports it gone. The number is its position. A module that goes again within
+      ${duration(ALERT_MS.flicker)} of its return sounds anew only if it stays away for
+      ${duration(ALERT_MS.flickerBecomesFault)}, and you have not silenced it.`,
+    whatToDo: `Stop, make the machine safe and check that module and its cable. On Control, tap the
+      banner to see its tile. To work on without the module, disable it there.`,
+    endsWhen: 'the module reports again, or the bar confirms it disabled.',
+  },
+};
+
+export const unknownWords: Entry = {
+  kind: 'moduleMissing',
+  tone: 'alarm',
+  alarm: 'whileRunning',
+  growsFrom: ['barSilent'],
+  find(situation) {
+    const words = { title: UNKNOWN_WORDS, advice: 'Open Link check, and share its report.' };
+    const { status, silent, unreadable } = situation.link;
+    return (
+      missingFor(situation, 'unreadable', () => words) ||
+      (status === 'connected' && silent && unreadable && words)
+    );
+  },
+  manual: {
+    titles: [UNKNOWN_WORDS],
+    meaning:
+      'The bar sends lines, but the app cannot read them. The cables are not at fault: the controller speaks another protocol, or its radio is set to another speed.',
+    whatToDo:
+      'Open <b>Link check</b> in the menu, and use <b>Share report</b> to send it to the bar’s maker or your dealer.',
+    endsWhen: 'the bar sends reports that the app can read.',
+  },
+};
+
+export const noModuleReported: Entry = {
+  kind: 'moduleMissing',
+  tone: 'alarm',
+  alarm: 'whileRunning',
+  find: (situation) =>
+    missingFor(situation, 'noReports', () => ({
+      title: 'No module has reported yet',
+      advice: 'The controller answers, but tells of no module. Open Link check.',
+    })),
+  manual: {
+    titles: ['No module has reported yet'],
+    meaning:
+      'The controller answers, but it has reported no module as present since you connected. The app cannot watch the rows.',
+    whatToDo:
+      'See that the modules have power. If they have, open <b>Link check</b> in the menu and share its report with the bar’s maker.',
+    endsWhen: 'a module reports.',
+  },
+};
+
+export const otherAddresses: Entry = {
+  kind: 'moduleMissing',
+  tone: 'alarm',
+  alarm: 'whileRunning',
+  find: (situation) =>
+    missingFor(situation, 'address', (modules) => ({
+      title: 'The bar reports other addresses',
+      advice: `${missingTitle(modules)}. Heard instead: ${listOf(strangeAddresses(situation), 4)}. Open Modules in Advanced settings.`,
+    })),
+  manual: {
+    titles: ['The bar reports other addresses'],
+    meaning:
+      'Modules in your list have not reported, while the bar reports hardware addresses that are not in it. The list is probably wrong, and the cables fine.',
+    whatToDo:
+      'Switch off. Open <b>Modules</b> in Advanced settings and tap <b>Use the modules found</b>, or correct the addresses one by one.',
+    endsWhen: 'every enabled module reports.',
+  },
+};
+
+export const unlistedSwitchedOff: Entry = {
+  tone: 'pending',
+  dismissible: true,
+  find: ({ unlisted, config }) =>
+    config !== undefined &&
+    unlisted.length > 0 && {
+      title: 'Unlisted module switched off',
+      advice: `No module of this bar has address ${listOf(unlisted)}`,
+    },
+  manual: {
+    titles: ['Unlisted module switched off'],
+    meaning:
+      'The bar has a module at an address that is not in your list. The app disabled it, so that it does not work unseen.',
+    whatToDo: 'If you need it, add it with that address under <b>Modules</b> in Advanced settings.',
+    endsWhen: 'a module has that address, or you tap <b>Dismiss</b>.',
+  },
+};
