@@ -1,7 +1,9 @@
 import { useCallback, useLayoutEffect, useRef } from 'react';
 
-/** A function that never changes, and calls the latest `callback`. */
-export function useStableCallback<Args extends unknown[]>(callback: (...args: Args) => void) {
+/** Returns a function that never changes, and calls the latest `callback`. */
+export function useStableCallback<Args extends unknown[], Result>(
+  callback: (...args: Args) => Result,
+) {
   const latest = useRef(callback);
   useLayoutEffect(() => {
     latest.current = callback;

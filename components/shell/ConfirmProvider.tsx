@@ -1,18 +1,21 @@
 import { type ReactNode, useCallback, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 
 import { AppText } from '@/components/ui/AppText';
 import { Key } from '@/components/ui/Key';
-import { colors, GAP, radii } from '@/components/ui/theme';
+import { colors, GAP, PADDING, radii, READABLE_WIDTH } from '@/components/ui/theme';
 import { useCoversScreens } from '@/hooks/stage';
 import { useAppSelector } from '@/hooks/store';
 import { ConfirmContext, type Question } from '@/hooks/useConfirm';
+import { useWindowShape } from '@/hooks/useWindowShape';
 import { selectLinkedBarId } from '@/redux/selectors';
 import { unlessBounced } from '@/utils/bounce';
 
 import { ModalSheet } from './ModalSheet';
 import { SwitchOffKey } from './SwitchOffKey';
+
+const DIALOG_WIDTH = 420;
 
 type Asked = Question & { resolve(agreed: boolean): void };
 
@@ -41,40 +44,41 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
   );
 }
 
-function Prompt({ question, onAnswer }: { question: Question; onAnswer(agreed: boolean): void }) {
-  const { title, text, confirmLabel, cancelLabel = 'Cancel', danger, interrupts } = question;
-  const linked = useAppSelector(selectLinkedBarId) !== null;
-  useCoversScreens();
-  const decline = () => onAnswer(false);
-  const body = (
-    <View style={styles.stack}>
-      <AppText color={colors.onSurfaceVariant} style={styles.text}>
-        {text}
-      </AppText>
-      <Key
-        label={confirmLabel}
-        tone={danger ? 'danger' : 'primary'}
-        onPress={() => onAnswer(true)}
-      />
-      <Key label={cancelLabel} onPress={decline} />
-    </View>
-  );
+type PromptProps = { question: Question; onAnswer(agreed: boolean): void };
 
-  if (!interrupts) {
-    return (
-      <ModalSheet title={title} onClose={decline}>
-        {body}
-      </ModalSheet>
-    );
-  }
+function Prompt(prompt: PromptProps) {
+  if (prompt.question.interrupts) return <QuestionDialog {...prompt} />;
+  return (
+    <ModalSheet title={prompt.question.title} onClose={() => prompt.onAnswer(false)}>
+      <TextAndAnswers {...prompt} />
+    </ModalSheet>
+  );
+}
+
+function QuestionDialog(prompt: PromptProps) {
+  const { title } = prompt.question;
+  const linked = useAppSelector(selectLinkedBarId) !== null;
+  const window = useWindowShape();
+  const width = Math.min(window.width - 2 * PADDING, window.short ? READABLE_WIDTH : DIALOG_WIDTH);
+  useCoversScreens();
   return (
     <Portal>
-      <Dialog visible onDismiss={unlessBounced(decline)} style={styles.dialog}>
-        <Dialog.Content role="dialog" aria-label={title} style={styles.stack}>
-          <AppText role="heading" variant="title">
-            {title}
-          </AppText>
-          {body}
+      <Dialog
+        visible
+        onDismiss={unlessBounced(() => prompt.onAnswer(false))}
+        style={[styles.dialog, { width }]}
+      >
+        <Dialog.Content
+          role="dialog"
+          aria-label={title}
+          style={[styles.content, { maxHeight: window.height - 2 * GAP }]}
+        >
+          <ScrollView contentContainerStyle={styles.stack}>
+            <AppText role="heading" variant="title">
+              {title}
+            </AppText>
+            <TextAndAnswers {...prompt} />
+          </ScrollView>
           {linked && <SwitchOffKey />}
         </Dialog.Content>
       </Dialog>
@@ -82,14 +86,36 @@ function Prompt({ question, onAnswer }: { question: Question; onAnswer(agreed: b
   );
 }
 
+function TextAndAnswers({ question, onAnswer }: PromptProps) {
+  const { text, confirmLabel, cancelLabel = 'Cancel', danger } = question;
+  const { short } = useWindowShape();
+  const answerStyle = short && styles.sharesLine;
+  return (
+    <>
+      <AppText color={colors.onSurfaceVariant}>{text}</AppText>
+      <View style={[styles.answers, short && styles.sideBySide]}>
+        <Key
+          label={confirmLabel}
+          tone={danger ? 'danger' : 'primary'}
+          style={answerStyle}
+          onPress={() => onAnswer(true)}
+        />
+        <Key label={cancelLabel} style={answerStyle} onPress={() => onAnswer(false)} />
+      </View>
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
   dialog: {
-    width: '88%',
-    maxWidth: 420,
     alignSelf: 'center',
+    marginHorizontal: 0,
+    marginVertical: 0,
     borderRadius: radii.sheet,
-    backgroundColor: colors.surface,
   },
+  content: { gap: GAP, marginTop: 0, paddingTop: 20, paddingBottom: 20, paddingHorizontal: 20 },
   stack: { gap: GAP },
-  text: { marginBottom: GAP },
+  answers: { gap: GAP, marginTop: GAP },
+  sideBySide: { flexDirection: 'row', flexWrap: 'wrap' },
+  sharesLine: { flexGrow: 1 },
 });

@@ -3,20 +3,27 @@ import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 're
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Dock } from '@/components/ui/Dock';
+import { Dock, DockLayout, useDockAtSide } from '@/components/ui/Dock';
+import { ClearArea } from '@/components/ui/Frame';
 import { Sheet, type SheetProps } from '@/components/ui/Sheet';
-import { colors, readableColumn } from '@/components/ui/theme';
+import { colors, GAP, readableColumn } from '@/components/ui/theme';
 import { useCoversScreens } from '@/hooks/stage';
 import { useAppSelector } from '@/hooks/store';
+import { useWindowShape } from '@/hooks/useWindowShape';
 import { selectMayBeRunning } from '@/redux/selectors';
 import { unlessBounced } from '@/utils/bounce';
 
 import { SwitchOffKey } from './SwitchOffKey';
 
+/** In a lower window, a sheet of fixed height takes all the room that there is. */
+const TALL_WINDOW = 740;
+
 /** A sheet over the whole screen. It hides the dock, so it brings Switch off along. */
-export function ModalSheet({ onClose, ...sheet }: SheetProps & { onClose(): void }) {
-  const { bottom } = useSafeAreaInsets();
-  // Decided once, so that the sheet's keys do not move under a thumb.
+export function ModalSheet({ height, onClose, ...sheet }: SheetProps & { onClose(): void }) {
+  const { top, bottom } = useSafeAreaInsets();
+  const window = useWindowShape();
+  const dockAtSide = useDockAtSide();
+  // Decided once, so that the sheet's buttons do not move under a thumb.
   const [docked] = useState(useAppSelector(selectMayBeRunning));
 
   useCoversScreens();
@@ -37,31 +44,52 @@ export function ModalSheet({ onClose, ...sheet }: SheetProps & { onClose(): void
         aria-modal
         aria-label={sheet.title}
         onAccessibilityEscape={onClose}
-        style={styles.scrim}
+        style={styles.backdrop}
       >
-        <View style={styles.room}>
-          <Pressable
-            aria-hidden
-            tabIndex={-1}
-            onPress={unlessBounced(onClose)}
-            style={StyleSheet.absoluteFill}
-          />
-          <Sheet onClose={onClose} {...sheet} />
-        </View>
-        {docked ? (
-          <Dock>
-            <SwitchOffKey style={styles.room} />
-          </Dock>
-        ) : (
-          <View style={[styles.foot, { height: bottom }]} />
-        )}
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={unlessBounced(onClose)}
+          style={StyleSheet.absoluteFill}
+        />
+        <ClearArea>
+          <DockLayout>
+            <View
+              style={[
+                styles.column,
+                { paddingTop: top },
+                docked && dockAtSide && styles.besideDock,
+              ]}
+            >
+              <View style={styles.above} />
+              <View style={styles.room}>
+                <Sheet
+                  {...sheet}
+                  height={height && window.height < TALL_WINDOW ? '100%' : height}
+                  onClose={onClose}
+                />
+              </View>
+              {(!docked || dockAtSide) && <View style={[styles.foot, { height: bottom }]} />}
+            </View>
+            {docked && (
+              <Dock>
+                <SwitchOffKey style={styles.switchOff} />
+              </Dock>
+            )}
+          </DockLayout>
+        </ClearArea>
       </View>
     </Portal>
   );
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, backgroundColor: colors.backdrop },
-  room: { flex: 1 },
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  column: { flex: 1, pointerEvents: 'box-none' },
+  besideDock: { marginHorizontal: GAP },
+  // The header and the status row stay in sight, unless that leaves the sheet too little room.
+  above: { flexBasis: 126, flexShrink: 1000, minHeight: GAP, pointerEvents: 'none' },
+  room: { flexBasis: 440, flexGrow: 1, flexShrink: 1, pointerEvents: 'box-none' },
   foot: { ...readableColumn, backgroundColor: colors.surface },
+  switchOff: { flex: 1 },
 });

@@ -4,6 +4,7 @@ import type { ComponentType } from 'react';
 
 import type { BarConfig, BarModule } from '@/domain/schemas';
 import { useAppSelector } from '@/hooks/store';
+import { useChooseBar } from '@/hooks/useChooseBar';
 import { useHomeOnceGone } from '@/hooks/useHomeOnceGone';
 import { selectConfig } from '@/redux/selectors';
 
@@ -16,6 +17,7 @@ function useRouteBar() {
   const { barId = null, moduleId } = useLocalSearchParams<{ barId?: string; moduleId?: string }>();
   const config = useAppSelector((state) => selectConfig(state, barId));
   useHomeOnceGone(config !== undefined);
+  useChooseBar(config?.bar.id);
   return { config, module: config?.modules.find(({ id }) => id === moduleId) };
 }
 
@@ -27,5 +29,5 @@ export function WithBar({ screen: Shown }: { screen: ComponentType<BarProps> }) 
 export function WithModule({ screen: Shown }: { screen: ComponentType<ModuleProps> }) {
   const { config, module } = useRouteBar();
   if (!config || !module) return <NotFoundScreen what={config ? 'module' : 'bar'} />;
-  return <Shown key={`${module.id} ${config.bar.mode}`} config={config} module={module} />;
+  return <Shown key={module.id} config={config} module={module} />;
 }

@@ -1,10 +1,10 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Card } from '@/components/ui/Card';
-import { Dock } from '@/components/ui/Dock';
-import { Frame } from '@/components/ui/Frame';
+import { Dock, DockLayout, useDockAtSide } from '@/components/ui/Dock';
+import { CrampedContext, Frame } from '@/components/ui/Frame';
 import { Header } from '@/components/ui/Header';
 import { GAP, readableColumn } from '@/components/ui/theme';
 import { useAppSelector } from '@/hooks/store';
@@ -42,32 +42,41 @@ export function Screen({
   const linked = useAppSelector(selectLinkedBarId) !== null;
   const { bottom } = useSafeAreaInsets();
   const docked = linked || dock !== undefined;
+  const dockAtSide = useDockAtSide();
+  const keepsInset = !reachesBottom && (!docked || dockAtSide);
   return (
     <Frame>
       <Header title={title} subtitle={subtitle} onBack={root ? undefined : goBack}>
         {headerEnd}
       </Header>
-      {linked && !ownStatus && (
-        <View style={styles.status}>
-          <Card unpadded>
-            <StatusRow />
-          </Card>
+      <DockLayout>
+        <View style={[styles.fill, keepsInset && { marginBottom: bottom }]}>
+          {linked && !ownStatus && <StatusCard />}
+          <View style={styles.fill}>{children}</View>
         </View>
-      )}
-      <View style={[styles.body, !docked && !reachesBottom && { marginBottom: bottom }]}>
-        {children}
-      </View>
-      {docked && (
-        <Dock>
-          {dock}
-          {linked && <SwitchOffKey style={styles.body} />}
-        </Dock>
-      )}
+        {docked && (
+          <Dock>
+            {dock}
+            {linked && <SwitchOffKey style={styles.fill} />}
+          </Dock>
+        )}
+      </DockLayout>
     </Frame>
+  );
+}
+
+function StatusCard() {
+  return (
+    <View style={[styles.status, use(CrampedContext) && styles.hidden]}>
+      <Card unpadded>
+        <StatusRow />
+      </Card>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   status: { ...readableColumn, padding: GAP, paddingBottom: 0 },
-  body: { flex: 1 },
+  hidden: { display: 'none' },
+  fill: { flex: 1 },
 });

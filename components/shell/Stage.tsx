@@ -40,6 +40,7 @@ export function Stage({ children }: { children: ReactNode }) {
   return (
     <StageContext value={services}>
       <View
+        testID="stage"
         style={styles.fill}
         onTouchStart={fingerLanded}
         onTouchEnd={fingerLifted}

@@ -1,6 +1,8 @@
+import { GestureDetector } from 'react-native-gesture-handler';
+
 import { Key, type KeyProps } from '@/components/ui/Key';
-import { useExtraFingerTap } from '@/hooks/stage';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
+import { usePowerOffTap } from '@/hooks/usePowerOffTap';
 import { switchOff } from '@/redux/controlThunks';
 import { selectCanSwitchOff, selectMayBeRunning } from '@/redux/selectors';
 
@@ -9,18 +11,18 @@ export function SwitchOffKey({ style }: Pick<KeyProps, 'style'>) {
   const possible = useAppSelector(selectCanSwitchOff);
   const mayBeRunning = useAppSelector(selectMayBeRunning);
   const pending = useAppSelector(({ live }) => live.power.requested === 'off');
-  const stop = () => void dispatch(switchOff());
-  const key = useExtraFingerTap(() => possible && stop());
+  const { gesture, onPress } = usePowerOffTap(() => void dispatch(switchOff()), possible);
   return (
-    <Key
-      ref={key}
-      icon="power"
-      label={mayBeRunning ? 'Switch off' : 'Bar is off'}
-      tone={pending ? 'pending' : 'outline'}
-      disabled={!possible}
-      style={style}
-      takesEveryTap
-      onPress={stop}
-    />
+    <GestureDetector gesture={gesture}>
+      <Key
+        icon="power"
+        label={mayBeRunning ? 'Switch off' : 'Bar is off'}
+        tone={pending ? 'pending' : 'outline'}
+        disabled={!possible}
+        style={style}
+        takesEveryTap
+        onPress={onPress}
+      />
+    </GestureDetector>
   );
 }

@@ -1,15 +1,22 @@
 import { Children, Fragment } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, type ViewProps } from 'react-native';
+import { Divider, Surface } from 'react-native-paper';
 
-import { colors, PADDING, radii, shadows } from './theme';
+import { PADDING, radii } from './theme';
 
-export function Card({
-  style,
-  flush,
-  unpadded = flush,
-  ...rest
-}: ViewProps & { flush?: boolean; unpadded?: boolean }) {
-  return <View style={[styles.card, !unpadded && styles.padded, style]} {...rest} />;
+type Props = ViewProps & { flush?: boolean; unpadded?: boolean };
+
+/**
+ * The surface of Paper's card. Its `Card` would add a view and give every child new props, which
+ * redraws them all. On iOS a surface is two views, and the inner fills the outer only with `flex`
+ * or `height`, so size a card by those.
+ */
+export function Card({ style, flush, unpadded = flush, children, ...rest }: Props) {
+  return (
+    <Surface style={[styles.card, !unpadded && styles.padded, style]} {...rest}>
+      {children}
+    </Surface>
+  );
 }
 
 /** A card of rows, with a line between each two. */
@@ -18,7 +25,7 @@ export function RowCard({ children }: Pick<ViewProps, 'children'>) {
     <Card unpadded>
       {Children.toArray(children).map((row, index) => (
         <Fragment key={index}>
-          {index > 0 && <View style={styles.line} />}
+          {index > 0 && <Divider bold style={styles.divider} />}
           {row}
         </Fragment>
       ))}
@@ -27,7 +34,7 @@ export function RowCard({ children }: Pick<ViewProps, 'children'>) {
 }
 
 const styles = StyleSheet.create({
-  card: { backgroundColor: colors.surface, borderRadius: radii.card, boxShadow: shadows.card },
+  card: { borderRadius: radii.card },
   padded: { padding: PADDING, gap: PADDING },
-  line: { height: 1, marginHorizontal: PADDING, backgroundColor: colors.outlineVariant },
+  divider: { marginHorizontal: PADDING },
 });

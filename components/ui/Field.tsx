@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { AppText } from './AppText';
-import { PendingMark } from './Pill';
+import { PendingMark, Pill } from './Pill';
 import { colors, fonts, GAP, radii, targets, typography } from './theme';
 
 type Props = {
@@ -15,13 +15,25 @@ type Props = {
   range?: string;
   error?: string;
   pending?: boolean;
+  /** The text differs from what is saved. */
+  unsaved?: boolean;
   /** Puts the input beside the label, at this width. */
   inputWidth?: number;
   children: ReactNode;
 };
 
 /** The words around an input. */
-export function Field({ ref, label, hint, range, error, pending, inputWidth, children }: Props) {
+export function Field({
+  ref,
+  label,
+  hint,
+  range,
+  error,
+  pending,
+  unsaved,
+  inputWidth,
+  children,
+}: Props) {
   const beside = inputWidth !== undefined;
   return (
     <View ref={ref} collapsable={false} style={beside && hint ? styles.hinted : styles.stack}>
@@ -29,7 +41,11 @@ export function Field({ ref, label, hint, range, error, pending, inputWidth, chi
         <View style={beside && styles.words}>
           <View style={styles.title}>
             <AppText variant="row">{label}</AppText>
-            {pending && <PendingMark />}
+            {unsaved ? (
+              <Pill slim tone="pending" icon="pencil-outline" label="Unsaved" />
+            ) : (
+              pending && <PendingMark />
+            )}
           </View>
           <Note text={beside ? range : hint} />
         </View>
@@ -86,7 +102,8 @@ export const inputLook = StyleSheet.create({
 const styles = StyleSheet.create({
   stack: { gap: 4 },
   hinted: { marginBottom: GAP },
-  row: { flexDirection: 'row', alignItems: 'center', gap: GAP },
-  words: { flex: 1 },
+  // The input keeps to the top, so that a mark which makes the words wrap does not move it.
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: GAP },
+  words: { flex: 1, minHeight: targets.glove, justifyContent: 'center' },
   title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: GAP },
 });

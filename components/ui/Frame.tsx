@@ -1,10 +1,34 @@
-import type { ReactNode } from 'react';
-import { Image, KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { createContext, type ReactNode, useState } from 'react';
+import { Image, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-/** A screen's ground: the field, the side insets and room for the keyboard. */
-export function Frame({ children }: { children: ReactNode }) {
+const CRAMPED_BELOW = 320;
+
+/** True while the keyboard leaves room only for the field being typed in, and the dock. */
+export const CrampedContext = createContext(false);
+
+/** Keeps its content clear of the side insets and the keyboard. */
+export function ClearArea({ children }: { children: ReactNode }) {
   const { left, right, bottom } = useSafeAreaInsets();
+  const [cramped, setCramped] = useState(false);
+  return (
+    // The keyboard covers the home bar, whose inset the content already keeps.
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.area}>
+      <View
+        style={[styles.area, { paddingLeft: left, paddingRight: right }]}
+        // A screen under another one may measure as nothing.
+        onLayout={({ nativeEvent: { layout } }) =>
+          setCramped(layout.height > 0 && layout.height < CRAMPED_BELOW)
+        }
+      >
+        <CrampedContext value={cramped}>{children}</CrampedContext>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** The ground of every screen: the blurred field, with the content in front of it. */
+export function Frame({ children }: { children: ReactNode }) {
   return (
     <>
       <Image
@@ -14,19 +38,12 @@ export function Frame({ children }: { children: ReactNode }) {
         fadeDuration={0}
         style={styles.backdrop}
       />
-      {/* The keyboard covers the home bar, whose inset the content already keeps. */}
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-bottom}
-        style={[styles.content, { paddingLeft: left, paddingRight: right }]}
-      >
-        {children}
-      </KeyboardAvoidingView>
+      <ClearArea>{children}</ClearArea>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   backdrop: { position: 'absolute', width: '100%', height: '100%' },
-  content: { flex: 1 },
+  area: { flex: 1, pointerEvents: 'box-none' },
 });

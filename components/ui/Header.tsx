@@ -1,53 +1,71 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
+import { Appbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useWindowShape } from '@/hooks/useWindowShape';
+
 import { AppText } from './AppText';
+import { CrampedContext } from './Frame';
 import { IconKey } from './IconKey';
-import { colors, shadows } from './theme';
+import { fonts, targets } from './theme';
 
 export const HEADER_HEIGHT = 58;
+/** Without the top inset. */
+export const headerHeight = (short: boolean) => (short ? targets.least : HEADER_HEIGHT);
+
+const SIDE_PADDING = 4;
 
 type Props = {
   title: string;
   subtitle: string;
-  /** Without it, the app's mark stands where the arrow would. */
+  /** Without it, the app's mark takes the arrow's place. */
   onBack?(): void;
   children?: ReactNode;
 };
 
 export function Header({ title, subtitle, onBack, children }: Props) {
-  const { top } = useSafeAreaInsets();
+  const { top, left, right } = useSafeAreaInsets();
+  const { short, narrow } = useWindowShape();
+  const cramped = use(CrampedContext);
   return (
-    <View style={[styles.header, { paddingTop: top, minHeight: top + HEADER_HEIGHT }]}>
-      {onBack ? (
-        <IconKey icon="arrow-left" label="Back" onPress={onBack} />
-      ) : (
-        <Image aria-hidden source={require('@/assets/images/mark.png')} style={styles.mark} />
-      )}
-      <View style={styles.words}>
-        <AppText role="heading" variant="title" numberOfLines={1}>
-          {title}
-        </AppText>
-        <AppText variant="caption" color={colors.onSurfaceVariant} singleLine>
-          {subtitle}
-        </AppText>
+    // The bar runs to the screen's edges, across the frame's side insets.
+    <View style={[styles.header, { minHeight: top, marginLeft: -left, marginRight: -right }]}>
+      <View style={cramped && styles.hidden}>
+        <Appbar
+          elevated
+          safeAreaInsets={{ top, left: left + SIDE_PADDING, right: right + SIDE_PADDING }}
+          style={[styles.bar, { height: top + headerHeight(short) }]}
+        >
+          {onBack ? (
+            <IconKey icon="arrow-left" label="Back" onPress={onBack} />
+          ) : (
+            <Image aria-hidden source={require('@/assets/images/mark.png')} style={styles.mark} />
+          )}
+          <Appbar.Content
+            testID="titles"
+            title={
+              <>
+                <AppText role="heading" variant={narrow ? 'button' : 'title'} singleLine>
+                  {title}
+                </AppText>
+                <AppText variant="caption" singleLine style={styles.subtitle}>
+                  {subtitle}
+                </AppText>
+              </>
+            }
+          />
+          {children}
+        </Appbar>
       </View>
-      {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    zIndex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 2,
-    paddingHorizontal: 4,
-    backgroundColor: colors.surface,
-    boxShadow: shadows.card,
-  },
+  header: { zIndex: 1 },
+  hidden: { display: 'none' },
+  bar: { gap: 2 },
+  subtitle: { fontFamily: fonts.semibold },
   mark: { width: 42, height: 42, margin: 3 },
-  words: { flex: 1 },
 });

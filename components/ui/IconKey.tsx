@@ -1,31 +1,33 @@
 import { StyleSheet } from 'react-native';
+import { IconButton } from 'react-native-paper';
+
+import { unlessBounced } from '@/utils/bounce';
+import { vibrateTap } from '@/utils/haptics';
 
 import { Icon, type IconName } from './Icon';
-import { DISABLED_OPACITY, radii, targets } from './theme';
-import { Touch } from './Touch';
+import { colors, DISABLED_OPACITY, targets } from './theme';
 
 type Props = { icon: IconName; label: string; color?: string; disabled?: boolean; onPress(): void };
 
-export function IconKey({ icon, label, color, disabled, onPress }: Props) {
+export function IconKey({ icon, label, color = colors.onSurface, disabled, onPress }: Props) {
   return (
-    <Touch
-      aria-label={label}
+    <IconButton
+      icon={(look) => <Icon name={icon} size={look.size} color={look.color} />}
+      size={26}
+      iconColor={color}
+      rippleColor={colors.ripple}
+      accessibilityLabel={label}
       disabled={disabled}
-      onPress={onPress}
-      style={[styles.key, disabled && styles.disabled]}
-    >
-      <Icon name={icon} size={26} color={color} />
-    </Touch>
+      // Paper's extra margin for touches would reach into the next button.
+      hitSlop={0}
+      style={[styles.button, disabled && styles.disabled]}
+      onPressIn={vibrateTap}
+      onPress={unlessBounced(onPress)}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  key: {
-    width: targets.least,
-    height: targets.least,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.button,
-  },
+  button: { width: targets.least, height: targets.least, margin: 0 },
   disabled: { opacity: DISABLED_OPACITY },
 });

@@ -1,90 +1,46 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Button } from 'react-native-paper';
 
-import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
-import { colors, GAP, pendingLook, radii, targets } from './theme';
-import { Touch, type TouchProps } from './Touch';
+import { unlessBounced } from '@/utils/bounce';
+import { vibrateTap } from '@/utils/haptics';
 
-export type KeyTone = keyof typeof INK;
+import { buttonLook } from './buttonTones';
+import { CabButton, type CabButtonProps } from './CabButton';
+import { Icon } from './Icon';
+import { BORDER_WIDTH, colors, SINGLE_LINE_TEXT_SCALE, targets, typography } from './theme';
 
-export type KeyProps = TouchProps & {
-  label?: string;
-  caption?: string;
-  icon?: IconName;
-  iconAfter?: boolean;
-  tone?: KeyTone;
-};
+export type KeyProps = CabButtonProps & { iconAfter?: boolean };
 
-const INK = {
-  primary: colors.onPrimary,
-  outline: colors.onSurface,
-  grey: colors.onSurface,
-  resting: colors.onSurfaceVariant,
-  pending: colors.pending,
-  danger: colors.onError,
-};
+/** Paper's button, sized for a glove. Paper's has one line, so a caption takes our own. */
+export function Key({ iconAfter, ...props }: KeyProps) {
+  if (props.caption !== undefined) return <CabButton {...props} />;
 
-export function Key({
-  label,
-  caption,
-  icon,
-  iconAfter,
-  tone = 'outline',
-  style,
-  children,
-  ...rest
-}: KeyProps) {
-  // A disabled key often says why, so it goes grey instead of fading.
-  const look = rest.disabled && tone !== 'pending' ? 'resting' : tone;
-  const ink = INK[look];
+  const { label, icon, tone, disabled, takesEveryTap, style, onPress } = props;
+  const look = buttonLook(tone, disabled);
   return (
-    <Touch
-      aria-label={label}
-      accessibilityHint={caption}
-      style={[styles.key, tones[look], iconAfter && styles.reversed, style]}
-      {...rest}
+    <Button
+      compact
+      mode={look.mode}
+      icon={icon && (() => <Icon name={icon} color={look.text} size={22} />)}
+      accessibilityLabel={props['aria-label'] ?? label}
+      accessibilityHint={props.accessibilityHint}
+      disabled={disabled}
+      rippleColor={look.mode === 'contained' ? colors.inverseRipple : colors.ripple}
+      maxFontSizeMultiplier={SINGLE_LINE_TEXT_SCALE}
+      style={[styles.button, look.box, style]}
+      contentStyle={[styles.content, iconAfter && styles.iconAfter]}
+      labelStyle={[styles.label, { color: look.text }]}
+      onPressIn={vibrateTap}
+      onPress={onPress && (takesEveryTap ? () => onPress() : unlessBounced(onPress))}
     >
-      {children}
-      {icon && <Icon name={icon} color={ink} size={label && !caption ? 22 : 28} />}
-      {label !== undefined && (
-        <View style={styles.words}>
-          <AppText singleLine variant="button" color={ink} centered={!icon}>
-            {label}
-          </AppText>
-          {caption !== undefined && (
-            <AppText singleLine variant="caption" color={ink} centered={!icon}>
-              {caption}
-            </AppText>
-          )}
-        </View>
-      )}
-    </Touch>
+      {label}
+    </Button>
   );
 }
 
-const tones = StyleSheet.create({
-  primary: { backgroundColor: colors.primary, borderColor: colors.primary },
-  outline: { backgroundColor: colors.surface, borderColor: colors.outline },
-  grey: { backgroundColor: colors.surfaceDisabled, borderColor: colors.surfaceDisabled },
-  resting: { backgroundColor: colors.surfaceDisabled, borderColor: colors.surfaceDisabled },
-  pending: pendingLook,
-  danger: { backgroundColor: colors.error, borderColor: colors.error },
-});
-
 const styles = StyleSheet.create({
-  key: {
-    minHeight: targets.glove,
-    minWidth: targets.glove,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: GAP,
-    paddingHorizontal: 12,
-    borderRadius: radii.button,
-    borderWidth: 1.5,
-    borderStyle: 'solid',
-  },
-  reversed: { flexDirection: 'row-reverse' },
-
-  words: { flexShrink: 1 },
+  button: { borderWidth: BORDER_WIDTH },
+  content: { minHeight: targets.glove, minWidth: targets.glove, paddingHorizontal: 2 },
+  iconAfter: { flexDirection: 'row-reverse' },
+  label: { ...typography.button, flexShrink: 1, fontVariant: ['tabular-nums'] },
 });

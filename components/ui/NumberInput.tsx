@@ -1,54 +1,73 @@
 import type { Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { TextInput as PaperInput } from 'react-native-paper';
 
 import { AppText } from './AppText';
-import { inputLook } from './Field';
-import { colors, fonts, MAX_TEXT_SCALE, pendingLook, typography } from './theme';
+import { TextBox } from './TextBox';
+import {
+  BORDER_WIDTH,
+  colors,
+  fonts,
+  pendingLook,
+  radii,
+  SINGLE_LINE_TEXT_SCALE,
+  targets,
+  typography,
+} from './theme';
 
-type Props = TextInputProps & {
+type Props = Omit<TextInputProps, 'style' | 'selectionColor' | 'cursorColor'> & {
   ref?: Ref<TextInput>;
   label: string;
   unit: string;
-  /** `well` looks like a text field; the others stand bare between a stepper's keys. */
+  /** Without it, this is a text field. With it, it is a large figure between a stepper's buttons. */
   look?: 'well' | 'readout' | 'hero';
   pending?: boolean;
   invalid?: boolean;
   disabled?: boolean;
 };
 
-/** Every number in the app is typed here. It holds text: `typedNumber` reads it. */
-export function NumberInput({
+const NUMERIC = { inputMode: 'numeric', selectTextOnFocus: true } as const;
+
+/** Every number in the app is typed here. It holds text, which `typedNumber` reads. */
+export function NumberInput({ look, unit, ...input }: Props) {
+  if (look && look !== 'well') return <Readout large={look === 'hero'} unit={unit} {...input} />;
+  return (
+    <TextBox
+      {...NUMERIC}
+      maxFontSizeMultiplier={SINGLE_LINE_TEXT_SCALE}
+      right={unit && <PaperInput.Affix text={unit} textStyle={styles.affix} />}
+      style={[styles.field, !unit && styles.centered]}
+      contentStyle={[styles.figures, unit !== '' && styles.beforeAffix]}
+      {...input}
+    />
+  );
+}
+
+/** Part of the stepper. Paper's field would start an animation on each of ten steps a second. */
+function Readout({
   label,
   unit,
-  look = 'well',
+  large,
   pending,
   invalid,
   disabled,
   ...input
-}: Props) {
+}: Props & { large: boolean }) {
   return (
-    <View
-      style={[
-        inputLook.box,
-        styles.box,
-        look !== 'well' && styles.bare,
-        pending && pendingLook,
-        invalid && inputLook.invalid,
-      ]}
-    >
+    <View style={[styles.box, pending && pendingLook, invalid && styles.invalid]}>
       <TextInput
+        {...NUMERIC}
         aria-label={label}
         aria-busy={pending}
         aria-disabled={disabled}
         readOnly={disabled}
-        inputMode="numeric"
         returnKeyType="done"
-        selectTextOnFocus
-        maxFontSizeMultiplier={look === 'well' ? MAX_TEXT_SCALE : 1}
+        disableFullscreenUI
+        maxFontSizeMultiplier={1}
         style={[
-          inputLook.text,
-          styles.input,
-          sizes[look],
+          styles.figures,
+          styles.readout,
+          large && styles.hero,
           !unit && styles.centered,
           pending && styles.pending,
           disabled && styles.disabled,
@@ -60,7 +79,7 @@ export function NumberInput({
           variant="caption"
           color={colors.onSurfaceVariant}
           maxFontSizeMultiplier={1}
-          style={look === 'hero' ? styles.heroUnit : styles.unit}
+          style={large ? styles.heroUnit : styles.unit}
         >
           {unit}
         </AppText>
@@ -69,28 +88,43 @@ export function NumberInput({
   );
 }
 
-// Each is as wide as its longest value. It shares the rest with its unit, which centres the two.
-const sizes = StyleSheet.create({
-  well: { flexBasis: 62, fontSize: typography.title.fontSize },
-  readout: { flexBasis: 72, fontSize: typography.readout.fontSize },
-  hero: { flexBasis: 92, fontSize: typography.hero.fontSize },
-});
-
 const styles = StyleSheet.create({
-  box: { flexDirection: 'row', alignItems: 'center', gap: 2, paddingHorizontal: 10 },
-  bare: { paddingHorizontal: 1, backgroundColor: colors.surface, borderColor: colors.surface },
-  input: {
+  figures: { fontFamily: fonts.bold, fontVariant: ['tabular-nums'] },
+  field: { fontSize: typography.title.fontSize, textAlign: 'right' },
+  beforeAffix: { paddingLeft: 4 },
+  affix: typography.caption,
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    paddingHorizontal: 1,
+    borderWidth: BORDER_WIDTH,
+    borderStyle: 'solid',
+    borderRadius: radii.button,
+    borderColor: colors.surface,
+    backgroundColor: colors.surface,
+  },
+  invalid: {
+    borderStyle: 'solid',
+    borderColor: colors.error,
+    backgroundColor: colors.errorContainer,
+  },
+  // It is as wide as its longest value. It shares the rest with its unit, which centres the two.
+  readout: {
+    flexBasis: 72,
     flexGrow: 1,
     flexShrink: 1,
     minWidth: 0,
-    paddingHorizontal: 0,
-    fontFamily: fonts.bold,
-    fontVariant: ['tabular-nums'],
+    minHeight: targets.glove - 2 * BORDER_WIDTH,
+    padding: 0,
+    color: colors.onSurface,
+    fontSize: typography.readout.fontSize,
     textAlign: 'right',
   },
+  hero: { flexBasis: 92, fontSize: typography.hero.fontSize },
   centered: { textAlign: 'center' },
   pending: { color: colors.pending },
   disabled: { color: colors.onSurfaceVariant },
-  unit: { flexGrow: 1, paddingTop: 7 },
-  heroUnit: { flexGrow: 1, paddingTop: 26, fontSize: typography.row.fontSize },
+  unit: { flexGrow: 1, flexShrink: 0, paddingTop: 7 },
+  heroUnit: { flexGrow: 1, flexShrink: 0, paddingTop: 26, fontSize: typography.row.fontSize },
 });

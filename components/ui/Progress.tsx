@@ -1,22 +1,26 @@
 import { StyleSheet, View } from 'react-native';
+import { ProgressBar } from 'react-native-paper';
 
 import { AppText } from './AppText';
 import { colors, radii } from './theme';
 
 type Props = { label: string; done: number; total: number; caption: string };
 
+const HEIGHT = 8;
+
 export function Progress({ label, done, total, caption }: Props) {
   return (
     <View style={styles.block}>
-      <View
-        role="progressbar"
-        aria-label={label}
-        aria-valuemin={0}
-        aria-valuemax={total}
-        aria-valuenow={done}
-        style={styles.track}
-      >
-        <View style={[styles.fill, { width: `${(100 * done) / total}%` }]} />
+      {/* In a browser, Paper's bar is as tall as its parent. */}
+      <View style={styles.slot}>
+        <ProgressBar
+          aria-label={label}
+          aria-valuemin={0}
+          aria-valuemax={total}
+          aria-valuenow={done}
+          progress={done / total}
+          style={styles.track}
+        />
       </View>
       <AppText variant="caption" color={colors.onSurfaceVariant} centered>
         {caption}
@@ -27,6 +31,6 @@ export function Progress({ label, done, total, caption }: Props) {
 
 const styles = StyleSheet.create({
   block: { gap: 6 },
-  track: { height: 8, borderRadius: radii.round, backgroundColor: colors.outlineVariant },
-  fill: { height: '100%', borderRadius: radii.round, backgroundColor: colors.primary },
+  slot: { height: HEIGHT },
+  track: { height: HEIGHT, borderRadius: radii.round, backgroundColor: colors.outlineVariant },
 });

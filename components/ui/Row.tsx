@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { List } from 'react-native-paper';
+
+import { unlessBounced } from '@/utils/bounce';
+import { vibrateTap } from '@/utils/haptics';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { PendingMark } from './Pill';
-import { colors, GAP, PADDING, radii } from './theme';
-import { Touch } from './Touch';
+import { colors, GAP, MAX_TEXT_SCALE, PADDING, radii, typography } from './theme';
 
 type Props = {
   title: string;
@@ -13,7 +16,7 @@ type Props = {
   /** An icon, or a module's position. */
   badge?: IconName | number;
   pendingCount?: number;
-  /** Stands at the end. */
+  /** Shown at the row's end, in place of the chevron. */
   children?: ReactNode;
   style?: StyleProp<ViewStyle>;
   onPress?(): void;
@@ -28,56 +31,83 @@ export function Row({
   style,
   onPress,
 }: Props) {
-  const content = (
-    <>
-      {badge !== undefined && (
-        <View style={styles.badge}>
-          {typeof badge === 'number' ? (
-            <AppText variant="title" color={colors.primary}>
-              {badge}
-            </AppText>
-          ) : (
-            <Icon name={badge} color={colors.primary} />
-          )}
-        </View>
-      )}
-      <View style={styles.words}>
-        <AppText variant="row" style={styles.line}>
-          {title}
-        </AppText>
-        {details.map((line) => (
-          <AppText key={line} variant="caption" color={colors.onSurfaceVariant} style={styles.line}>
-            {line}
-          </AppText>
-        ))}
-        {pendingCount > 0 && <PendingMark count={pendingCount} />}
+  const content = {
+    title,
+    titleStyle: styles.title,
+    titleNumberOfLines: 0,
+    titleMaxFontSizeMultiplier: MAX_TEXT_SCALE,
+    description: () => <Details lines={details} pendingCount={pendingCount} />,
+    left: () => badge !== undefined && <Badge badge={badge} />,
+    containerStyle: styles.line,
+    contentStyle: styles.words,
+  };
+  if (!onPress) {
+    // Paper marks an item that cannot be pressed as disabled, so its button stays outside it.
+    return (
+      <View style={[styles.row, styles.line, style]}>
+        <List.Item {...content} accessible={false} style={styles.besideButton} />
+        {children}
       </View>
-      {children ?? (onPress && <Icon name="chevron-right" color={colors.onSurfaceVariant} />)}
-    </>
-  );
-  if (!onPress) return <View style={[styles.row, style]}>{content}</View>;
+    );
+  }
   return (
-    <Touch
+    <List.Item
+      {...content}
+      borderless
+      role="button"
       aria-label={title}
       accessibilityHint={details.join('. ')}
-      onPress={onPress}
+      right={() => children ?? <Icon name="chevron-right" color={colors.onSurfaceVariant} />}
+      rippleColor={colors.ripple}
       style={[styles.row, style]}
-    >
-      {content}
-    </Touch>
+      onPressIn={vibrateTap}
+      onPress={unlessBounced(onPress)}
+    />
+  );
+}
+
+function Badge({ badge }: { badge: IconName | number }) {
+  return (
+    <View style={styles.badge}>
+      {typeof badge === 'number' ? (
+        <AppText variant="title" color={colors.onPrimaryContainer}>
+          {badge}
+        </AppText>
+      ) : (
+        <Icon name={badge} color={colors.onPrimaryContainer} />
+      )}
+    </View>
+  );
+}
+
+function Details({ lines, pendingCount }: { lines: string[]; pendingCount: number }) {
+  return (
+    <View style={styles.details}>
+      {lines.map((line) => (
+        <AppText key={line} variant="caption" color={colors.onSurfaceVariant} style={styles.detail}>
+          {line}
+        </AppText>
+      ))}
+      {pendingCount > 0 && <PendingMark count={pendingCount} />}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: {
     minHeight: 66,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    paddingHorizontal: PADDING,
+    justifyContent: 'center',
+    paddingLeft: PADDING,
+    paddingRight: PADDING,
     paddingVertical: GAP,
     borderRadius: radii.card,
   },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 12, marginVertical: 0 },
+  besideButton: { flex: 1, paddingVertical: 0, paddingRight: 0 },
+  words: { flexBasis: 0, paddingLeft: 0 },
+  title: { ...typography.row, fontVariant: ['tabular-nums'] },
+  details: { alignItems: 'flex-start' },
+  detail: { maxWidth: '100%' },
   badge: {
     width: 44,
     height: 44,
@@ -86,6 +116,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.primaryContainer,
   },
-  words: { flex: 1, alignItems: 'flex-start' },
-  line: { maxWidth: '100%' },
 });

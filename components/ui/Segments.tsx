@@ -22,6 +22,8 @@ type Props<Value extends string> = {
   value: Value;
   pending: boolean;
   disabled: boolean;
+  /** Takes smaller type, for segments that get little more than their least width. */
+  compact?: boolean;
   onChoose(value: Value): void;
 };
 
@@ -32,9 +34,10 @@ export function Segments<Value extends string>({
   value,
   pending,
   disabled,
+  compact,
   onChoose,
 }: Props<Value>) {
-  const chosenInk = pending ? colors.pending : colors.onPrimary;
+  const chosenText = pending ? colors.pending : colors.onPrimary;
   return (
     <View
       role="group"
@@ -58,7 +61,11 @@ export function Segments<Value extends string>({
           disabled,
           labelMaxFontSizeMultiplier: SINGLE_LINE_TEXT_SCALE,
           style: [styles.segment, option === value && (pending ? pendingLook : styles.chosen)],
-          labelStyle: [styles.label, { color: option === value ? chosenInk : colors.onSurface }],
+          labelStyle: [
+            styles.label,
+            compact && styles.compact,
+            { color: option === value ? chosenText : colors.onSurface },
+          ],
         }))}
       />
     </View>
@@ -86,6 +93,7 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: radii.button,
   },
   chosen: { backgroundColor: colors.primary, borderColor: colors.primary },
+  compact: { fontSize: 15 },
   label: {
     ...typography.row,
     maxWidth: 200,

@@ -1,68 +1,92 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
+} from '@gorhom/bottom-sheet';
+import { createContext, type ReactNode, use } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
+import { CrampedContext } from './Frame';
 import { IconKey } from './IconKey';
+import { KeepInView, useScrollToFocus } from './keepInView';
 import { colors, GAP, PADDING, radii, readableColumn, shadows, targets } from './theme';
 
 export type SheetProps = {
   title: string;
-  /** Without it, the sheet is as tall as its content. */
+  /** Without it, the sheet is as tall as its content, and scrolls if there is less room. */
   height?: `${number}%`;
   /** Without it, the sheet cannot be closed. */
   onClose?(): void;
   children: ReactNode;
 };
 
-const MOST_OF_WINDOW = 0.68;
+/** A shaky finger on Close must not count as a drag. */
+const DRAG_FROM: [number, number] = [-16, 16];
 
-const Grip = () => <View style={styles.grip} />;
-const Ground = () => <View style={styles.ground} />;
+const TitleContext = createContext<Pick<SheetProps, 'title' | 'onClose'>>({ title: '' });
 
 /** Slides up from the bottom of the view that it is placed in. */
 export function Sheet({ title, height, onClose, children }: SheetProps) {
-  const window = useWindowDimensions();
+  const { scroller, scrollProps, content, keepInView } =
+    useScrollToFocus<BottomSheetScrollViewMethods>();
   return (
     <View style={styles.layer}>
       <View style={styles.column}>
-        <BottomSheet
-          // By default it presents itself as one slider, which hides its content from screen readers.
-          accessible={false}
-          accessibilityRole="none"
-          accessibilityLabel={null}
-          snapPoints={height && [height]}
-          enableDynamicSizing={!height}
-          maxDynamicContentSize={window.height * MOST_OF_WINDOW}
-          enablePanDownToClose={onClose !== undefined}
-          // A shaky finger on a key would drag the sheet instead of pressing the key.
-          enableContentPanningGesture={false}
-          handleComponent={Grip}
-          backgroundComponent={Ground}
-          onClose={onClose}
-        >
-          <BottomSheetScrollView contentContainerStyle={styles.content}>
-            <View style={styles.titleRow}>
-              <AppText role="heading" variant="title" style={styles.title}>
-                {title}
-              </AppText>
-              {onClose && <IconKey icon="close" label="Close" onPress={onClose} />}
-            </View>
-            {children}
-          </BottomSheetScrollView>
-        </BottomSheet>
+        <TitleContext value={{ title, onClose }}>
+          <BottomSheet
+            // By default it presents itself as one slider, which hides its content from screen readers.
+            accessible={false}
+            accessibilityRole="none"
+            accessibilityLabel={null}
+            snapPoints={height && [height]}
+            enableDynamicSizing={!height}
+            enablePanDownToClose={onClose !== undefined}
+            // A shaky finger on a button would drag the sheet instead of pressing the button.
+            enableContentPanningGesture={false}
+            activeOffsetY={DRAG_FROM}
+            handleComponent={TitleBar}
+            backgroundComponent={Background}
+            onClose={onClose}
+          >
+            <BottomSheetScrollView ref={scroller} {...scrollProps}>
+              <View ref={content} collapsable={false} style={styles.content}>
+                <KeepInView value={keepInView}>{children}</KeepInView>
+              </View>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </TitleContext>
       </View>
     </View>
   );
 }
 
-/** For rows, which bring their own side padding. */
+/** The sheet's handle, so that the title and Close stay in view while the content scrolls. */
+function TitleBar() {
+  const { title, onClose } = use(TitleContext);
+  return (
+    <View style={styles.handle}>
+      <View style={styles.grip} />
+      {!use(CrampedContext) && (
+        <View style={styles.titleRow}>
+          <AppText role="heading" variant="title" style={styles.title}>
+            {title}
+          </AppText>
+          {onClose && <IconKey icon="close" label="Close" onPress={onClose} />}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const Background = () => <View style={styles.background} />;
+
+/** The style of a `Row` in a sheet. Rows bring their own side padding. */
 export const sheetRow = { marginHorizontal: -PADDING };
 
 const styles = StyleSheet.create({
   layer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   column: { ...readableColumn, flex: 1, pointerEvents: 'box-none' },
-  ground: {
+  background: {
     position: 'absolute',
     inset: 0,
     borderTopLeftRadius: radii.sheet,
@@ -71,16 +95,15 @@ const styles = StyleSheet.create({
     boxShadow: shadows.floating,
     pointerEvents: 'none',
   },
+  handle: { paddingTop: GAP, paddingBottom: 2, paddingLeft: PADDING, paddingRight: 4 },
   grip: {
     width: 40,
     height: 4,
-    marginTop: 10,
-    marginBottom: 2,
     alignSelf: 'center',
     borderRadius: radii.round,
     backgroundColor: colors.idle,
   },
-  content: { paddingHorizontal: PADDING, paddingBottom: PADDING, gap: GAP },
   titleRow: { minHeight: targets.least - GAP, flexDirection: 'row', alignItems: 'center' },
   title: { flex: 1 },
+  content: { paddingHorizontal: PADDING, paddingBottom: PADDING, gap: GAP },
 });

@@ -1,77 +1,78 @@
 import { memo, type ReactNode, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 
 import { useHold } from '@/hooks/useHold';
 import { useStableCallback } from '@/hooks/useStableCallback';
 import { vibrateTap } from '@/utils/haptics';
 
-import { Key } from './Key';
+import { CabButton } from './CabButton';
 
 type Props = {
-  /** Names the keys: "Raise cutting height". */
+  /** Names the buttons: "Raise cutting height". */
   label: string;
   large?: boolean;
   disabled?: boolean;
-  onStep(direction: 1 | -1): void;
+  /** `repeating` is true from a hold's second step. Returning false ends the hold. */
+  onStep(direction: 1 | -1, repeating: boolean): boolean | void;
 };
 
 const REPEAT_AFTER_MS = 400;
 const REPEAT_EVERY_MS = 100;
 
-/** Minus and plus around a value. */
+/** Minus and plus around a value, which repeat while held. Paper has no such control. */
 export function Stepper({ children, onStep, ...look }: Props & { children: ReactNode }) {
-  const keys = { ...look, onStep: useStableCallback(onStep) };
+  const buttons = { ...look, onStep: useStableCallback(onStep) };
   return (
     <View style={styles.row}>
-      <StepKey direction={-1} {...keys} />
+      <StepButton direction={-1} {...buttons} />
       <View style={styles.value}>{children}</View>
-      <StepKey direction={1} {...keys} />
+      <StepButton direction={1} {...buttons} />
     </View>
   );
 }
 
-const StepKey = memo(function StepKey({
+const StepButton = memo(function StepButton({
   direction,
   label,
   large,
   disabled,
   onStep,
 }: Props & { direction: 1 | -1 }) {
-  const repeated = useRef(false);
-  const { press, release } = useHold({
+  // Letting go after a hold, or after sliding off, is not one more tap.
+  const isTap = useRef(true);
+  const hold = useHold({
     afterMs: REPEAT_AFTER_MS,
     thenEveryMs: REPEAT_EVERY_MS,
     disabled,
-    onHeld() {
-      repeated.current = true;
+    onBegin: () => (isTap.current = true),
+    onCancel: () => (isTap.current = false),
+    onHeld(repeating) {
+      isTap.current = false;
       vibrateTap();
-      onStep(direction);
+      return onStep(direction, repeating);
     },
   });
   return (
-    <Key
-      aria-label={`${direction > 0 ? 'Raise' : 'Lower'} ${label.toLowerCase()}`}
-      icon={direction > 0 ? 'plus' : 'minus'}
-      tone={direction > 0 ? 'primary' : 'grey'}
-      style={large && styles.large}
-      disabled={disabled}
-      takesEveryTap
-      onPressIn={() => {
-        repeated.current = false;
-        press();
-      }}
-      onPressOut={release}
-      onPress={() => {
-        // Letting go of a held key is not one more tap.
-        if (!repeated.current) onStep(direction);
-        repeated.current = false;
-      }}
-    />
+    <GestureDetector gesture={hold}>
+      <CabButton
+        aria-label={`${direction > 0 ? 'Raise' : 'Lower'} ${label.toLowerCase()}`}
+        icon={direction > 0 ? 'plus' : 'minus'}
+        tone={direction > 0 ? 'primary' : 'tonal'}
+        style={large && styles.large}
+        disabled={disabled}
+        takesEveryTap
+        onPress={() => {
+          if (isTap.current) onStep(direction, false);
+          isTap.current = true;
+        }}
+      />
+    </GestureDetector>
   );
 });
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 3 },
   value: { flex: 1 },
-  large: { width: 72, height: 72 },
+  large: { width: 68, height: 72 },
 });

@@ -1,7 +1,10 @@
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Switch } from 'react-native-paper';
 
-import { colors, DISABLED_OPACITY, pendingLook, radii, targets } from './theme';
+import { unlessBounced } from '@/utils/bounce';
+import { vibrateTap } from '@/utils/haptics';
+
+import { BORDER_WIDTH, colors, DISABLED_OPACITY, pendingLook, radii, targets } from './theme';
 import { Touch } from './Touch';
 import { unreachable } from './unreachable';
 
@@ -10,14 +13,16 @@ type Props = {
   value: boolean;
   pending?: boolean;
   disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
   onChange(value: boolean): void;
 };
 
-/** The area around the switch takes the touch and the focus, since a glove would miss the switch. */
-export function Toggle({ label, value, pending, disabled, onChange }: Props) {
+/** Paper's switch. A glove would miss it, so the area around it also takes taps, and the focus. */
+export function Toggle({ label, value, pending, disabled, style, onChange }: Props) {
   const settledTrack = value ? colors.primary : colors.outline;
   const track = pending ? colors.pendingContainer : settledTrack;
   const thumb = pending ? colors.pendingOutline : colors.onPrimary;
+  const toggle = () => onChange(!value);
   return (
     <Touch
       role="switch"
@@ -25,13 +30,13 @@ export function Toggle({ label, value, pending, disabled, onChange }: Props) {
       aria-checked={value}
       aria-busy={pending}
       disabled={disabled}
-      onPress={() => onChange(!value)}
-      style={styles.area}
+      onPress={toggle}
+      style={[styles.area, style]}
     >
       <View
         {...unreachable}
         style={[
-          styles.track,
+          styles.rim,
           { backgroundColor: track, borderColor: track },
           pending && pendingLook,
           disabled && styles.disabled,
@@ -44,6 +49,10 @@ export function Toggle({ label, value, pending, disabled, onChange }: Props) {
           trackColor={{ true: track, false: track }}
           ios_backgroundColor={track}
           style={styles.switch}
+          onValueChange={unlessBounced(() => {
+            vibrateTap();
+            toggle();
+          })}
         />
       </View>
     </Touch>
@@ -57,14 +66,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.button,
   },
-  track: {
-    padding: 2,
-    borderWidth: 2,
-    borderStyle: 'solid',
-    borderRadius: radii.round,
-    pointerEvents: 'none',
-  },
+  rim: { padding: 1.5, borderWidth: BORDER_WIDTH, borderStyle: 'solid', borderRadius: radii.round },
   // A phone's switch has a size of its own.
-  switch: { height: Platform.select({ web: 27 }) },
-  disabled: { opacity: DISABLED_OPACITY },
+  switch: { height: Platform.select({ web: 24 }) },
+  disabled: { opacity: DISABLED_OPACITY, pointerEvents: 'none' },
 });

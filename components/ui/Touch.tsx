@@ -11,11 +11,14 @@ import { TouchableRipple } from 'react-native-paper';
 import { unlessBounced } from '@/utils/bounce';
 import { vibrateTap } from '@/utils/haptics';
 
-type Labelling = Pick<
+import { colors } from './theme';
+
+type AccessibilityProps = Pick<
   PressableProps,
   | 'role'
   | 'aria-label'
   | 'aria-checked'
+  | 'aria-selected'
   | 'aria-busy'
   | 'accessibilityHint'
   | 'accessibilityActions'
@@ -23,7 +26,7 @@ type Labelling = Pick<
   | 'onAccessibilityTap'
 >;
 
-export type TouchProps = Labelling & {
+export type TouchProps = AccessibilityProps & {
   ref?: Ref<View>;
   children?: ReactNode;
   disabled?: boolean;
@@ -32,34 +35,30 @@ export type TouchProps = Labelling & {
   eager?: boolean;
   style?: StyleProp<ViewStyle>;
   onPress?(): void;
-  onPressIn?(): void;
-  onPressOut?(): void;
 };
 
-/** How far a finger may slide off in a bouncing cab before the press ends. */
+/** How far a finger may slide off in a bouncing cab, and still tap. */
 const SLIDE_ALLOWANCE = 32;
 
-/** Everything that can be pressed. It dims whole and vibrates, since a glove would hide a ripple. */
+/** A pressable area with content of its own. It also dims and vibrates, as a glove hides a ripple. */
 export function Touch({
   children,
   style,
   eager,
   takesEveryTap = eager,
   onPress,
-  onPressIn,
   role = 'button',
   ...rest
 }: TouchProps) {
   return (
     <TouchableRipple
+      borderless
       role={role}
+      rippleColor={colors.ripple}
       style={({ pressed }) => [style, pressed && styles.pressed]}
       pressRetentionOffset={SLIDE_ALLOWANCE}
       onPress={takesEveryTap || !onPress ? onPress : unlessBounced(onPress)}
-      onPressIn={() => {
-        vibrateTap();
-        onPressIn?.();
-      }}
+      onPressIn={vibrateTap}
       {...rest}
     >
       <>{children}</>
@@ -67,4 +66,4 @@ export function Touch({
   );
 }
 
-const styles = StyleSheet.create({ pressed: { opacity: 0.6 } });
+const styles = StyleSheet.create({ pressed: { opacity: 0.7 } });

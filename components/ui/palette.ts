@@ -8,6 +8,10 @@ const roles = {
   onPrimaryContainer: '#38620F',
   secondaryContainer: '#CFE5B2',
   onSecondaryContainer: '#1F3A05',
+  // Blue marks a male row.
+  tertiary: '#1D4F91',
+  onTertiary: '#FFFFFF',
+  tertiaryContainer: '#DCE9F9',
   error: '#B3261A',
   onError: '#FFFFFF',
   errorContainer: '#FDE7E3',
@@ -22,6 +26,7 @@ const roles = {
   onSurfaceDisabled: '#5C6556',
   inverseSurface: '#102A0C',
   inverseOnSurface: '#FFFFFF',
+  inversePrimary: '#B9D894',
   outline: '#737C6D',
   outlineVariant: '#D9DFD2',
   backdrop: 'rgba(27, 36, 22, 0.5)',
@@ -33,6 +38,7 @@ const roles = {
   present: '#4C8A1A',
   placeholder: '#677061',
   ripple: 'rgba(27, 36, 22, 0.24)',
+  inverseRipple: 'rgba(255, 255, 255, 0.36)',
 
   // For drawings only.
   leaf: '#6A9F35',

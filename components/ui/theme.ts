@@ -34,6 +34,7 @@ export const MAX_TEXT_SCALE = 1.3;
 export const SINGLE_LINE_TEXT_SCALE = 1.1;
 export const SNUG_TEXT_SCALE = SINGLE_LINE_TEXT_SCALE;
 export const radii = { card: 10, button: 8, key: 8, toast: 12, sheet: 20, round: 999 } as const;
+export const BORDER_WIDTH = 1.5;
 export const GAP = 8;
 export const PADDING = 14;
 /** `glove` is for what is pressed while driving. */
@@ -48,7 +49,19 @@ export const paperTheme = {
   fonts: configureFonts({
     config: { fontFamily: fonts.semibold, fontWeight: 'normal', letterSpacing: 0 },
   }),
-  colors: { ...DefaultTheme.colors, ...palette },
+  colors: {
+    ...DefaultTheme.colors,
+    ...palette,
+    // Material tints raised surfaces. Ours stay white, for contrast in the sun.
+    elevation: {
+      level0: 'transparent',
+      level1: palette.surface,
+      level2: palette.surface,
+      level3: palette.surface,
+      level4: palette.surface,
+      level5: palette.surface,
+    },
+  },
 };
 
 /** There is one theme, so style sheets can read its colours without a hook. */

@@ -12,6 +12,8 @@ export const test = base.extend<{ app: Operator }>({
     page.on('console', (message) => {
       // React logs each error that it catches, also one that a test has caused on purpose.
       if (message.text().startsWith('Error: sabotaged')) return;
+      // Paper animates on a phone's native driver, and says so once in a browser.
+      if (message.text().startsWith('Animated: `useNativeDriver` is not supported')) return;
       // Chromium asks for the favicon again on each screen, also when it is offline.
       if (message.location().url.endsWith('/favicon.ico')) return;
       if (['error', 'warning'].includes(message.type()))
