@@ -1,62 +1,68 @@
+// Walks each tour once, with large text. At each stop the window changes under the open screen, as
+// in a rotation: to the three smallest, and to one drawn from a seed.
+// SWEEP_SEED draws other windows, and SWEEP_PICTURES names a folder for a screenshot of each.
 import { AxeBuilder } from '@axe-core/playwright';
 
 import { expect, test } from './fixtures';
 import { enlargeText } from './largeText';
-import { TOURS } from './tours';
+import { layoutFaults } from './layoutFaults';
+import { MAY_BE_CUT, TOURS } from './tours';
+import { randomWindows, setWindow, SMALLEST_WINDOWS, USUAL_WINDOW, windowName } from './windows';
 
-const WINDOWS = [
-  { width: 360, height: 640, largeText: true },
-  { width: 390, height: 844, largeText: false },
-  { width: 1024, height: 700, largeText: false },
-];
+const SEED = Number(process.env.SWEEP_SEED ?? 1);
+const PICTURES = process.env.SWEEP_PICTURES;
+const RULES = {
+  mayBeCut: MAY_BE_CUT,
+  inView: /^(Power|Switch off|Bar is off|Save|Back|Close|Silence)$|^Alert history\./,
+};
 
-function layoutFaults() {
-  const controls = document.querySelectorAll<HTMLElement>(
-    'button, input, select, [role=switch], [role=slider]',
-  );
-  const small = [...controls]
-    .filter(
-      (each) => each.checkVisibility() && !each.closest('[inert], [data-testid=simulator-handle]'),
-    )
-    .filter((each) => each.offsetWidth < 48 || each.offsetHeight < 48)
-    .map((each) => `Under 48 dp: ${each.ariaLabel ?? each.textContent}`);
-  const sideways = [...document.querySelectorAll('*')]
-    .filter(
-      (each) =>
-        each === document.documentElement || /auto|scroll/.test(getComputedStyle(each).overflowX),
-    )
-    .filter((each) => each.scrollWidth > each.clientWidth)
-    .map((each) => `Scrolls sideways: ${each.textContent?.slice(0, 40)}`);
-  const cutOff = [...document.querySelectorAll('input[inputmode=numeric]')]
-    .filter((each) => each.scrollWidth > each.clientWidth + 1)
-    .map((each) => `Number cut off: ${each.ariaLabel}`);
-  return [...small, ...sideways, ...cutOff];
+// Sheets then reach their place at once.
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
+async function accessibilityFaults(page) {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    // A toast may be caught while it fades, and the manual has tests of its own.
+    .exclude('[data-testid=toast]')
+    .exclude('iframe')
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)} ${nodes[0].failureSummary}`);
 }
 
-for (const { largeText, ...viewport } of WINDOWS) {
-  for (const [tour, walk] of Object.entries(TOURS)) {
-    test(`every screen of "${tour}" holds the floor at ${viewport.width}×${viewport.height}${largeText ? ' with large text' : ''}`, async ({
-      app,
-      page,
-    }) => {
-      test.slow();
-      await page.setViewportSize(viewport);
-      if (largeText) await enlargeText(page);
-      await walk(app, async (name, proof) => {
-        await expect(app.text(proof).first()).toBeVisible({ timeout: 15_000 });
-        const { violations } = await new AxeBuilder({ page })
-          .setLegacyMode()
-          // A toast may be caught while it fades, and the manual has tests of its own.
-          .exclude('[data-testid=toast]')
-          .exclude('iframe')
-          .analyze();
-        const serious = violations
-          .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-          .map(
-            ({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)} ${nodes[0].failureSummary}`,
-          );
-        expect.soft([...serious, ...(await page.evaluate(layoutFaults))], name).toEqual([]);
-      });
+async function faultsIn(page, window) {
+  await setWindow(page, window);
+  if ((await layoutFaults(page, RULES)).length === 0) return [];
+  // On a busy computer, a layout in several steps can look finished too early.
+  await page.waitForTimeout(400);
+  return layoutFaults(page, RULES);
+}
+
+Object.entries(TOURS).forEach(([tour, walk], index) => {
+  test(`every screen of "${tour}" can be read and reached in every window`, async ({
+    app,
+    page,
+  }) => {
+    test.slow();
+    const nextWindow = randomWindows(SEED * 100 + index);
+    await enlargeText(page);
+    await page.clock.install();
+
+    await walk(app, async (stop, proof) => {
+      const shown = app.text(proof).first();
+      // Skips the waits for scans, folds and timeouts.
+      for (let skips = 0; skips < 80 && !(await shown.isVisible()); skips++)
+        await page.clock.runFor(250);
+      await expect(shown).toBeVisible();
+
+      for (const window of [...SMALLEST_WINDOWS, nextWindow(), USUAL_WINDOW]) {
+        const name = `${stop}-${windowName(window)}`;
+        expect.soft(await faultsIn(page, window), name).toEqual([]);
+        if (PICTURES) await page.screenshot({ path: `${PICTURES}/${name}.png` });
+      }
+      expect.soft(await accessibilityFaults(page), stop).toEqual([]);
     });
-  }
-}
+  });
+});

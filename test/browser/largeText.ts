@@ -1,9 +1,13 @@
 import type { Page } from '@playwright/test';
 
-// A browser has no font scale. This plays a phone's: each text grows by 130 %, or by its own
-// maxFontSizeMultiplier if that is less.
+// A browser has no font scale. This plays a phone's largest: each text grows to 200 %, or to its
+// own maxFontSizeMultiplier if that is less.
 const GROW_TEXT = `
-  const grown = new WeakSet();
+  const TEXTS = '#root [dir=auto], #root [dir=auto] span, #root input';
+  const rules = new CSSStyleSheet();
+  rules.replaceSync('[data-grown] { font-size: var(--size) !important; line-height: var(--line) !important }');
+  document.adoptedStyleSheets.push(rules);
+
   function limitOf(element) {
     let fiber = element[Object.keys(element).find((key) => key.startsWith('__reactFiber'))];
     for (let up = 0; fiber && up < 7; up++, fiber = fiber.return) {
@@ -13,16 +17,19 @@ const GROW_TEXT = `
     }
     return Infinity;
   }
-  new MutationObserver(() => {
-    for (const element of document.querySelectorAll('#root [dir=auto], #root [dir=auto] span, #root input, #root select')) {
-      if (grown.has(element)) continue;
-      grown.add(element);
-      const scale = Math.min(1.3, limitOf(element));
-      const { fontSize, lineHeight } = getComputedStyle(element);
-      element.style.fontSize = parseFloat(fontSize) * scale + 'px';
-      if (lineHeight !== 'normal') element.style.lineHeight = parseFloat(lineHeight) * scale + 'px';
-    }
-  }).observe(document, { childList: true, subtree: true });
+  new MutationObserver((changes) => {
+    for (const { type, target } of changes) if (type === 'attributes') delete target.dataset.grown;
+    const fresh = [...document.querySelectorAll(TEXTS)].filter((each) => !each.dataset.grown);
+    const sizes = fresh.map((each) => [getComputedStyle(each).fontSize, getComputedStyle(each).lineHeight]);
+    fresh.forEach((element, index) => {
+      const scale = Math.min(2, limitOf(element));
+      const [size, line] = sizes[index].map((px) => (px === 'normal' ? px : parseFloat(px) * scale + 'px'));
+      element.style.setProperty('--size', size);
+      element.style.setProperty('--line', line);
+      element.dataset.grown = 'yes';
+    });
+  }).observe(document, { childList: true, subtree: true, attributeFilter: ['class'] });
 `;
 
+/** Call it before the launch. */
 export const enlargeText = (page: Page) => page.addInitScript(GROW_TEXT);

@@ -10,6 +10,8 @@ import { barWith, upTo } from '../support/sampleConfigs';
 type See = (name: string, proof: string | RegExp) => Promise<void>;
 
 const LONG_NAME = 'Wiśniewski Meadow Wide Bar No2';
+/** A name that the user gave may end in an ellipsis. */
+export const MAY_BE_CUT = /Wiśniewski/;
 
 const river = {
   ...changeBar({
