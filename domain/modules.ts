@@ -1,6 +1,7 @@
 import { BAR_FUNCTIONS, type BarFunction } from './choices';
 import { DEFAULT_MODULE } from './defaults';
 import { LIMITS } from './limits';
+import { applyPattern } from './pattern';
 import type { BarConfig, BarModule, Edit } from './schemas';
 
 /** People know a module by its position; only the wire uses its address. */
@@ -22,18 +23,21 @@ export function nextModule(modules: BarModule[], id: string): BarModule {
 }
 
 /** Numbers the modules from 1, and hands the functions of any that went to the first. */
-function withModules(config: BarConfig, ordered: BarModule[]): BarConfig {
+export function withModules(config: BarConfig, ordered: BarModule[]): BarConfig {
   const kept = functionsOf(config, ordered);
   const assignments = { ...config.assignments };
   for (const name of BAR_FUNCTIONS) {
     if (ordered[0] && !kept.includes(name)) assignments[name] = ordered[0].id;
   }
-  return {
+  const renumbered = {
     ...config,
     bar: { ...config.bar, moduleCount: ordered.length },
     modules: ordered.map((module, index) => ({ ...module, position: index + 1 })),
     assignments,
   };
+  // A module that comes to stand over a male row must not stay switched on.
+  const moved = ordered.some(({ id }, index) => id !== config.modules[index]?.id);
+  return moved ? applyPattern(renumbered) : renumbered;
 }
 
 export const resizeBar =

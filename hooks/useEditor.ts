@@ -1,70 +1,97 @@
-import { useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
-import { useRef } from 'react';
-import { type FieldValues, type Resolver, set, useForm, type UseFormProps } from 'react-hook-form';
-import type { z } from 'zod';
+import { useState } from 'react';
+import { shallowEqual } from 'react-redux';
 
-import { goBack } from '@/utils/navigation';
+import {
+  changedNames,
+  type FormFields,
+  readForm,
+  type Texts,
+  type ValuesOf,
+} from '@/domain/formFields';
+import type { SaveResult } from '@/redux/saveThunks';
 
-import { useConfirm } from './useConfirm';
+import { reportSave, type SaveAttempt, type SaveSummary, savedNames } from './saveReport';
+import { useLeaveGuard } from './useLeaveGuard';
+import { usePendingKeys } from './usePending';
+import { useStoredForm } from './useStoredForm';
 
-// The published zod resolver would make Metro bundle the form library twice.
-const resolverFor =
-  <Typed extends FieldValues, Valid>(
-    schema: z.ZodType<Valid, Typed>,
-  ): Resolver<Typed, unknown, Valid> =>
-  (typed) => {
-    const { data, error } = schema.safeParse(typed);
-    if (!error) return { values: data, errors: {} };
-    const errors = {};
-    for (const { path, code, message } of error.issues)
-      set(errors, path.join('.'), { type: code, message });
-    return { values: {}, errors };
-  };
+/** Resolves with null if the user called the save off. */
+type Save<Fields extends FormFields> = (values: ValuesOf<Fields>) => Promise<SaveResult | null>;
+type SaveOptions = Pick<SaveAttempt, 'titleFor'> & { staysOpen?: boolean };
 
-/** A form on one of the domain's schemas. Leaving it with unsaved changes asks first. */
-export function useEditor<Typed extends FieldValues, Valid extends FieldValues>(
-  schema: z.ZodType<Valid, Typed>,
-  initial: Pick<UseFormProps<Typed>, 'defaultValues' | 'values'>,
-) {
-  const form = useForm<Typed, unknown, Valid>({
-    resolver: resolverFor(schema),
-    mode: 'onTouched',
-    ...initial,
-  });
-  const navigation = useNavigation();
-  const confirm = useConfirm();
-  const closing = useRef(false);
+const WAITING_TO_LEAVE: SaveSummary = {
+  tone: 'pending',
+  title: 'Still saving',
+  text: 'This screen closes once all of it is saved.',
+};
 
-  usePreventRemove(form.formState.isDirty && !form.formState.isSubmitting, async ({ data }) => {
-    const leave =
-      closing.current ||
-      (await confirm({
-        title: 'Discard your changes?',
-        text: 'What you changed here has not been saved.',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-        danger: true,
-        interrupts: true,
-      }));
-    if (leave) navigation.dispatch(data.action);
-  });
+/**
+ * The mechanism behind every editor. It measures changes from what is stored now, loses nothing
+ * that was typed, and reports what a save kept and what it did not.
+ */
+export function useEditor<Fields extends FormFields>(barId: string, latestFields: Fields) {
+  // The store shows an edit before storage and the bar have taken it. So during a save, the fields
+  // stay as they were when it began.
+  const [fieldsBeforeSave, setFieldsBeforeSave] = useState<Fields | null>(null);
+  const [attempt, setAttempt] = useState<SaveAttempt | null>(null);
+  const [othersSaved, setOthersSaved] = useState(false);
+  const fields = fieldsBeforeSave ?? latestFields;
+  const saving = fieldsBeforeSave !== null;
 
-  /** Leaves without asking. A save can take seconds, in which the user may have left already. */
-  function close() {
-    closing.current = true;
-    if (navigation.isFocused()) goBack();
+  const { form, texts, keepTyped } = useStoredForm(fields);
+  const unsaved = changedNames(fields, texts);
+  const unsavedLabels = [...new Set(unsaved.flatMap((name) => fields[name]?.label ?? []))];
+  const guard = useLeaveGuard({ unsavedLabels, othersSaved, saving });
+  const pendingKeys = usePendingKeys(barId, [
+    ...Object.values(fields).flatMap(({ settingKey }) => settingKey ?? []),
+    ...(attempt?.result.saved ? attempt.result.setbacks.map(({ key }) => key) : []),
+  ]);
+  const { summary, failures } = reportSave(attempt, { fields, texts, pendingKeys });
+
+  async function run(submitted: Texts, save: Save<Fields>, { staysOpen, titleFor }: SaveOptions) {
+    setFieldsBeforeSave(fields);
+    setAttempt(null);
+    const result = await save(readForm(fields, submitted).values);
+    const heldBack = guard.takeHeldBack();
+    const whole = result?.saved && result.setbacks.length === 0;
+    const done = whole && shallowEqual(form.getValues(), submitted);
+    if (done && (heldBack || !staysOpen) && guard.leave(heldBack)) return;
+
+    const ended = result && { fields, texts: submitted, result, titleFor };
+    keepTyped(changedNames(fields, submitted));
+    if (ended && savedNames(ended).length > 0) setOthersSaved(true);
+    setAttempt(ended ?? attempt);
+    setFieldsBeforeSave(null);
   }
 
   return {
-    form,
-    close,
-    /** Replaces what is typed. Nothing is saved until Save. */
-    fill: (typed: Typed) => form.reset(typed, { keepDefaultValues: true }),
-    /** For the Save key. `save` resolves with whether the editor is done. */
-    saveWith: (save: (values: Valid) => Promise<boolean>) => ({
-      saving: form.formState.isSubmitting,
-      onSave: () => void form.handleSubmit(async (values) => (await save(values)) && close())(),
+    texts,
+    saving,
+    hasChanges: unsaved.length > 0,
+    summary: guard.waitingToLeave ? WAITING_TO_LEAVE : summary,
+    /** All that an input needs to show one field. */
+    input: <Name extends keyof Fields & string>(name: Name) => ({
+      control: form.control,
+      name,
+      field: fields[name],
+      unsaved: unsaved.includes(name),
+      pending: pendingKeys.some((key) => key === fields[name]?.settingKey),
+      failure: failures[name],
+      firstToFail: name === Object.keys(fields).find((each) => each in failures),
     }),
+    /** Replaces what is typed. Nothing is saved until Save. */
+    fill(change: Texts) {
+      for (const [name, text] of Object.entries(change))
+        form.setValue(name, text, { shouldValidate: true });
+    },
+    /** Checks what is typed, saves it, and closes the editor if nothing is left to see. */
+    submit(save: Save<Fields>, options: SaveOptions = {}) {
+      if (!saving) void form.handleSubmit((typed) => run({ ...typed }, save, options))();
+    },
+    /** Leaves without asking. */
+    close: () => void guard.leave(),
   };
 }
+
+export type Editor<Fields extends FormFields = FormFields> = ReturnType<typeof useEditor<Fields>>;
+export type EditorInput<Field> = Omit<ReturnType<Editor['input']>, 'field'> & { field: Field };

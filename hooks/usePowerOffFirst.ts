@@ -1,3 +1,4 @@
+import { isMoving } from '@/domain/choices';
 import { disconnect } from '@/redux/connectThunks';
 import { switchOff } from '@/redux/controlThunks';
 import {
@@ -8,33 +9,56 @@ import {
 } from '@/redux/selectors';
 
 import { useAppStore } from './store';
-import { useConfirm } from './useConfirm';
+import { type Question, useConfirm } from './useConfirm';
 
-/** Resolves with whether to go on with something that should not be done to a running bar. */
+const WINGS_STOP = 'The wings are still moving, and will stop half way.';
+const WINGS_MAY_STOP = 'The wings were moving, and may stand half way.';
+
+const sentences = (...parts: (string | false | undefined)[]) => parts.filter(Boolean).join(' ');
+
+/**
+ * Resolves with whether to go on with something that must not be done to a running bar. By then the
+ * bar is off, or its link has ended. An action's own `question` is asked in the same breath.
+ */
 export function usePowerOffFirst() {
   const store = useAppStore();
   const confirm = useConfirm();
 
-  return async (barId: string, action: string): Promise<boolean> => {
+  return async (barId: string, action: string, question?: Question): Promise<boolean> => {
     const state = store.getState();
     const bar = selectLinkedConfig(state)?.bar;
-    if (bar?.id !== barId || !selectMayBeRunning(state)) return true;
+    if (bar?.id !== barId || !selectMayBeRunning(state)) return !question || confirm(question);
+    const wingsMoving = state.live.fold.requested !== null || isMoving(state.live.fold.state);
 
     if (selectCanSwitchOff(state)) {
+      const why = sentences(
+        `${bar.name} must be off before you ${action}.`,
+        wingsMoving && WINGS_STOP,
+      );
       const agreed = await confirm({
         title: 'Switch the bar off first',
-        text: `${bar.name} must be off before you ${action}.`,
+        ...question,
+        text: question ? `${question.text}\n\n${why}` : why,
         confirmLabel: 'Switch off and go on',
       });
       if (!agreed) return false;
       if (await store.dispatch(switchOff())) return true;
+    } else if (question && !(await confirm(question))) {
+      return false;
     }
-    return confirm({
+
+    const anyway = await confirm({
       title: 'The bar may still be running',
-      text: `The app could not switch ${bar.name} off. Use the machine’s own stop before you ${action}.`,
+      text: sentences(
+        `The app could not switch ${bar.name} off.`,
+        wingsMoving && WINGS_MAY_STOP,
+        `Use the machine’s own stop before you ${action}. Going on ends the link.`,
+      ),
       confirmLabel: 'Go on anyway',
       danger: true,
     });
+    if (anyway) store.dispatch(disconnect());
+    return anyway;
   };
 }
 

@@ -1,16 +1,21 @@
+// Adds, changes and deletes bars and their modules. None of these rewires or drops a running bar.
 import { v4 as uuid } from 'uuid';
 
 import { type BarDetails, newBarConfig } from '@/domain/defaults';
-import { changeBar, inTurn } from '@/domain/edits';
+import { changeBar, changeModule, inTurn } from '@/domain/edits';
+import { adoptFoundModules } from '@/domain/foundModules';
 import { nextModule, placeModule, resizeBar } from '@/domain/modules';
 import type { BarModule } from '@/domain/schemas';
 
 import { barRemoved, barsLoaded, barsUnreadable } from './barsSlice';
-import { announceSave, editBar, type EditResult, saveEdit, storeConfig } from './editThunks';
-import { selectOtherOwner } from './selectors';
+import { switchOff } from './controlThunks';
+import { editBar, storeConfig } from './editThunks';
+import { refuseWhileRunning, saveEdit, type SaveResult } from './saveThunks';
+import { selectConfig, selectMayBeRunning, selectOtherOwner } from './selectors';
+import { barChosen } from './setupSlice';
 import type { AppThunk } from './types';
 
-const newId = () => uuid();
+export const newId = (): string => uuid();
 
 export const loadBars =
   (): AppThunk<Promise<void>> =>
@@ -18,7 +23,7 @@ export const loadBars =
     dispatch(await database.loadAll().then(barsLoaded, () => barsUnreadable()));
   };
 
-/** A device belongs to one bar. Dispatched in one go with the new owner's save, it is stored with it. */
+/** A device belongs to one bar. Dispatch this right before the new owner's save, to store both or neither. */
 export const unpairOtherOwner =
   (deviceId: string | null, newOwnerId: string): AppThunk =>
   (dispatch, getState) => {
@@ -26,40 +31,67 @@ export const unpairOtherOwner =
     if (owner) void dispatch(editBar(owner.id, changeBar({ deviceId: null, deviceName: null })));
   };
 
+/** Resolves with whether the link has ended. It stays up while the bar may be running. */
+const endLinkOnceOff =
+  (): AppThunk<Promise<boolean>> =>
+  async (dispatch, getState, { session }) => {
+    if (selectMayBeRunning(getState()) && !(await dispatch(switchOff()))) return false;
+    session.close();
+    return true;
+  };
+
 export const addBar =
-  (details: BarDetails): AppThunk<Promise<boolean>> =>
-  (dispatch, _getState, { clock }) => {
-    const config = newBarConfig(details, newId, new Date(clock.wallTime()).toISOString());
-    dispatch(unpairOtherOwner(details.deviceId, config.bar.id));
-    const saving = dispatch(storeConfig(config)).then((result): EditResult =>
-      result === 'unsaved' ? { saved: false, cause: 'storage' } : { saved: true, settings: [] },
-    );
-    return dispatch(announceSave(saving));
+  (details: BarDetails, id = newId()): AppThunk<Promise<SaveResult>> =>
+  async (dispatch, _getState, { clock, feedback }) => {
+    const createdAt = new Date(clock.wallTime()).toISOString();
+    const config = changeBar({ id })(newBarConfig(details, newId, createdAt));
+    dispatch(unpairOtherOwner(details.deviceId, id));
+    const result = await dispatch(storeConfig(config));
+    if (!result.saved) return result;
+    dispatch(barChosen(id));
+    feedback.toast('info', 'Saved.');
+    return { saved: true, setbacks: [] };
   };
 
 export const saveBarDetails =
-  (barId: string, details: BarDetails): AppThunk<Promise<boolean>> =>
-  (dispatch, getState, { session }) => {
-    const { live } = getState();
-    if (live.barId === barId && live.device?.id !== details.deviceId) session.close();
+  (barId: string, details: BarDetails): AppThunk<Promise<SaveResult>> =>
+  async (dispatch, getState) => {
+    const pairedAnew = details.deviceId !== selectConfig(getState(), barId)?.bar.deviceId;
+    if (pairedAnew && getState().live.barId === barId && !(await dispatch(endLinkOnceOff())))
+      return dispatch(refuseWhileRunning());
     dispatch(unpairOtherOwner(details.deviceId, barId));
     return dispatch(
       saveEdit(barId, inTurn(changeBar(details), resizeBar(details.moduleCount, newId))),
     );
   };
 
-/** Changes a module, or adds one if `moduleId` is null. */
-export const saveModule = (barId: string, moduleId: string | null, fields: Partial<BarModule>) =>
+/**
+ * Changes a module, or adds one if the bar has none with this id. The module `swapWithId` takes the
+ * address that this one gives up.
+ */
+export const saveModule = (
+  barId: string,
+  moduleId: string | null,
+  fields: Partial<BarModule>,
+  swapWithId?: string,
+) =>
   saveEdit(barId, (config) => {
     const module =
-      config.modules.find(({ id }) => id === moduleId) ?? nextModule(config.modules, newId());
-    return placeModule({ ...module, ...fields })(config);
+      config.modules.find(({ id }) => id === moduleId) ??
+      nextModule(config.modules, moduleId ?? newId());
+    const placed = placeModule({ ...module, ...fields })(config);
+    return swapWithId ? changeModule(swapWithId, { address: module.address })(placed) : placed;
   });
 
+export const saveFoundModules = (barId: string, addresses: readonly number[]) =>
+  saveEdit(barId, adoptFoundModules(addresses, newId));
+
+/** Resolves with whether the bar is gone. */
 export const deleteBar =
   (barId: string): AppThunk<Promise<boolean>> =>
-  async (dispatch, getState, { session, writer, feedback }) => {
-    if (getState().live.barId === barId) session.close();
+  async (dispatch, getState, { writer, feedback }) => {
+    if (getState().live.barId === barId && !(await dispatch(endLinkOnceOff())))
+      return dispatch(refuseWhileRunning()).saved;
     try {
       await writer.remove(barId);
     } catch {

@@ -1,7 +1,7 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { NoBarYet } from '@/components/BarListScreen/NoBarYet';
+import { FoundModules } from '@/components/ModuleEditorScreen/FoundModules';
 import { Screen } from '@/components/shell/Screen';
 import { RowCard } from '@/components/ui/Card';
 import { Choice } from '@/components/ui/Choice';
@@ -10,19 +10,18 @@ import { Page } from '@/components/ui/Page';
 import { Row } from '@/components/ui/Row';
 import { PADDING } from '@/components/ui/theme';
 import { VersionLabel } from '@/components/ui/VersionLabel';
-import { useAppSelector } from '@/hooks/store';
-import { selectConfig, selectConfigs, selectCurrentBarId } from '@/redux/selectors';
+import { useAppDispatch, useAppSelector } from '@/hooks/store';
+import { selectConfigs } from '@/redux/selectors';
+import { barChosen, selectBarToSetUp } from '@/redux/setupSlice';
 import { open } from '@/utils/navigation';
 
 import { BarSections } from './BarSections';
 
 export function AdvancedScreen() {
-  const [chosenId, setChosenId] = useState<string | null>(null);
+  const dispatch = useAppDispatch();
   const configs = useAppSelector(selectConfigs);
   const saved = configs.length + useAppSelector(({ bars }) => bars.damaged.length);
-  const config = useAppSelector(
-    (state) => selectConfig(state, chosenId) ?? selectConfig(state, selectCurrentBarId(state)),
-  );
+  const config = useAppSelector(selectBarToSetUp);
   const options = configs.map(({ bar }) => ({ value: bar.id, label: bar.name }));
   return (
     <Screen title="Advanced settings" subtitle={config?.bar.name ?? 'No bar to set up'}>
@@ -41,12 +40,13 @@ export function AdvancedScreen() {
                   label="Bar to set up"
                   options={options}
                   value={config.bar.id}
-                  onChange={setChosenId}
+                  onChange={(barId) => dispatch(barChosen(barId))}
                 />
               </Field>
             </View>
           )}
         </RowCard>
+        {config && <FoundModules config={config} />}
         {config && <BarSections config={config} />}
         {saved === 0 && <NoBarYet />}
         <View style={styles.version}>

@@ -1,5 +1,6 @@
 import { shallowEqual } from 'react-redux';
 
+import { addressesInWords } from '@/components/ModuleEditorScreen/questions';
 import type { BarProps } from '@/components/shell/RouteParams';
 import { RowCard } from '@/components/ui/Card';
 import type { IconName } from '@/components/ui/Icon';
@@ -16,41 +17,40 @@ type Section = {
   icon: IconName;
   title: string;
   detail: string;
-  keys: readonly string[];
+  settingKeys: readonly string[];
 };
 
 export function BarSections({ config: { bar, modules, timings } }: BarProps) {
   const addresses = modules.map(({ address }) => address);
-  const [lowest, highest] = [Math.min(...addresses), Math.max(...addresses)];
-  const span = lowest === highest ? `address ${lowest}` : `addresses ${lowest}–${highest}`;
+  const rising = [...addresses].sort((a, b) => a - b);
   const sections: Section[] = [
     {
       path: '/modules',
       icon: 'view-column-outline',
       title: 'Modules',
-      detail: `${countOf(modules.length, 'module')} · ${span}`,
-      keys: addresses.flatMap(moduleSettingKeys),
+      detail: `${countOf(modules.length, 'module')} · ${addressesInWords(rising, 3)}`,
+      settingKeys: addresses.flatMap(moduleSettingKeys),
     },
     {
       path: '/assignment',
       icon: 'sitemap-outline',
       title: 'Control-module assignment',
       detail: 'Fold, unfold, power and height',
-      keys: BAR_FUNCTIONS,
+      settingKeys: BAR_FUNCTIONS,
     },
     {
       path: '/times',
       icon: 'timer-outline',
       title: 'Operating times',
       detail: shallowEqual(timings, DEFAULT_TIMINGS) ? 'Default values' : 'Your own values',
-      keys: TIMING_FIELDS,
+      settingKeys: TIMING_FIELDS,
     },
     {
       path: '/responsiveness',
       icon: 'speedometer',
       title: 'Responsiveness values',
       detail: 'Slow, Normal and Fast',
-      keys: PROFILE_FIELDS,
+      settingKeys: PROFILE_FIELDS,
     },
   ];
   return (
@@ -62,8 +62,15 @@ export function BarSections({ config: { bar, modules, timings } }: BarProps) {
   );
 }
 
-function SectionRow({ barId, path, icon, title, detail, keys }: Section & { barId: string }) {
-  const pendingCount = usePendingKeys(barId, keys).length;
+function SectionRow({
+  barId,
+  path,
+  icon,
+  title,
+  detail,
+  settingKeys,
+}: Section & { barId: string }) {
+  const pendingCount = usePendingKeys(barId, settingKeys).length;
   return (
     <Row
       badge={icon}

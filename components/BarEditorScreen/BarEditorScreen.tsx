@@ -1,4 +1,4 @@
-import { useWatch } from 'react-hook-form';
+import { useState } from 'react';
 
 import { BarPreview } from '@/components/BarDrawing/BarPreview';
 import { ChoiceField } from '@/components/forms/ChoiceField';
@@ -10,102 +10,83 @@ import { Card } from '@/components/ui/Card';
 import { IconKey } from '@/components/ui/IconKey';
 import { Row } from '@/components/ui/Row';
 import { colors } from '@/components/ui/theme';
-import { FOLDING_LABELS, FOLDING_TYPES } from '@/domain/choices';
 import { type BarDetails, DEFAULT_BAR } from '@/domain/defaults';
-import { barForm } from '@/domain/forms';
-import { LIMITS } from '@/domain/limits';
-import { useAppDispatch } from '@/hooks/store';
+import { readForm } from '@/domain/formFields';
+import { barFields } from '@/domain/forms';
+import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useEditor } from '@/hooks/useEditor';
 import { usePowerOffFirst } from '@/hooks/usePowerOffFirst';
-import { addBar, deleteBar, saveBarDetails } from '@/redux/barThunks';
-import type { Device } from '@/redux/liveSlice';
+import { addBar, deleteBar, newId, saveBarDetails } from '@/redux/barThunks';
+import { selectConfigs } from '@/redux/selectors';
 import { pairingLabel } from '@/utils/words';
 
 import { PairKey } from './PairKey';
 import { deleteQuestion, resizeQuestion } from './questions';
 
 const NEW_BAR: BarDetails = { ...DEFAULT_BAR, name: '', deviceId: null, deviceName: null };
-const FOLDING_OPTIONS = FOLDING_TYPES.map((value) => ({ value, label: FOLDING_LABELS[value] }));
 
-/** Adds a bar if it is given none. */
-export function BarEditorScreen({ config }: Partial<BarProps>) {
+/** Adds a bar if it is given none. If it stays open after that, it goes on to edit the same bar. */
+export function BarEditorScreen({ config: given }: Partial<BarProps>) {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const powerOffFirst = usePowerOffFirst();
-  const { name, moduleCount, foldingType, deviceId, deviceName } = config?.bar ?? NEW_BAR;
-  const { form, saveWith, close } = useEditor(barForm, {
-    defaultValues: { name, moduleCount: `${moduleCount}`, foldingType, deviceId, deviceName },
-  });
-  const { control } = form;
-  const typed = { ...form.getValues(), ...useWatch({ control }) };
+  const [barId] = useState(() => given?.bar.id ?? newId());
+  const configs = useAppSelector(selectConfigs);
+  const config = configs.find(({ bar }) => bar.id === barId);
+  const otherNames = configs.flatMap(({ bar }) => (bar.id === barId ? [] : bar.name));
+  const stored = config?.bar ?? NEW_BAR;
+  const fields = barFields(stored, otherNames);
+  const editor = useEditor(barId, fields);
+  const shown = { ...stored, ...readForm(fields, editor.texts).values };
 
-  async function save(details: BarDetails) {
-    if (!config) return dispatch(addBar(details));
-    const resized = details.moduleCount !== moduleCount;
-    if (resized && !(await confirm(resizeQuestion(config, details.moduleCount)))) return false;
-    if (resized || details.deviceId !== deviceId) {
-      if (
-        !(await powerOffFirst(
-          config.bar.id,
-          resized ? 'change its modules' : 'pair another device',
-        ))
-      )
-        return false;
-    }
-    return dispatch(saveBarDetails(config.bar.id, details));
-  }
+  const save = () =>
+    editor.submit(async (details) => {
+      if (!config) return dispatch(addBar(details, barId));
+      const resized = details.moduleCount !== stored.moduleCount;
+      const pairedAnew = details.deviceId !== stored.deviceId;
+      if (resized && !(await confirm(resizeQuestion(config, details.moduleCount)))) return null;
+      const action = resized ? 'change its modules' : 'pair another device';
+      if ((resized || pairedAnew) && !(await powerOffFirst(barId, action))) return null;
+      return dispatch(saveBarDetails(barId, details));
+    });
 
   async function remove() {
     if (!config || !(await confirm(deleteQuestion(config)))) return;
-    if (!(await powerOffFirst(config.bar.id, 'delete it'))) return;
-    close();
-    await dispatch(deleteBar(config.bar.id));
-  }
-
-  function pair(device: Device) {
-    form.setValue('deviceId', device.id, { shouldDirty: true });
-    form.setValue('deviceName', device.name, { shouldDirty: true });
+    if (!(await powerOffFirst(barId, 'delete it'))) return;
+    editor.close();
+    await dispatch(deleteBar(barId));
   }
 
   return (
     <EditorScreen
-      title={config ? 'Edit bar' : 'New bar'}
-      subtitle={config ? name : 'Name it and count its modules'}
+      title={given ? 'Edit bar' : 'New bar'}
+      subtitle={config ? stored.name : 'Name it and count its modules'}
       headerEnd={
-        config && (
+        given && (
           <IconKey
             icon="trash-can-outline"
             label="Delete bar"
-            color={colors.alarm}
+            color={colors.error}
             onPress={remove}
           />
         )
       }
-      {...saveWith(save)}
+      editor={editor}
+      onSave={save}
     >
       <Card>
-        <TextField
-          control={control}
-          name="name"
-          label="Name"
-          placeholder="For example, North bar"
-        />
-        <NumberField control={control} name="moduleCount" limit={LIMITS.moduleCount} stepper />
-        <ChoiceField
-          control={control}
-          name="foldingType"
-          label="Folding type"
-          options={FOLDING_OPTIONS}
-        />
-        <BarPreview
-          moduleCount={barForm.shape.moduleCount.safeParse(typed.moduleCount).data ?? moduleCount}
-          foldingType={typed.foldingType}
-        />
+        <TextField {...editor.input('name')} placeholder="For example, North bar" />
+        <NumberField {...editor.input('moduleCount')} stepper />
+        <ChoiceField {...editor.input('foldingType')} />
+        <BarPreview moduleCount={shown.moduleCount} foldingType={shown.foldingType} />
       </Card>
-      <Card flush>
-        <Row badge="bluetooth" title="Paired device" details={[pairingLabel(typed)]}>
-          <PairKey barId={config?.bar.id ?? null} onPaired={pair} />
+      <Card unpadded>
+        <Row badge="bluetooth" title="Paired device" details={[pairingLabel(shown)]}>
+          <PairKey
+            barId={barId}
+            onPaired={({ id, name }) => editor.fill({ deviceId: id, deviceName: name ?? '' })}
+          />
         </Row>
       </Card>
     </EditorScreen>

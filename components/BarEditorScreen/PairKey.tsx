@@ -12,7 +12,7 @@ import { useDisconnect } from '@/hooks/usePowerOffFirst';
 import type { Device } from '@/redux/liveSlice';
 import { selectLinkedBarId } from '@/redux/selectors';
 
-type Props = { barId: string | null; onPaired(device: Device): void };
+type Props = { barId: string; onPaired(device: Device): void };
 
 const END_LINK = {
   title: 'Disconnect to pair?',
@@ -27,8 +27,7 @@ export function PairKey({ barId, onPaired }: Props) {
   const disconnect = useDisconnect();
   // The attempts to regain a lost link would cut each scan short.
   const linkInTheWay = useAppSelector(
-    (state) =>
-      (barId !== null && selectLinkedBarId(state) === barId) || state.live.link.status === 'lost',
+    (state) => selectLinkedBarId(state) === barId || state.live.link.status === 'lost',
   );
 
   async function scan() {
@@ -44,7 +43,7 @@ export function PairKey({ barId, onPaired }: Props) {
 
   return (
     <>
-      <Key label="Pair" style={styles.key} onPress={scan} />
+      <Key label="Pair" style={styles.button} onPress={scan} />
       {scanning && (
         <ModalSheet title="Bars nearby" height="72%" onClose={() => setScanning(false)}>
           <ScanMessage bare />
@@ -55,4 +54,4 @@ export function PairKey({ barId, onPaired }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ key: { minWidth: 88 } });
+const styles = StyleSheet.create({ button: { minWidth: 88 } });

@@ -12,17 +12,24 @@ export const deleteQuestion = ({ bar }: BarConfig): Question => ({
   danger: true,
 });
 
+/** Says which functions fall back to `heir`, the module that will be first. Empty if none does. */
+export function handoverWarning(
+  config: BarConfig,
+  going: BarModule[],
+  heir: { label?: string; address: number } | undefined,
+): string {
+  const orphans = functionsOf(config, going).map((name) => FUNCTION_LABELS[name]);
+  const heirFacts = [heir?.label, `address ${heir?.address}`].filter(Boolean).join(', ');
+  return orphans.length > 0 ? `${listOf(orphans)} will move to module 1 (${heirFacts}).` : '';
+}
+
 export function removalQuestion(config: BarConfig, going: BarModule[]): Question {
   const positions = going.map(({ position }) => position);
   const named = going.length > 2 ? `${positions[0]} to ${positions.at(-1)}` : listOf(positions);
-  const orphans = functionsOf(config, going).map((name) => FUNCTION_LABELS[name]);
   const heir = config.modules.find((module) => !going.includes(module));
-  const heirFacts = [heir?.label, `address ${heir?.address}`].filter(Boolean).join(', ');
-  const handover =
-    orphans.length > 0 ? ` ${listOf(orphans)} will move to module 1 (${heirFacts}).` : '';
   return {
     title: `Remove ${going.length > 1 ? 'modules' : 'module'} ${named}?`,
-    text: `${going.length > 1 ? 'Their addresses' : 'Its address'} and heights will be deleted.${handover}`,
+    text: `${going.length > 1 ? 'Their addresses' : 'Its address'} and heights will be deleted. ${handoverWarning(config, going, heir)}`.trim(),
     confirmLabel: 'Remove',
     danger: true,
   };

@@ -1,103 +1,94 @@
 import { useState } from 'react';
-import type { z } from 'zod';
 
 import { removalQuestion } from '@/components/BarEditorScreen/questions';
 import { EditorScreen } from '@/components/forms/EditorScreen';
+import { Note } from '@/components/forms/Note';
 import { NumberField } from '@/components/forms/NumberField';
 import { TextField } from '@/components/forms/TextField';
 import type { BarProps, ModuleProps } from '@/components/shell/RouteParams';
 import { Card } from '@/components/ui/Card';
 import { Key } from '@/components/ui/Key';
 import { HEIGHT_FIELDS, MODE_LABELS, MODES } from '@/domain/choices';
-import { asTyped, moduleForm, positionLimit } from '@/domain/forms';
+import { moduleFields } from '@/domain/forms';
 import { LIMITS } from '@/domain/limits';
-import { nextModule, removeModule } from '@/domain/modules';
-import { moduleSettingKey } from '@/domain/settings';
+import { labelledModuleName, nextModule, removeModule } from '@/domain/modules';
+import { spelledNumber } from '@/domain/typedNumber';
 import { useAppDispatch } from '@/hooks/store';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useEditor } from '@/hooks/useEditor';
-import { usePending } from '@/hooks/usePending';
 import { usePowerOffFirst } from '@/hooks/usePowerOffFirst';
-import { saveModule } from '@/redux/barThunks';
-import { saveEdit } from '@/redux/editThunks';
+import { newId, saveModule } from '@/redux/barThunks';
+import { saveEdit } from '@/redux/saveThunks';
 
-/** Adds a module if it is given none. */
-export function ModuleEditorScreen({ config, module }: BarProps & Partial<ModuleProps>) {
+import { swapQuestion } from './questions';
+
+/** Adds a module if it is given none. If it stays open after that, it goes on to edit that module. */
+export function ModuleEditorScreen({ config, module: given }: BarProps & Partial<ModuleProps>) {
   const { bar, modules } = config;
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const powerOffFirst = usePowerOffFirst();
-  const others = modules.filter((other) => other !== module);
-  const [{ label, position, address, initialHeightTireMm, initialHeightKnifeMm }] = useState(
-    module ?? nextModule(modules, ''),
-  );
-  const { form, saveWith, close } = useEditor(moduleForm(others), {
-    defaultValues: {
-      label,
-      ...asTyped({ position, address, initialHeightTireMm, initialHeightKnifeMm }),
-    },
-  });
-  const { control } = form;
-  const heightPending = usePending(bar.id, moduleSettingKey('initialHeight', address));
+  const [moduleId] = useState(() => given?.id ?? newId());
+  const stored = modules.find(({ id }) => id === moduleId);
+  const module = stored ?? nextModule(modules, moduleId);
+  const editor = useEditor(bar.id, moduleFields(config, module));
 
-  async function save(fields: z.output<ReturnType<typeof moduleForm>>) {
-    const rewired = fields.address !== module?.address || fields.position !== module.position;
-    if (rewired && !(await powerOffFirst(bar.id, 'change its modules'))) return false;
-    return dispatch(saveModule(bar.id, module?.id ?? null, fields));
-  }
+  const holderOf = (address: number | null) =>
+    modules.find((other) => other.address === address && other.id !== moduleId);
+  const typedHolder = holderOf(spelledNumber(editor.texts.address ?? '', LIMITS.address));
+
+  const save = () =>
+    editor.submit(async (values) => {
+      const holder = holderOf(values.address);
+      if (holder && !(await confirm(swapQuestion(module, holder)))) return null;
+      const rewired = values.address !== stored?.address || values.position !== stored.position;
+      if (rewired && !(await powerOffFirst(bar.id, 'change its modules'))) return null;
+      return dispatch(saveModule(bar.id, moduleId, values, holder?.id));
+    });
 
   async function remove() {
-    if (!module || !(await confirm(removalQuestion(config, [module])))) return;
+    if (!(await confirm(removalQuestion(config, [module])))) return;
     if (!(await powerOffFirst(bar.id, 'remove a module'))) return;
-    close();
-    await dispatch(saveEdit(bar.id, removeModule(module.id)));
+    editor.close();
+    await dispatch(saveEdit(bar.id, removeModule(moduleId)));
   }
 
   return (
     <EditorScreen
-      title={module ? `Edit module ${position}` : 'New module'}
+      title={given ? `Edit module ${given.position}` : 'New module'}
       subtitle={bar.name}
-      {...saveWith(save)}
+      editor={editor}
+      onSave={save}
     >
       <Card>
-        <TextField
-          control={control}
-          name="label"
-          label="Label"
-          placeholder="Optional, such as Left inner"
-        />
-        <NumberField
-          control={control}
-          name="position"
-          limit={positionLimit(others)}
-          hint="Counted from the driver’s left."
-          stepper
-        />
-        <NumberField
-          control={control}
-          name="address"
-          limit={LIMITS.address}
-          hint="The number that the bar knows it by."
-        />
+        <TextField {...editor.input('label')} placeholder="Optional, such as Left inner" />
+        <NumberField {...editor.input('position')} hint="Counted from the driver’s left." stepper />
+        <NumberField {...editor.input('address')} hint="The number that the bar knows it by." />
+        {typedHolder && (
+          <Note
+            role="status"
+            tone="pending"
+            icon="swap-horizontal"
+            title={`${labelledModuleName(typedHolder)} already has address ${typedHolder.address}`}
+            text="Save offers to swap the two addresses."
+          />
+        )}
       </Card>
       <Card>
         {MODES.map((mode) => (
           <NumberField
             key={mode}
-            control={control}
-            name={HEIGHT_FIELDS[mode]}
-            limit={LIMITS[HEIGHT_FIELDS[mode]]}
+            {...editor.input(HEIGHT_FIELDS[mode])}
             hint={`Initial height in ${MODE_LABELS[mode]} mode.`}
-            pending={module && heightPending && mode === bar.mode}
           />
         ))}
       </Card>
-      {module && (
+      {given && (
         <Key
           icon="trash-can-outline"
           label="Remove module"
-          caption={others.length === 0 ? 'A bar needs at least one' : undefined}
-          disabled={others.length === 0}
+          caption={modules.length === 1 ? 'A bar needs at least one' : undefined}
+          disabled={modules.length === 1}
           onPress={remove}
         />
       )}

@@ -1,27 +1,22 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import type { BarProps, ModuleProps } from '@/components/shell/RouteParams';
+import type { BarProps } from '@/components/shell/RouteParams';
 import { Screen } from '@/components/shell/Screen';
 import { AppText } from '@/components/ui/AppText';
 import { RowCard } from '@/components/ui/Card';
-import { IconKey } from '@/components/ui/IconKey';
 import { Key } from '@/components/ui/Key';
 import { Page } from '@/components/ui/Page';
-import { Row } from '@/components/ui/Row';
 import { colors, PADDING } from '@/components/ui/theme';
 import { LIMITS } from '@/domain/limits';
-import { labelledModuleName } from '@/domain/modules';
-import { moduleSettingKeys } from '@/domain/settings';
-import { useAppDispatch } from '@/hooks/store';
-import { usePendingKeys } from '@/hooks/usePending';
-import { usePowerOffFirst } from '@/hooks/usePowerOffFirst';
-import { saveModule } from '@/redux/barThunks';
 import { open } from '@/utils/navigation';
+
+import { FoundModules } from './FoundModules';
+import { ModuleRow } from './ModuleRow';
 
 export function ModuleListScreen({ config }: BarProps) {
   const { bar, modules } = config;
   const full = modules.length >= LIMITS.moduleCount.max;
-  const addKey = (
+  const addButton = (
     <Key
       tone="primary"
       icon="plus"
@@ -33,10 +28,11 @@ export function ModuleListScreen({ config }: BarProps) {
     />
   );
   return (
-    <Screen title="Modules" subtitle={bar.name} dock={addKey}>
+    <Screen title="Modules" subtitle={bar.name} dock={addButton}>
       <Page>
+        <FoundModules config={config} />
         <RowCard>
-          <AppText variant="caption" color={colors.soft} style={styles.hint}>
+          <AppText variant="caption" color={colors.onSurfaceVariant} style={styles.hint}>
             Position 1 is at the driver’s left. Tap one to edit.
           </AppText>
           {modules.map((module) => (
@@ -48,51 +44,7 @@ export function ModuleListScreen({ config }: BarProps) {
   );
 }
 
-function ModuleRow({ config: { bar }, module }: ModuleProps) {
-  const dispatch = useAppDispatch();
-  const powerOffFirst = usePowerOffFirst();
-  const pendingCount = usePendingKeys(bar.id, moduleSettingKeys(module.address)).length;
-  const { position } = module;
-
-  async function moveTo(to: number) {
-    if (await powerOffFirst(bar.id, 'reorder its modules'))
-      await dispatch(saveModule(bar.id, module.id, { position: to }));
-  }
-
-  return (
-    <View style={styles.row}>
-      <Row
-        badge={position}
-        title={labelledModuleName(module)}
-        details={[
-          `Address ${module.address}`,
-          `Tire ${module.initialHeightTireMm} · Knife ${module.initialHeightKnifeMm} mm`,
-        ]}
-        pendingCount={pendingCount}
-        style={styles.details}
-        onPress={() => open('/edit-module', { barId: bar.id, moduleId: module.id })}
-      >
-        <></>
-      </Row>
-      <IconKey
-        icon="arrow-up"
-        label={`Move module ${position} up`}
-        disabled={position === 1}
-        onPress={() => moveTo(position - 1)}
-      />
-      <IconKey
-        icon="arrow-down"
-        label={`Move module ${position} down`}
-        disabled={position === bar.moduleCount}
-        onPress={() => moveTo(position + 1)}
-      />
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   grow: { flex: 1 },
   hint: { paddingHorizontal: PADDING, paddingVertical: 10 },
-  row: { flexDirection: 'row', alignItems: 'center', paddingRight: 4 },
-  details: { flex: 1, paddingRight: 0 },
 });

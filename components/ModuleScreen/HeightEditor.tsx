@@ -1,53 +1,41 @@
-import Slider from '@react-native-community/slider';
-import { type Control, useController } from 'react-hook-form';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useInput } from '@/components/forms/useInput';
 import { AppText } from '@/components/ui/AppText';
 import { FieldError } from '@/components/ui/Field';
 import { NumberInput } from '@/components/ui/NumberInput';
-import { useKeptInView } from '@/components/ui/Page';
 import { Pill } from '@/components/ui/Pill';
 import { Stepper } from '@/components/ui/Stepper';
-import { colors, GAP, targets } from '@/components/ui/theme';
-import { HEIGHT_FIELDS, MODE_LABELS } from '@/domain/choices';
-import { LIMITS } from '@/domain/limits';
-import type { Bar, BarModule } from '@/domain/schemas';
-import { moduleSettingKey } from '@/domain/settings';
-import { stepTyped, typedNumber } from '@/domain/typedNumber';
-import { usePending } from '@/hooks/usePending';
+import { colors, GAP } from '@/components/ui/theme';
+import { HEIGHT_FIELDS, type Mode, MODE_LABELS } from '@/domain/choices';
+import type { NumberFormField } from '@/domain/formFields';
+import type { BarModule } from '@/domain/schemas';
+import { spelledNumber, stepTyped } from '@/domain/typedNumber';
+import type { EditorInput } from '@/hooks/useEditor';
 
-type Props = {
-  control: Control<{ heightMm: string }, unknown, { heightMm: number }>;
-  bar: Bar;
-  module: BarModule;
-};
+import { AfterFirstPaint } from './AfterFirstPaint';
+import { HeightSlider, SLIDER_HEIGHT } from './HeightSlider';
+
+type Props = EditorInput<NumberFormField> & { mode: Mode; module: BarModule };
 
 const LABEL = 'Initial cylinder height';
-// The slider takes the thumb's size by one name on a phone and by another in a browser.
-const GLOVE_SIZED = {
-  thumbSize: 34,
-  thumbStyle: { width: 34, height: 34, borderRadius: 17 },
-  trackHeight: 10,
-};
 
-export function HeightEditor({ control, bar: { id: barId, mode }, module }: Props) {
+export function HeightEditor({ mode, module, ...props }: Props) {
+  const { unsaved, pending } = props;
+  const { limit, stored } = props.field;
   const {
-    field: { value: typed, onChange, onBlur },
-    fieldState: { error },
-  } = useController({ control, name: 'heightMm' });
-  const [frame, onFocus] = useKeptInView();
-  const pending = usePending(barId, moduleSettingKey('initialHeight', module.address));
-  const limit = LIMITS[HEIGHT_FIELDS[mode]];
-  const savedMm = module[HEIGHT_FIELDS[mode]];
-  const heightMm = typedNumber(limit).safeParse(typed).data ?? savedMm;
+    around: { ref: frame, error },
+    input,
+  } = useInput(props);
   const otherMode = mode === 'tire' ? 'knife' : 'tire';
-  const stored = `${pending ? 'Pending' : 'Saved'}: ${savedMm} mm · ${MODE_LABELS[otherMode]}: ${module[HEIGHT_FIELDS[otherMode]]} mm`;
+  const storedLine = `${pending && !unsaved ? 'Pending' : 'Saved'}: ${stored} mm`;
+  const otherLine = `${MODE_LABELS[otherMode]}: ${module[HEIGHT_FIELDS[otherMode]]} mm`;
 
   return (
     <View>
       <View ref={frame} collapsable={false} style={styles.entry}>
         <View style={styles.line}>
-          <AppText variant="row" style={styles.middle}>
+          <AppText variant="row" style={styles.label}>
             {LABEL}
           </AppText>
           <Pill tone="go" label={`${MODE_LABELS[mode]} mode`} />
@@ -55,62 +43,61 @@ export function HeightEditor({ control, bar: { id: barId, mode }, module }: Prop
         <Stepper
           large
           label={LABEL}
-          onStep={(direction) => onChange(stepTyped(`${heightMm}`, direction, limit))}
+          onStep={(direction) =>
+            input.onChangeText(stepTyped(input.value, direction, limit, stored))
+          }
         >
           <NumberInput
+            {...input}
             look="hero"
             label={LABEL}
             unit={limit.unit}
-            value={typed}
-            pending={pending}
+            pending={pending || unsaved}
             invalid={error !== undefined}
-            onChangeText={onChange}
-            onFocus={onFocus}
-            onBlur={onBlur}
           />
         </Stepper>
+        <View style={[styles.line, styles.state]}>
+          {error ? (
+            <FieldError message={error} />
+          ) : (
+            <>
+              {unsaved && <Pill slim tone="pending" icon="pencil-outline" label="Unsaved" />}
+              <AppText variant="caption" color={colors.onSurfaceVariant} centered>
+                {unsaved ? storedLine : `${storedLine} · ${otherLine}`}
+              </AppText>
+            </>
+          )}
+        </View>
       </View>
-      <Slider
-        accessibilityLabel="Height slider"
-        aria-valuemin={limit.min}
-        aria-valuemax={limit.max}
-        aria-valuenow={heightMm}
-        minimumValue={limit.min}
-        maximumValue={limit.max}
-        step={limit.step}
-        value={heightMm}
-        onValueChange={(slid) => slid !== heightMm && onChange(`${slid}`)}
-        {...GLOVE_SIZED}
-        thumbTintColor={colors.go}
-        minimumTrackTintColor={colors.go}
-        maximumTrackTintColor={colors.line}
-        style={styles.slider}
-      />
       <View style={styles.line}>
-        {error ? (
-          <FieldError message={error.message} />
-        ) : (
-          [limit.min, stored, limit.max].map((text) => (
-            <AppText
-              key={text}
-              variant="caption"
-              color={colors.soft}
-              centered
-              style={text === stored && styles.middle}
-            >
-              {text}
-            </AppText>
-          ))
-        )}
+        <ScaleEnd heightMm={limit.min} />
+        <View style={styles.slider}>
+          <AfterFirstPaint>
+            <HeightSlider
+              limit={limit}
+              heightMm={spelledNumber(input.value, limit) ?? stored}
+              onSlide={(heightMm) => input.onChangeText(`${heightMm}`)}
+            />
+          </AfterFirstPaint>
+        </View>
+        <ScaleEnd heightMm={limit.max} />
       </View>
     </View>
   );
 }
 
+function ScaleEnd({ heightMm }: { heightMm: number }) {
+  return (
+    <AppText variant="caption" color={colors.onSurfaceVariant}>
+      {heightMm}
+    </AppText>
+  );
+}
+
 const styles = StyleSheet.create({
-  entry: { gap: 12 },
+  entry: { gap: GAP },
   line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: GAP },
-  middle: { flex: 1 },
-  // On Android, only a row stretches the strip that takes the touch to this height.
-  slider: { height: targets.glove, flexDirection: Platform.select({ android: 'row' }) },
+  label: { flex: 1 },
+  state: { minHeight: 22 },
+  slider: { flex: 1, height: SLIDER_HEIGHT },
 });

@@ -1,73 +1,64 @@
-import { router } from 'expo-router';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { EditorScreen } from '@/components/forms/EditorScreen';
+import { Note } from '@/components/forms/Note';
 import { LinkBadge } from '@/components/shell/LinkBadge';
 import { MenuKey } from '@/components/shell/MenuKey';
 import type { ModuleProps } from '@/components/shell/RouteParams';
 import { Card } from '@/components/ui/Card';
 import { Key } from '@/components/ui/Key';
-import { GAP } from '@/components/ui/theme';
-import { HEIGHT_FIELDS, MODE_LABELS } from '@/domain/choices';
+import { GAP, targets } from '@/components/ui/theme';
+import { type Mode, MODE_LABELS } from '@/domain/choices';
 import { setAllInitialHeights, setInitialHeight } from '@/domain/edits';
-import { heightForm } from '@/domain/forms';
+import { heightField } from '@/domain/forms';
 import { moduleName } from '@/domain/modules';
-import type { Edit } from '@/domain/schemas';
 import { useAppDispatch } from '@/hooks/store';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useEditor } from '@/hooks/useEditor';
-import { saveEdit } from '@/redux/editThunks';
+import { saveEdit } from '@/redux/saveThunks';
 
+import { AfterFirstPaint } from './AfterFirstPaint';
 import { HeightEditor } from './HeightEditor';
 import { ModuleFacts } from './ModuleFacts';
+import { Neighbours } from './Neighbours';
 
 export function ModuleScreen({ config: { bar, modules }, module }: ModuleProps) {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
-  const { form, saveWith } = useEditor(heightForm(bar.mode), {
-    defaultValues: { heightMm: `${module[HEIGHT_FIELDS[bar.mode]]}` },
+  const editor = useEditor(bar.id, {
+    tire: heightField(bar, module, 'tire'),
+    knife: heightField(bar, module, 'knife'),
   });
 
-  async function store(heightMm: number, edit: Edit) {
-    const kept = await dispatch(saveEdit(bar.id, edit));
-    if (kept) form.reset({ heightMm: `${heightMm}` });
-  }
+  // The screen follows the bar's mode, unless that would hide a height that is not saved yet.
+  const [{ mode, barMode }, setShown] = useState({ mode: bar.mode, barMode: bar.mode });
+  const show = (shown: Mode) => setShown({ mode: shown, barMode: bar.mode });
+  if (barMode !== bar.mode) show(editor.hasChanges ? mode : bar.mode);
 
   // Saving stays here, since the next step is often the next module.
-  async function save({ heightMm }: { heightMm: number }) {
-    await store(heightMm, setInitialHeight(module.id, bar.mode, heightMm));
-    return false;
-  }
-
-  const copyToAll = form.handleSubmit(async ({ heightMm }) => {
-    const agreed = await confirm({
-      title: `Copy ${heightMm} mm to all ${modules.length} modules?`,
-      text: `This replaces and saves each module’s ${MODE_LABELS[bar.mode]} height. The other mode keeps its own.`,
-      confirmLabel: 'Copy',
-    });
-    if (agreed) await store(heightMm, setAllInitialHeights(bar.mode, heightMm));
-  });
-
-  function neighbourKey(offset: 1 | -1) {
-    const neighbour = modules[module.position - 1 + offset];
-    return (
-      <View style={styles.half}>
-        {neighbour && (
-          <Key
-            label={moduleName(neighbour)}
-            icon={offset > 0 ? 'chevron-right' : 'chevron-left'}
-            iconAfter={offset > 0}
-            onPress={() =>
-              router.replace({
-                pathname: '/module',
-                params: { barId: bar.id, moduleId: neighbour.id },
-              })
-            }
-          />
-        )}
-      </View>
+  const save = () =>
+    editor.submit(
+      ({ [mode]: heightMm }) =>
+        dispatch(saveEdit(bar.id, setInitialHeight(module.id, mode, heightMm))),
+      { staysOpen: true },
     );
-  }
+
+  const copyToAll = () =>
+    editor.submit(
+      async ({ [mode]: heightMm }) => {
+        const agreed = await confirm({
+          title: `Copy ${heightMm} mm to all ${modules.length} modules?`,
+          text: `This replaces and saves each module’s ${MODE_LABELS[mode]} height. The other mode keeps its own.`,
+          confirmLabel: 'Copy',
+        });
+        return agreed ? dispatch(saveEdit(bar.id, setAllInitialHeights(mode, heightMm))) : null;
+      },
+      {
+        staysOpen: true,
+        titleFor: (failed) => `Copied to ${modules.length - failed} of ${modules.length}`,
+      },
+    );
 
   return (
     <EditorScreen
@@ -79,25 +70,44 @@ export function ModuleScreen({ config: { bar, modules }, module }: ModuleProps) 
           <MenuKey />
         </>
       }
-      {...saveWith(save)}
+      editor={editor}
+      onSave={save}
     >
       <Card style={styles.card}>
-        <HeightEditor control={form.control} bar={bar} module={module} />
+        <HeightEditor key={mode} {...editor.input(mode)} mode={mode} module={module} />
+        {mode !== bar.mode && (
+          <Note
+            role="status"
+            tone="pending"
+            icon="information-outline"
+            title={`The bar is back in ${MODE_LABELS[bar.mode]} mode`}
+            text={`This is still the ${MODE_LABELS[mode]} height.`}
+          />
+        )}
+        {mode !== bar.mode && !editor.hasChanges && (
+          <Key label={`Show the ${MODE_LABELS[bar.mode]} height`} onPress={() => show(bar.mode)} />
+        )}
         {modules.length > 1 && (
-          <Key icon="content-copy" label="Copy to all modules" onPress={() => void copyToAll()} />
+          <View style={styles.copy}>
+            <AfterFirstPaint>
+              <Key icon="content-copy" label="Copy to all modules" onPress={copyToAll} />
+            </AfterFirstPaint>
+          </View>
         )}
       </Card>
-      <ModuleFacts barId={bar.id} module={module} />
-      <View style={styles.neighbours}>
-        {neighbourKey(-1)}
-        {neighbourKey(1)}
-      </View>
+      <AfterFirstPaint>
+        <ModuleFacts barId={bar.id} module={module} />
+        <Neighbours
+          barId={bar.id}
+          left={modules[module.position - 2]}
+          right={modules[module.position]}
+        />
+      </AfterFirstPaint>
     </EditorScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 10 },
-  neighbours: { flexDirection: 'row', gap: GAP },
-  half: { flex: 1 },
+  card: { gap: GAP },
+  copy: { minHeight: targets.glove },
 });

@@ -10,32 +10,20 @@ import { Pill } from '@/components/ui/Pill';
 import { LEVEL_LABELS, LEVELS, PROFILE_FIELDS, PURPOSES } from '@/domain/choices';
 import { DEFAULT_PROFILES } from '@/domain/defaults';
 import { changeProfiles } from '@/domain/edits';
-import { asTyped, profilesForm } from '@/domain/forms';
-import { LIMITS } from '@/domain/limits';
-import type { Profiles } from '@/domain/schemas';
+import { storedTexts } from '@/domain/formFields';
+import { profileFields, profilesFrom } from '@/domain/forms';
 import { useAppDispatch } from '@/hooks/store';
 import { useEditor } from '@/hooks/useEditor';
-import { usePendingKeys } from '@/hooks/usePending';
-import { saveEdit } from '@/redux/editThunks';
-
-const typedProfiles = ({ slow, normal, fast }: Profiles) => ({
-  slow: asTyped(slow),
-  normal: asTyped(normal),
-  fast: asTyped(fast),
-});
+import { saveEdit } from '@/redux/saveThunks';
 
 export function ResponsivenessScreen({ config: { bar, profiles } }: BarProps) {
   const dispatch = useAppDispatch();
-  const { form, fill, saveWith } = useEditor(profilesForm, {
-    defaultValues: typedProfiles(profiles),
-  });
-  const pending = usePendingKeys(bar.id, PROFILE_FIELDS);
+  const editor = useEditor(bar.id, profileFields(profiles, bar.responsiveness));
+  const save = () =>
+    editor.submit((values) => dispatch(saveEdit(bar.id, changeProfiles(profilesFrom(values)))));
+  const reset = () => editor.fill(storedTexts(profileFields(DEFAULT_PROFILES, bar.responsiveness)));
   return (
-    <EditorScreen
-      title="Responsiveness values"
-      subtitle={bar.name}
-      {...saveWith((values) => dispatch(saveEdit(bar.id, changeProfiles(values))))}
-    >
+    <EditorScreen title="Responsiveness values" subtitle={bar.name} editor={editor} onSave={save}>
       {LEVELS.map((level) => (
         <Card key={level}>
           <View style={styles.heading}>
@@ -44,24 +32,12 @@ export function ResponsivenessScreen({ config: { bar, profiles } }: BarProps) {
             </AppText>
             {level === bar.responsiveness && <Pill tone="go" label="Selected" />}
           </View>
-          {PROFILE_FIELDS.map((field) => (
-            <NumberField
-              key={field}
-              control={form.control}
-              name={`${level}.${field}`}
-              group={LEVEL_LABELS[level]}
-              limit={LIMITS[field]}
-              hint={PURPOSES[field]}
-              pending={level === bar.responsiveness && pending.includes(field)}
-            />
+          {PROFILE_FIELDS.map((name) => (
+            <NumberField key={name} {...editor.input(`${level}_${name}`)} hint={PURPOSES[name]} />
           ))}
         </Card>
       ))}
-      <Key
-        icon="restore"
-        label="Reset to defaults"
-        onPress={() => fill(typedProfiles(DEFAULT_PROFILES))}
-      />
+      <Key icon="restore" label="Reset to defaults" onPress={reset} />
     </EditorScreen>
   );
 }

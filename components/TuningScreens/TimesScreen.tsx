@@ -6,39 +6,27 @@ import { Key } from '@/components/ui/Key';
 import { PURPOSES, TIMING_FIELDS } from '@/domain/choices';
 import { DEFAULT_TIMINGS } from '@/domain/defaults';
 import { changeTimings } from '@/domain/edits';
-import { asTyped, timingsForm } from '@/domain/forms';
-import { LIMITS } from '@/domain/limits';
+import { storedTexts } from '@/domain/formFields';
+import { timingFields } from '@/domain/forms';
 import { useAppDispatch } from '@/hooks/store';
 import { useEditor } from '@/hooks/useEditor';
-import { usePendingKeys } from '@/hooks/usePending';
-import { saveEdit } from '@/redux/editThunks';
+import { saveEdit } from '@/redux/saveThunks';
 
 export function TimesScreen({ config: { bar, timings } }: BarProps) {
   const dispatch = useAppDispatch();
-  const { form, fill, saveWith } = useEditor(timingsForm, { defaultValues: asTyped(timings) });
-  const pending = usePendingKeys(bar.id, TIMING_FIELDS);
+  const editor = useEditor(bar.id, timingFields(timings));
+  const save = () => editor.submit((values) => dispatch(saveEdit(bar.id, changeTimings(values))));
   return (
-    <EditorScreen
-      title="Operating times"
-      subtitle={bar.name}
-      {...saveWith((values) => dispatch(saveEdit(bar.id, changeTimings(values))))}
-    >
+    <EditorScreen title="Operating times" subtitle={bar.name} editor={editor} onSave={save}>
       <Card>
         {TIMING_FIELDS.map((name) => (
-          <NumberField
-            key={name}
-            control={form.control}
-            name={name}
-            limit={LIMITS[name]}
-            hint={PURPOSES[name]}
-            pending={pending.includes(name)}
-          />
+          <NumberField key={name} {...editor.input(name)} hint={PURPOSES[name]} />
         ))}
       </Card>
       <Key
         icon="restore"
         label="Reset to defaults"
-        onPress={() => fill(asTyped(DEFAULT_TIMINGS))}
+        onPress={() => editor.fill(storedTexts(timingFields(DEFAULT_TIMINGS)))}
       />
     </EditorScreen>
   );

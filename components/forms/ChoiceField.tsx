@@ -1,26 +1,16 @@
-import {
-  type FieldPath,
-  type FieldValues,
-  useController,
-  type UseControllerProps,
-} from 'react-hook-form';
-
-import { Choice, type ChoiceOption } from '@/components/ui/Choice';
+import { Choice } from '@/components/ui/Choice';
 import { Field } from '@/components/ui/Field';
+import type { ChoiceFormField } from '@/domain/formFields';
+import type { EditorInput } from '@/hooks/useEditor';
 
-type Props = { label: string; hint?: string; pending?: boolean; options: ChoiceOption[] };
+import { useInput } from './useInput';
 
-export function ChoiceField<Typed extends FieldValues, Valid>({
-  label,
-  hint,
-  pending,
-  options,
-  ...controller
-}: Props & UseControllerProps<Typed, FieldPath<Typed>, Valid>) {
-  const { value, onChange } = useController(controller).field;
+export function ChoiceField(props: EditorInput<ChoiceFormField> & { hint?: string }) {
+  const { label, options } = props.field;
+  const { around, input } = useInput(props);
   return (
-    <Field label={label} hint={hint} pending={pending}>
-      <Choice label={label} options={options} value={value} onChange={onChange} />
+    <Field {...around} hint={props.hint}>
+      <Choice label={label} options={options} value={input.value} onChange={input.onChangeText} />
     </Field>
   );
 }

@@ -1,41 +1,24 @@
-import {
-  type FieldPath,
-  type FieldValues,
-  useController,
-  type UseControllerProps,
-} from 'react-hook-form';
 import { StyleSheet, TextInput } from 'react-native';
 
 import { Field, inputLook } from '@/components/ui/Field';
-import { useKeptInView } from '@/components/ui/Page';
 import { colors, targets } from '@/components/ui/theme';
+import type { FormField } from '@/domain/formFields';
+import type { EditorInput } from '@/hooks/useEditor';
 
-type Props = { label: string; placeholder: string };
+import { useInput } from './useInput';
 
-export function TextField<Typed extends FieldValues, Valid>({
-  label,
-  placeholder,
-  ...controller
-}: Props & UseControllerProps<Typed, FieldPath<Typed>, Valid>) {
-  const {
-    field: { ref, value, onChange, onBlur },
-    fieldState: { error },
-  } = useController(controller);
-  const [frame, onFocus] = useKeptInView();
+export function TextField(props: EditorInput<FormField> & { placeholder: string }) {
+  const { around, input } = useInput(props);
   return (
-    <Field ref={frame} label={label} error={error?.message}>
+    <Field {...around}>
       <TextInput
-        ref={ref}
-        aria-label={label}
-        placeholder={placeholder}
+        {...input}
+        aria-label={props.field.label}
+        placeholder={props.placeholder}
         placeholderTextColor={colors.placeholder}
         autoCorrect={false}
         returnKeyType="done"
-        value={value}
-        onChangeText={onChange}
-        onFocus={onFocus}
-        onBlur={onBlur}
-        style={[inputLook.box, inputLook.text, styles.input, error && inputLook.invalid]}
+        style={[inputLook.box, inputLook.text, styles.input, !!around.error && inputLook.invalid]}
       />
     </Field>
   );
