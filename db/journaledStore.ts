@@ -6,7 +6,8 @@ import { KEY_PREFIX } from './records';
 /** Tidying waits for a pause, so that a run of taps has storage to itself. */
 export const TIDY_AFTER_MS = 750;
 
-export type OnProgress = (fractionDone: number) => void;
+/** It is awaited, so that it can give the screen time to draw. */
+export type OnProgress = (fractionDone: number) => Promise<void>;
 
 /**
  * Changes several keys, all or nothing, in one write. That write puts the new values into the
@@ -97,7 +98,7 @@ export class JournaledStore {
     await this.commit(added.map(([key]) => [key, null]));
     for (const [index, [key, value]] of added.entries()) {
       await this.writer.write(key, value);
-      onProgress?.((index + 1) / added.length);
+      await onProgress?.((index + 1) / added.length);
     }
   }
 

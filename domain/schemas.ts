@@ -69,10 +69,10 @@ export const barSchema = z
     lastUsedAt: moment.nullable(),
     createdAt: moment,
   })
-  .refine(
-    (bar) => bar.tearHeightMm >= bar.cutHeightMm + FORK_GAP_MM,
-    `Tearing height must be at least ${FORK_GAP_MM} mm above cutting height`,
-  );
+  .refine((bar) => bar.tearHeightMm >= bar.cutHeightMm + FORK_GAP_MM, {
+    error: `Tearing height must be at least ${FORK_GAP_MM} mm above cutting height`,
+    path: ['tearHeightMm'],
+  });
 
 export const moduleSchema = z.object({
   id,
@@ -103,7 +103,7 @@ export const timingsSchemaOf = <Field extends z.ZodType<number>>(number: (limit:
     foldStepMs: number(LIMITS.foldStepMs),
   });
 
-const allDiffer = (values: unknown[]) => new Set(values).size === values.length;
+const ONE_PER_POSITION = 'Each position must have one module';
 
 /** Everything that is stored about one bar. Each property is one stored record. */
 export const barConfigSchema = z
@@ -117,22 +117,26 @@ export const barConfigSchema = z
     /** The keys of the settings that were edited, and that the bar has not confirmed since. */
     pending: z.array(z.string()),
   })
-  .refine(
-    ({ bar, modules }) =>
-      modules.length === bar.moduleCount &&
-      allDiffer(modules.map((module) => module.id)) &&
-      modules.every((module, index) => module.position === index + 1),
-    'Each position must have one module',
-  )
-  .refine(
-    ({ modules }) => allDiffer(modules.map((module) => module.address)),
-    'Two modules cannot share an address',
-  )
-  .refine(
-    ({ modules, assignments }) =>
-      Object.values(assignments).every((assigned) => modules.some((m) => m.id === assigned)),
-    'Each function needs a module',
-  );
+  .superRefine(({ bar, modules, assignments }, context) => {
+    const refuse = (message: string, ...path: (string | number)[]) =>
+      context.addIssue({ code: 'custom', message, path });
+
+    if (modules.length !== bar.moduleCount) refuse(ONE_PER_POSITION, 'bar', 'moduleCount');
+    const [ids, addresses] = [new Set<string>(), new Set<number>()];
+    modules.forEach((module, index) => {
+      if (module.position !== index + 1 || ids.has(module.id)) {
+        refuse(ONE_PER_POSITION, 'modules', index, 'position');
+      }
+      if (addresses.has(module.address)) {
+        refuse('Two modules cannot share an address', 'modules', index, 'address');
+      }
+      ids.add(module.id);
+      addresses.add(module.address);
+    });
+    for (const name of BAR_FUNCTIONS) {
+      if (!ids.has(assignments[name])) refuse('Each function needs a module', 'assignments', name);
+    }
+  });
 
 export type BarConfig = z.infer<typeof barConfigSchema>;
 export type Bar = BarConfig['bar'];

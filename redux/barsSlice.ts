@@ -46,6 +46,10 @@ export const barsSlice = createSlice({
     barChanged: replaceConfig,
     // ACKs come in bursts, so the screen takes their flags in batches.
     flagsChanged: { prepare: prepareAutoBatched<BarConfig>(), reducer: replaceConfig },
+    barsAdded(state, { payload }: PayloadAction<{ configs: BarConfig[]; replacing: string[] }>) {
+      for (const config of payload.configs) state.configs[config.bar.id] = config;
+      state.damaged = state.damaged.filter(({ id }) => !payload.replacing.includes(id));
+    },
     barRemoved(state, { payload: barId }: PayloadAction<string>) {
       delete state.configs[barId];
       state.damaged = state.damaged.filter(({ id }) => id !== barId);
@@ -53,5 +57,12 @@ export const barsSlice = createSlice({
   },
 });
 
-export const { barsLoaded, barsUnreadable, writeEnded, barChanged, flagsChanged, barRemoved } =
-  barsSlice.actions;
+export const {
+  barsLoaded,
+  barsUnreadable,
+  writeEnded,
+  barChanged,
+  flagsChanged,
+  barsAdded,
+  barRemoved,
+} = barsSlice.actions;

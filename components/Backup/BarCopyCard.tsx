@@ -1,0 +1,42 @@
+import { RowCard } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Row';
+import { useAppDispatch } from '@/hooks/store';
+import { duplicateBar, saveBackup } from '@/redux/copyThunks';
+
+type Props = {
+  barId: string;
+  /** Runs first, to deal with unsaved changes. Resolves with whether to go on. */
+  beforeCopy(): Promise<boolean>;
+  onDuplicated(copyId: string): void;
+};
+
+/** The Bar editor's two ways to copy its bar. Both copy what is saved. */
+export function BarCopyCard({ barId, beforeCopy, onDuplicated }: Props) {
+  const dispatch = useAppDispatch();
+
+  async function duplicate() {
+    const copyId = (await beforeCopy()) && (await dispatch(duplicateBar(barId)));
+    if (copyId) onDuplicated(copyId);
+  }
+
+  async function backUp() {
+    if (await beforeCopy()) await dispatch(saveBackup(barId));
+  }
+
+  return (
+    <RowCard>
+      <Row
+        badge="content-copy"
+        title="Duplicate"
+        details={['A new bar with everything but the pairing']}
+        onPress={duplicate}
+      />
+      <Row
+        badge="tray-arrow-up"
+        title="Save backup"
+        details={['This bar as a file to keep or send']}
+        onPress={backUp}
+      />
+    </RowCard>
+  );
+}
