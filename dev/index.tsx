@@ -19,6 +19,7 @@ import { FrameViewer } from './FrameViewer';
 import { Workbench } from './panel/Workbench';
 import { browserFiles } from './phone/browserFiles';
 import { ignoreInterruptedPlay } from './phone/ignoreInterruptedPlay';
+import { PhoneSection } from './phone/PhoneSection';
 import { SimulatedBackground } from './phone/simulatedBackground';
 import { separateStorage } from './separateStorage';
 
@@ -40,6 +41,10 @@ registerRootComponent(
     screen: createScreen(),
     background,
     HtmlViewer: inBrowser ? FrameViewer : SealedWebView,
-    Surround: ({ children }: PropsWithChildren) => <Workbench link={link}>{children}</Workbench>,
+    Surround: ({ children }: PropsWithChildren) => (
+      <Workbench link={link} phoneSection={<PhoneSection background={background} />}>
+        {children}
+      </Workbench>
+    ),
   }),
 );

@@ -2,9 +2,12 @@ import { WATCH_MS } from '@/domain/watchTimings';
 import { type Clock, Timer } from '@/link/clock';
 import type { Sounder } from '@/phone/services';
 
+import { selectAlarmSounding, selectCueCount } from './notices';
+import type { RootState } from './types';
+
 /** Makes the sounds that the alerts call for. */
 export class AlertSounds {
-  private alarmWanted = false;
+  private cuesPlayed = 0;
   /** Runs for as long as the alarm sounds. */
   private readonly renewal: Timer;
   private readonly test: Timer;
@@ -12,9 +15,18 @@ export class AlertSounds {
   constructor(
     private readonly sounder: Sounder,
     clock: Clock,
+    private readonly getState: () => RootState,
   ) {
     this.renewal = new Timer(clock);
     this.test = new Timer(clock);
+  }
+
+  review(): void {
+    this.startOrStopAlarm();
+    const cues = selectCueCount(this.getState());
+    // A cue's vibration would replace the alarm's.
+    if (cues > this.cuesPlayed && !this.renewal.running) this.sounder.playCue();
+    this.cuesPlayed = cues;
   }
 
   testAlarm(): void {
@@ -23,7 +35,7 @@ export class AlertSounds {
   }
 
   private startOrStopAlarm(): void {
-    const wanted = this.alarmWanted || this.test.running;
+    const wanted = selectAlarmSounding(this.getState()) || this.test.running;
     if (wanted === this.renewal.running) return;
     if (wanted) return this.renewAlarm();
     this.renewal.stop();

@@ -1,41 +1,86 @@
-import { configureStore } from '@reduxjs/toolkit';
+import { configureStore, type Middleware } from '@reduxjs/toolkit';
 
 import { BarDatabase } from '@/db/barDatabase';
 import { BarSession } from '@/link/barSession';
-import { Timer } from '@/link/clock';
+import { CatchUpClock } from '@/link/clock';
 
+import { announceAlerts } from './alertAnnouncer';
 import { AlertSounds } from './alertSounds';
+import { BackgroundWatch } from './backgroundWatch';
 import { BarWriter } from './barWriter';
-import { followRadio } from './connectThunks';
+import { appLeftScreen, appReturned, followRadio } from './connectThunks';
 import { restoreStored } from './editThunks';
+import { ReportBatches } from './reportBatches';
 import { handleSessionEvent } from './sessionEvents';
-import { type AppThunk, rootReducer, type Services, type ThunkTools } from './types';
+import {
+  type AppDispatch,
+  rootReducer,
+  type RootState,
+  type Services,
+  type ThunkTools,
+} from './types';
 
-/** What the bar reports is drawn in batches. Gestures and alerts are drawn at once. */
-const REPORTS_DRAWN_EVERY_MS = 100;
+/** Returns a function that runs `task` once the present code has finished, however often it is called. */
+function onceAfterwards(task: () => void): () => void {
+  let queued = false;
+  return () => {
+    if (queued) return;
+    queued = true;
+    // A promise, since timers can be frozen off the screen.
+    void Promise.resolve().then(() => {
+      queued = false;
+      task();
+    });
+  };
+}
 
 export function createAppStore(services: Services) {
-  const { link, radio, storage, clock } = services;
-  const run = (thunk: AppThunk): void => store.dispatch(thunk);
-  const database = new BarDatabase(storage);
-  const session = new BarSession(link, clock, (event) => run(handleSessionEvent(event)));
+  const { link, radio, storage, sounder, screen } = services;
+  const clock = new CatchUpClock(services.clock);
+  const dispatch: AppDispatch = (action: Parameters<AppDispatch>[0]) => store.dispatch(action);
+  const getState = (): RootState => store.getState();
+
+  const database = new BarDatabase(storage, clock);
+  const session = new BarSession(link, clock, (event) => dispatch(handleSessionEvent(event)));
+  const sounds = new AlertSounds(sounder, clock, getState);
+  const watch = new BackgroundWatch({ ...services, clock, session, dispatch, getState });
+  const batches = new ReportBatches(getState);
   const extraArgument: ThunkTools = {
     ...services,
+    clock,
     database,
     session,
-    writer: new BarWriter(database, session, (barIds) => run(restoreStored(barIds))),
-    sounds: new AlertSounds(services.sounder, clock),
-    missingModules: { gathering: new Timer(clock), lastAlertAt: new Map() },
+    writer: new BarWriter(database, session, (barIds) => dispatch(restoreStored(barIds))),
+    sounds,
+    watch,
   };
+
+  // These cannot subscribe to the store, which tells its subscribers nothing off the screen.
+  const review = onceAfterwards(() => [sounds, watch, batches].forEach((each) => each.review()));
+  const reviewAfterActions: Middleware = () => (next) => (action) => {
+    review();
+    return next(action);
+  };
+
   const store = configureStore({
     reducer: rootReducer,
     // The two checks walk the whole state on every STAT, which makes a development build lag.
     middleware: (defaults) =>
-      defaults({ thunk: { extraArgument }, immutableCheck: false, serializableCheck: false }),
+      defaults({
+        thunk: { extraArgument },
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(announceAlerts(extraArgument), reviewAfterActions),
     enhancers: (defaults) =>
-      defaults({ autoBatch: { type: 'timer', timeout: REPORTS_DRAWN_EVERY_MS } }),
+      defaults({ autoBatch: { type: 'callback', queueNotification: batches.queue } }),
   });
-  radio.onChange((status) => run(followRadio(status)));
+
+  radio.onChange((status) => dispatch(followRadio(status)));
+  screen.onChange((onScreen) => void dispatch(onScreen ? appReturned() : appLeftScreen()));
+  // After the frames, so that an ACK that has just come is counted before its deadline is.
+  const runDueTimers = onceAfterwards(clock.runDue);
+  link.onFrame(runDueTimers);
+  sounder.onProgress(runDueTimers);
   return store;
 }
 

@@ -9,12 +9,14 @@ import type { BarDatabase } from '@/db/barDatabase';
 import type { KeyValueStore } from '@/db/keyValueStore';
 import type { BarLink } from '@/link/barLink';
 import type { BarSession } from '@/link/barSession';
-import type { Clock, Timer } from '@/link/clock';
+import type { Clock } from '@/link/clock';
 import type { Radio } from '@/link/radio';
 import type { PhoneServices } from '@/phone/services';
+import type { ShowToast } from '@/utils/toastQueue';
 
 import type { AlertSounds } from './alertSounds';
 import { alertsSlice } from './alertsSlice';
+import type { BackgroundWatch } from './backgroundWatch';
 import { barsSlice } from './barsSlice';
 import type { BarWriter } from './barWriter';
 import { liveSlice } from './liveSlice';
@@ -37,7 +39,7 @@ export type Services = PhoneServices & {
   radio: Radio;
   storage: KeyValueStore;
   clock: Clock;
-  feedback: { toast(tone: 'info' | 'alarm', text: string): void; vibrateAlarm(): void };
+  feedback: { toast: ShowToast };
 };
 
 export type ThunkTools = Services & {
@@ -45,8 +47,7 @@ export type ThunkTools = Services & {
   session: BarSession;
   writer: BarWriter;
   sounds: AlertSounds;
-  /** Keeps missing modules from flooding the operator with toasts. */
-  missingModules: { gathering: Timer; lastAlertAt: Map<number, number> };
+  watch: BackgroundWatch;
 };
 
 export type RootState = ReturnType<typeof rootReducer>;

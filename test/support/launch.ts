@@ -3,6 +3,7 @@ import { SimulatedBar } from '@/dev/bar/simulatedBar';
 import { SimulatedLink } from '@/dev/bar/simulatedLink';
 import { createSimulatedRadio } from '@/dev/bar/simulatedRadio';
 import type { BarConfig } from '@/domain/schemas';
+import type { Clock } from '@/link/clock';
 import { loadBars } from '@/redux/barThunks';
 import { createAppStore } from '@/redux/store';
 
@@ -17,8 +18,12 @@ export async function storageWith(...configs: BarConfig[]) {
   return new MemoryStorage(storage.values);
 }
 
-/** Opens the real store on what is stored. */
-export async function launch(storage: MemoryStorage, addresses: number[] = []) {
+/** Opens the real store on what is stored. `appClock` can give the app a clock unlike the bar's. */
+export async function launch(
+  storage: MemoryStorage,
+  addresses: number[] = [],
+  appClock = (clock: Clock) => clock,
+) {
   const clock = new FakeClock();
   const bar = new SimulatedBar(clock, addresses);
   const link = new SimulatedLink(clock, bar);
@@ -29,7 +34,7 @@ export async function launch(storage: MemoryStorage, addresses: number[] = []) {
     link,
     radio: createSimulatedRadio(bar),
     storage,
-    clock,
+    clock: appClock(clock),
     feedback,
   });
   await store.dispatch(loadBars());

@@ -1,0 +1,305 @@
+// The real store and link, with the phone's services stood in.
+import { NO_FAULTS } from '@/dev/bar/faults';
+import { WATCH_MS } from '@/domain/watchTimings';
+import { silence } from '@/redux/alertThunks';
+import { disconnect } from '@/redux/connectThunks';
+import { enableModule, moveWings, switchOff, switchOn } from '@/redux/controlThunks';
+import { testAlarm, windowOpened } from '@/redux/phoneThunks';
+
+import { awayRig, phoneRig, runningPhoneRig } from './phoneRig';
+
+const STOPPED_WATCHING = 'Tasselhand has stopped watching the bar';
+
+describe('background work', () => {
+  test('is held from the tap on Power until the ACK of Power off', async () => {
+    const rig = await phoneRig();
+    expect([rig.held(), rig.title(), rig.screen.awake]).toEqual([false, undefined, true]);
+    await rig.act(switchOn(), 1);
+    expect([rig.held(), rig.title()]).toEqual([true, 'Starting North bar…']);
+    await rig.wait(3000);
+    expect([rig.title(), rig.buttons()]).toEqual(['North bar is running', ['switchOff']]);
+    await rig.act(switchOff(), 1);
+    expect([rig.held(), rig.title()]).toEqual([true, 'Stopping North bar…']);
+    await rig.wait(500);
+    expect([rig.held(), rig.title(), rig.background.scheduled]).toEqual([false, undefined, null]);
+  });
+
+  test('ends with Disconnect, which also lets the screen sleep', async () => {
+    const rig = await runningPhoneRig();
+    await rig.act(disconnect());
+    expect([rig.held(), rig.title(), rig.screen.awake]).toEqual([false, undefined, false]);
+  });
+
+  test('covers a driver who leaves before the phone has answered', async () => {
+    const rig = await phoneRig();
+    const start = rig.background.start.bind(rig.background);
+    rig.background.start = (notification) =>
+      new Promise((resolve) => rig.clock.after(4000, () => resolve(start(notification))));
+    await rig.act(switchOn(), 3000);
+    await rig.leave(30_000);
+    expect([rig.bar.powered, rig.title(), rig.sounds()]).toEqual([
+      true,
+      'North bar is running',
+      [],
+    ]);
+  });
+
+  test('is not asked for with the bar off, and leaving then ends the PINGs in silence', async () => {
+    const rig = await phoneRig();
+    await rig.leave();
+    expect([await rig.pingsIn(30_000), rig.held(), rig.sounds()]).toEqual([0, false, []]);
+  });
+});
+
+describe.each([
+  ['running', false],
+  ['frozen', true],
+])('off the screen, with timers %s', (_timers, frozen) => {
+  test('a healthy bar runs on in silence, and returning disturbs nothing', async () => {
+    const rig = await awayRig({ frozen });
+    for (let second = 0; second < 60; second += 1) {
+      await rig.wait(1000);
+      expect(rig.background.scheduled.dueAt - rig.clock.now()).toBeGreaterThan(6000);
+    }
+    expect(await rig.pingsIn(60_000)).toBeGreaterThanOrEqual(25);
+    await rig.comeBack();
+    expect([rig.bar.powered, rig.title(), rig.sounds(), rig.commands]).toEqual([
+      true,
+      'North bar is running',
+      [],
+      [],
+    ]);
+  });
+
+  test('a missing module rings and becomes the notification, until it is back', async () => {
+    const rig = await awayRig({ frozen });
+    rig.bar.setFaults({ silentAddresses: [2] });
+    await rig.wait(4000);
+    expect([rig.sounder.alarming, rig.background.state.notification]).toMatchObject([
+      true,
+      { title: 'North bar: Module 2 is missing', rings: true, buttons: ['switchOff', 'silence'] },
+    ]);
+    rig.bar.setFaults(NO_FAULTS);
+    await rig.wait(1500);
+    expect([rig.sounder.alarming, rig.title()]).toEqual([false, 'North bar is running']);
+  });
+
+  test('a radio blip leaves the bar off, and rings until Silence releases everything', async () => {
+    const rig = await awayRig({ frozen });
+    rig.link.drop();
+    await rig.wait(60_000);
+    expect([rig.bar.powered, rig.sounder.alarming, rig.held()]).toEqual([false, true, true]);
+    expect(rig.commands.filter((command) => /PWR|FOLD/.test(command))).toEqual(['SET;PWR;ALL;0']);
+    await rig.press('silence');
+    expect([rig.sounder.alarming, rig.held(), rig.title(), await rig.pingsIn(30_000)]).toEqual([
+      false,
+      false,
+      'North bar is off',
+      0,
+    ]);
+  });
+
+  test('Switch off says off only after the ACK, and rings while there is none', async () => {
+    const rig = await awayRig({ frozen });
+    rig.bar.setFaults({ ignoreCommands: true });
+    await rig.press('switchOff', 1000);
+    expect([rig.title(), rig.held()]).toEqual(['Stopping North bar…', true]);
+    await rig.wait(5000);
+    expect([rig.sounder.alarming, rig.buttons()]).toEqual([true, ['switchOff', 'silence']]);
+    expect(rig.titles).not.toContain('North bar is off');
+    rig.bar.setFaults(NO_FAULTS);
+    await rig.press('switchOff');
+    expect([rig.bar.powered, rig.title(), rig.held(), rig.sounder.alarming]).toEqual([
+      false,
+      'North bar is off',
+      false,
+      false,
+    ]);
+    await rig.comeBack();
+    expect(rig.title()).toBeUndefined();
+  });
+
+  test('Lost rings, goes on reconnecting, and never switches on again', async () => {
+    const rig = await awayRig({ frozen });
+    rig.bar.setFaults({ outOfRange: true });
+    await rig.wait(30_000);
+    expect([rig.title(), rig.buttons()]).toEqual(['North bar: Link lost', ['silence']]);
+    expect(rig.background.scheduled.dueAt).toBeGreaterThan(rig.clock.now());
+    rig.bar.setFaults(NO_FAULTS);
+    await rig.wait(20_000);
+    expect([rig.linkStatus(), rig.bar.powered, rig.sounder.alarming]).toEqual([
+      'connected',
+      false,
+      true,
+    ]);
+  });
+
+  test('an unanswered Lost gives up after ten minutes, and opening the app tries again', async () => {
+    const rig = await awayRig({ frozen });
+    rig.bar.setFaults({ outOfRange: true });
+    await rig.wait(10 * 60_000 - 1000);
+    expect([rig.sounder.alarming, rig.held()]).toEqual([true, true]);
+    await rig.wait(10_000);
+    expect([rig.sounder.alarming, rig.held(), rig.background.state.notification]).toMatchObject([
+      false,
+      false,
+      { title: STOPPED_WATCHING, rings: false },
+    ]);
+    const connect = jest.spyOn(rig.link, 'connect');
+    await rig.wait(60_000);
+    expect(connect).not.toHaveBeenCalled();
+    await rig.comeBack();
+    expect([rig.linkStatus(), rig.held(), rig.screen.awake]).toEqual(['lost', true, true]);
+    expect(connect).toHaveBeenCalled();
+  });
+
+  test('swiping the app away switches off, and no PING outlives the notification', async () => {
+    const rig = await awayRig({ frozen });
+    rig.dispatch(windowOpened())();
+    await rig.wait(5000);
+    expect([rig.commands, rig.title(), rig.sounds()]).toEqual([
+      ['SET;PWR;ALL;0'],
+      'North bar is off',
+      ['cue'],
+    ]);
+    expect([rig.held(), rig.linkStatus(), await rig.pingsIn(30_000)]).toEqual([false, 'idle', 0]);
+  });
+
+  test('a swipe whose Power off is not answered still ends the PINGs, and says so', async () => {
+    const rig = await awayRig({ frozen });
+    rig.bar.setFaults({ ignoreCommands: true });
+    rig.dispatch(windowOpened())();
+    await rig.wait(5000);
+    expect(rig.background.state).toMatchObject({
+      held: false,
+      notification: { title: STOPPED_WATCHING, rings: true },
+    });
+    expect([await rig.pingsIn(30_000), rig.bar.powered, rig.sounder.alarming]).toEqual([
+      0,
+      false,
+      false,
+    ]);
+  });
+
+  test('a grant that is taken back rings at once and ends the PINGs, but not all night', async () => {
+    const rig = await awayRig({ frozen });
+    rig.background.setRefusing(true);
+    await rig.wait(0);
+    expect([rig.sounder.alarming, await rig.pingsIn(30_000)]).toEqual([true, 0]);
+    await rig.wait(WATCH_MS.giveUpAfter);
+    expect(rig.sounder.alarming).toBe(false);
+  });
+});
+
+describe('a phone that refuses background work', () => {
+  test('rings as soon as a running bar is left, and is asked again on return', async () => {
+    const rig = await runningPhoneRig({ refusing: true });
+    expect([rig.bar.powered, rig.sounds()]).toEqual([true, []]);
+    await rig.leave(0);
+    expect([rig.sounder.alarming, rig.linkStatus(), await rig.pingsIn(2000)]).toEqual([
+      true,
+      'checking',
+      0,
+    ]);
+    rig.background.setRefusing(false);
+    await rig.comeBack();
+    expect([rig.sounder.alarming, rig.title()]).toEqual([false, 'North bar is running']);
+  });
+
+  test('rings each time that the bar is left', async () => {
+    const rig = await runningPhoneRig({ refusing: true });
+    for (let time = 0; time < 3; time += 1) {
+      await rig.leave(500);
+      await rig.comeBack();
+    }
+    expect(rig.sounds()).toEqual(['alarm', 'alarm', 'alarm']);
+  });
+
+  test('makes no sound once the bar is off', async () => {
+    const rig = await runningPhoneRig({ refusing: true });
+    await rig.act(switchOff());
+    await rig.leave(60_000);
+    expect(rig.sounds()).toEqual([]);
+  });
+});
+
+test.each([
+  ['before', (mount, resume) => [resume, mount]],
+  ['after', (mount, resume) => [mount, resume]],
+])('a recreated window that is active %s it mounts keeps the bar running', async (_when, order) => {
+  const rig = await runningPhoneRig();
+  const closeWindow = rig.dispatch(windowOpened());
+  await rig.leave(100);
+  closeWindow();
+  rig.screen.awake = false;
+  const mount = () => rig.act(windowOpened(), 3000);
+  for (const step of order(mount, () => rig.comeBack(3000))) await step();
+  expect([await rig.pingsIn(20_000), rig.commands, rig.screen.awake]).toEqual([10, [], true]);
+});
+
+test('a phone left lit while Lost goes quiet and may sleep, and wakes when the bar is back', async () => {
+  const rig = await runningPhoneRig();
+  rig.bar.setFaults({ outOfRange: true });
+  await rig.wait(WATCH_MS.giveUpAfter + 10_000);
+  expect([rig.linkStatus(), rig.sounder.alarming, rig.screen.awake, rig.held()]).toEqual([
+    'lost',
+    false,
+    false,
+    false,
+  ]);
+  rig.bar.setFaults(NO_FAULTS);
+  await rig.wait(20_000);
+  await rig.act(switchOn(), 3000);
+  expect([rig.screen.awake, rig.title()]).toEqual([true, 'North bar is running']);
+});
+
+describe('sound', () => {
+  test('Test alarm plays for six seconds, and ends no real alarm', async () => {
+    const rig = await runningPhoneRig();
+    await rig.act(testAlarm(), 5999);
+    expect(rig.sounder.alarming).toBe(true);
+    await rig.wait(1);
+    expect(rig.sounder.alarming).toBe(false);
+
+    rig.bar.setFaults({ silentAddresses: [1] });
+    await rig.act(testAlarm(), 10_000);
+    expect(rig.sounder.alarming).toBe(true);
+    await rig.act(silence(), 0);
+    expect([rig.sounder.alarming, rig.title()]).toEqual([false, 'North bar: Module 1 is missing']);
+  });
+
+  test('an alarm that the system pauses is started again', async () => {
+    const rig = await runningPhoneRig();
+    rig.bar.setFaults({ withholdFoldReport: true });
+    await rig.act(moveWings('unfold'), 31_000);
+    rig.sounder.alarming = false;
+    await rig.wait(2000);
+    expect(rig.sounds()).toEqual(['alarm', 'alarm']);
+  });
+
+  test('a fault with the bar off gets one cue, and no background work', async () => {
+    const rig = await phoneRig();
+    rig.bar.setFaults({ nakReason: 'jammed' });
+    await rig.act(enableModule('north-m1', false), 10_000);
+    expect([rig.sounds(), rig.held()]).toEqual([['cue'], false]);
+  });
+});
+
+test('what the bar reports is not drawn off the screen, and is drawn on return', async () => {
+  const rig = await awayRig();
+  const realPause = () => new Promise((resolve) => setTimeout(resolve, 120));
+  await realPause();
+  const draw = jest.fn();
+  rig.store.subscribe(draw);
+  rig.link.frames.emit('STAT;1;1;555');
+  await realPause();
+  expect([rig.store.getState().live.modules[1], draw.mock.calls]).toEqual([
+    { presence: 'present', heightMm: 555 },
+    [],
+  ]);
+  await rig.comeBack(0);
+  draw.mockClear();
+  rig.link.frames.emit('STAT;1;1;560');
+  await realPause();
+  expect(draw).toHaveBeenCalledTimes(1);
+});
