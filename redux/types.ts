@@ -19,6 +19,7 @@ import { alertsSlice } from './alertsSlice';
 import type { BackgroundWatch } from './backgroundWatch';
 import { barsSlice } from './barsSlice';
 import type { BarWriter } from './barWriter';
+import { importSlice } from './importSlice';
 import { liveSlice } from './liveSlice';
 import { phoneSlice } from './phoneSlice';
 import { radioSlice } from './radioSlice';
@@ -30,6 +31,7 @@ export const rootReducer = combineSlices(
   alertsSlice,
   radioSlice,
   setupSlice,
+  importSlice,
   phoneSlice,
 );
 
