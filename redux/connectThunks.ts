@@ -1,6 +1,7 @@
 import { failureOf } from '@/link/barLink';
 import type { RadioStatus, SystemSetting } from '@/link/radio';
 
+import { silence } from './alertThunks';
 import { type Device, liveChanged } from './liveSlice';
 import { deviceFound, radioChanged, scanCleared, scanEnded, scanStarted } from './radioSlice';
 import { selectLinkedBarId } from './selectors';
@@ -44,11 +45,14 @@ export const scanForBars =
 /** Aborting cancels the attempt, but keeps a link on which the bar has answered. */
 export const connectBar =
   (barId: string, device: Device, signal: AbortSignal): AppThunk<Promise<void>> =>
-  async (dispatch, getState, { session, database }) => {
+  async (dispatch, getState, { session, database, background }) => {
     if (selectLinkedBarId(getState()) === barId) return;
     session.close();
     dispatch(liveChanged({ barId, device, unlisted: [] }));
     if (!(await dispatch(requestRadio())) || signal.aborted) return;
+    // Its prompt covers the app, so it must be over before Power can be tapped.
+    await background.askPermission();
+    if (signal.aborted) return;
     const stored = database.read(barId);
     if (!('bar' in stored)) return;
     session.open(stored, device.id);
@@ -60,8 +64,10 @@ export const connectBar =
 
 export const reconnect =
   (): AppThunk =>
-  (_dispatch, _getState, { session }) =>
+  (dispatch, _getState, { session }) => {
+    dispatch(silence());
     void session.tryNow();
+  };
 
 export const disconnect =
   (): AppThunk =>
@@ -70,13 +76,13 @@ export const disconnect =
 
 export const appLeftScreen =
   (): AppThunk =>
-  (_dispatch, _getState, { session }) =>
-    session.leaveScreen();
+  (_dispatch, _getState, { watch }) =>
+    watch.leaveScreen();
 
 export const appReturned =
   (): AppThunk<Promise<void>> =>
-  async (dispatch, getState, { session, radio }) => {
-    session.returnToScreen();
+  async (dispatch, getState, { watch, radio }) => {
+    watch.returnToScreen();
     // The permission may have been changed in the system's settings, which reports nothing.
     if (getState().radio.status !== null) dispatch(followRadio(await radio.check()));
   };
