@@ -89,13 +89,13 @@ export const storedTexts = (fields: FormFields): Texts =>
 export const changedNames = (fields: FormFields, texts: Texts): string[] =>
   Object.entries(fields).flatMap(([name, field]) => (field.differs(texts[name] ?? '') ? name : []));
 
-/** Judges only what was changed, so that a stored value never stands in the way of a save. */
+/** Judges only what is changed or empty, so that a stored value never stands in the way of a save. */
 export function readForm<Fields extends FormFields>(fields: Fields, texts: Texts) {
   const values: Record<string, unknown> = {};
   const problems: Record<string, string> = {};
   for (const [name, field] of Object.entries(fields)) {
     const text = texts[name] ?? '';
-    const reading = field.differs(text) ? field.read(text) : { value: field.stored };
+    const reading = text === '' || field.differs(text) ? field.read(text) : { value: field.stored };
     if ('problem' in reading) problems[name] = reading.problem;
     else values[name] = reading.value;
   }

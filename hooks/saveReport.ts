@@ -8,14 +8,17 @@ export type SaveAttempt = {
   fields: FormFields;
   texts: Texts;
   result: SaveResult;
+  /** The fields that were typed in while the save was under way. */
+  typedMeanwhile: string[];
   /** For a save that counts in something other than fields. */
   titleFor?(setbackCount: number): string;
 };
 
-export type SaveSummary = { tone: 'alarm' | 'pending'; title: string; text: string };
-export type SaveReport = { summary: SaveSummary | null; failures: Record<string, string> };
+type EditorNow = { fields: FormFields; texts: Texts; pendingKeys: string[] };
 
-const NOTHING_TO_REPORT: SaveReport = { summary: null, failures: {} };
+export type SaveSummary = { tone: 'alarm' | 'pending'; title: string; text: string };
+type SaveReport = { summary: SaveSummary | null; failures: Record<string, string> };
+
 const MOST_NAMED = 2;
 
 const UNSAVED_BECAUSE = {
@@ -50,15 +53,24 @@ function countedTitle(attempt: SaveAttempt): string {
   return saved === 0 ? 'Nothing was saved' : `Saved ${saved} of ${changed} changes`;
 }
 
+function reminderToSave({ typedMeanwhile }: SaveAttempt, now: EditorNow): SaveSummary | null {
+  const labels = changedNames(now.fields, now.texts)
+    .filter((name) => typedMeanwhile.includes(name))
+    .flatMap((name) => now.fields[name]?.label ?? []);
+  if (labels.length === 0) return null;
+  return {
+    tone: 'pending',
+    title: 'Changed during the save',
+    text: `Not saved yet: ${listOf(labels, MOST_NAMED)}.`,
+  };
+}
+
 /**
  * What is still true of the latest save. A setback is over once its field holds other text, or once
  * the bar has taken the value after all.
  */
-export function reportSave(
-  attempt: SaveAttempt | null,
-  now: { fields: FormFields; texts: Texts; pendingKeys: string[] },
-): SaveReport {
-  if (!attempt) return NOTHING_TO_REPORT;
+export function reportSave(attempt: SaveAttempt | null, now: EditorNow): SaveReport {
+  if (!attempt) return { summary: null, failures: {} };
   const { result } = attempt;
   if (!result.saved) {
     const text = UNSAVED_BECAUSE[result.cause];
@@ -83,7 +95,7 @@ export function reportSave(
       ? `Saved on this phone, but ${causeOf(setback)}.`
       : `Not saved: ${causeOf(setback)}. The saved value is ${field.storedInWords}.`;
   }
-  if (standing.length === 0) return NOTHING_TO_REPORT;
+  if (standing.length === 0) return { summary: reminderToSave(attempt, now), failures };
 
   const lost = standing.filter(({ kept }) => !kept);
   const lacking = standing.filter(({ kept }) => kept);

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { shallowEqual } from 'react-redux';
 
 import {
   changedNames,
@@ -53,15 +52,19 @@ export function useEditor<Fields extends FormFields>(barId: string, latestFields
     setAttempt(null);
     const result = await save(readForm(fields, submitted).values);
     const heldBack = guard.takeHeldBack();
-    const whole = result?.saved && result.setbacks.length === 0;
-    const done = whole && shallowEqual(form.getValues(), submitted);
-    if (done && (heldBack || !staysOpen) && guard.leave(heldBack)) return;
+    const whole = result !== null && result.saved && result.setbacks.length === 0;
+    const typedMeanwhile = Object.keys(fields).filter(
+      (name) => form.getValues(name) !== submitted[name],
+    );
+    const done = whole && typedMeanwhile.length === 0;
+    if (done && (heldBack || !staysOpen) && guard.leave(heldBack)) return true;
 
-    const ended = result && { fields, texts: submitted, result, titleFor };
+    const ended = result && { fields, texts: submitted, result, typedMeanwhile, titleFor };
     keepTyped(changedNames(fields, submitted));
     if (ended && savedNames(ended).length > 0) setOthersSaved(true);
     setAttempt(ended ?? attempt);
     setFieldsBeforeSave(null);
+    return done;
   }
 
   return {
@@ -84,9 +87,12 @@ export function useEditor<Fields extends FormFields>(barId: string, latestFields
       for (const [name, text] of Object.entries(change))
         form.setValue(name, text, { shouldValidate: true });
     },
-    /** Checks what is typed, saves it, and closes the editor if nothing is left to see. */
-    submit(save: Save<Fields>, options: SaveOptions = {}) {
-      if (!saving) void form.handleSubmit((typed) => run({ ...typed }, save, options))();
+    /** Checks what is typed and saves it. If all of it is saved, it closes and resolves with true. */
+    async submit(save: Save<Fields>, options: SaveOptions = {}): Promise<boolean> {
+      if (saving) return false;
+      let done = false;
+      await form.handleSubmit(async (typed) => (done = await run({ ...typed }, save, options)))();
+      return done;
     },
     /** Leaves without asking. */
     close: () => void guard.leave(),

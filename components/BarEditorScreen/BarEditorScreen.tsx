@@ -1,5 +1,7 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 
+import { BarCopyCard } from '@/components/Backup/BarCopyCard';
 import { BarPreview } from '@/components/BarDrawing/BarPreview';
 import { ChoiceField } from '@/components/forms/ChoiceField';
 import { EditorScreen } from '@/components/forms/EditorScreen';
@@ -22,7 +24,7 @@ import { selectConfigs } from '@/redux/selectors';
 import { pairingLabel } from '@/utils/words';
 
 import { PairKey } from './PairKey';
-import { deleteQuestion, resizeQuestion } from './questions';
+import { deleteQuestion, resizeQuestion, SAVE_BEFORE_COPY } from './questions';
 
 const NEW_BAR: BarDetails = { ...DEFAULT_BAR, name: '', deviceId: null, deviceName: null };
 
@@ -40,16 +42,19 @@ export function BarEditorScreen({ config: given }: Partial<BarProps>) {
   const editor = useEditor(barId, fields);
   const shown = { ...stored, ...readForm(fields, editor.texts).values };
 
-  const save = () =>
-    editor.submit(async (details) => {
-      if (!config) return dispatch(addBar(details, barId));
-      const resized = details.moduleCount !== stored.moduleCount;
-      const pairedAnew = details.deviceId !== stored.deviceId;
-      if (resized && !(await confirm(resizeQuestion(config, details.moduleCount)))) return null;
-      const action = resized ? 'change its modules' : 'pair another device';
-      if ((resized || pairedAnew) && !(await powerOffFirst(barId, action))) return null;
-      return dispatch(saveBarDetails(barId, details));
-    });
+  async function save(details: BarDetails) {
+    if (!config) return dispatch(addBar(details, barId));
+    const resized = details.moduleCount !== stored.moduleCount;
+    const pairedAnew = details.deviceId !== stored.deviceId;
+    if (resized && !(await confirm(resizeQuestion(config, details.moduleCount)))) return null;
+    const action = resized ? 'change its modules' : 'pair another device';
+    if ((resized || pairedAnew) && !(await powerOffFirst(barId, action))) return null;
+    return dispatch(saveBarDetails(barId, details));
+  }
+
+  const saveBeforeCopy = async () =>
+    !editor.hasChanges ||
+    ((await confirm(SAVE_BEFORE_COPY)) && editor.submit(save, { staysOpen: true }));
 
   async function remove() {
     if (!config || !(await confirm(deleteQuestion(config)))) return;
@@ -73,7 +78,7 @@ export function BarEditorScreen({ config: given }: Partial<BarProps>) {
         )
       }
       editor={editor}
-      onSave={save}
+      onSave={() => editor.submit(save)}
     >
       <Card>
         <TextField {...editor.input('name')} placeholder="For example, North bar" />
@@ -89,6 +94,15 @@ export function BarEditorScreen({ config: given }: Partial<BarProps>) {
           />
         </Row>
       </Card>
+      {given && (
+        <BarCopyCard
+          barId={barId}
+          beforeCopy={saveBeforeCopy}
+          onDuplicated={(copyId) =>
+            router.replace({ pathname: '/edit-bar', params: { barId: copyId } })
+          }
+        />
+      )}
     </EditorScreen>
   );
 }

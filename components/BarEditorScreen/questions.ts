@@ -1,9 +1,15 @@
-// What is asked before a bar or its modules go. Each question names what goes.
+// What the Bar editor asks. A question about removing something names what goes.
 import { FUNCTION_LABELS } from '@/domain/choices';
 import { functionsOf } from '@/domain/modules';
 import type { BarConfig, BarModule } from '@/domain/schemas';
 import type { Question } from '@/hooks/useConfirm';
 import { countOf, listOf } from '@/utils/words';
+
+export const SAVE_BEFORE_COPY: Question = {
+  title: 'Save your changes first?',
+  text: 'A backup or a duplicate holds only what is saved.',
+  confirmLabel: 'Save and go on',
+};
 
 export const deleteQuestion = ({ bar }: BarConfig): Question => ({
   title: `Delete ${bar.name}?`,

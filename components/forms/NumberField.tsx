@@ -18,7 +18,7 @@ export function NumberField({ hint, stepper, ...props }: Props) {
       {...input}
       label={label}
       unit={limit.unit}
-      look={stepper ? 'readout' : 'well'}
+      look={stepper ? 'readout' : undefined}
       pending={props.pending && !props.unsaved}
       invalid={around.error !== undefined}
     />

@@ -1,7 +1,5 @@
-import { StyleSheet, TextInput } from 'react-native';
-
-import { Field, inputLook } from '@/components/ui/Field';
-import { colors, targets } from '@/components/ui/theme';
+import { Field } from '@/components/ui/Field';
+import { TextBox } from '@/components/ui/TextBox';
 import type { FormField } from '@/domain/formFields';
 import type { EditorInput } from '@/hooks/useEditor';
 
@@ -11,17 +9,12 @@ export function TextField(props: EditorInput<FormField> & { placeholder: string 
   const { around, input } = useInput(props);
   return (
     <Field {...around}>
-      <TextInput
+      <TextBox
         {...input}
-        aria-label={props.field.label}
+        label={props.field.label}
         placeholder={props.placeholder}
-        placeholderTextColor={colors.placeholder}
-        autoCorrect={false}
-        returnKeyType="done"
-        style={[inputLook.box, inputLook.text, styles.input, !!around.error && inputLook.invalid]}
+        invalid={around.error !== undefined}
       />
     </Field>
   );
 }
-
-const styles = StyleSheet.create({ input: { minHeight: targets.glove } });

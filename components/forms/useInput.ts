@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useController } from 'react-hook-form';
 
-import { useKeptInView } from '@/components/ui/Page';
+import { useKeptInView } from '@/components/ui/keepInView';
 import type { FormField } from '@/domain/formFields';
 import type { EditorInput } from '@/hooks/useEditor';
 
