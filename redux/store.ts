@@ -3,6 +3,7 @@ import { configureStore, type Middleware } from '@reduxjs/toolkit';
 import { BarDatabase } from '@/db/barDatabase';
 import { BarSession } from '@/link/barSession';
 import { CatchUpClock } from '@/link/clock';
+import { LinkRecorder } from '@/linkCheck/recorder';
 
 import { announceAlerts } from './alertAnnouncer';
 import { AlertSounds } from './alertSounds';
@@ -35,8 +36,9 @@ function onceAfterwards(task: () => void): () => void {
 }
 
 export function createAppStore(services: Services) {
-  const { link, radio, storage, sounder, screen } = services;
+  const { radio, storage, sounder, screen } = services;
   const clock = new CatchUpClock(services.clock);
+  const link = new LinkRecorder(services.link, clock);
   const dispatch: AppDispatch = (action: Parameters<AppDispatch>[0]) => store.dispatch(action);
   const getState = (): RootState => store.getState();
 
@@ -48,6 +50,7 @@ export function createAppStore(services: Services) {
   const extraArgument: ThunkTools = {
     ...services,
     clock,
+    link,
     database,
     session,
     writer: new BarWriter(database, session, (barIds) => dispatch(restoreStored(barIds))),

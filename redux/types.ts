@@ -11,6 +11,7 @@ import type { BarLink } from '@/link/barLink';
 import type { BarSession } from '@/link/barSession';
 import type { Clock } from '@/link/clock';
 import type { Radio } from '@/link/radio';
+import type { LinkRecorder } from '@/linkCheck/recorder';
 import type { PhoneServices } from '@/phone/services';
 import type { ShowToast } from '@/utils/toastQueue';
 
@@ -45,6 +46,7 @@ export type Services = PhoneServices & {
 };
 
 export type ThunkTools = Services & {
+  link: LinkRecorder;
   database: BarDatabase;
   session: BarSession;
   writer: BarWriter;
