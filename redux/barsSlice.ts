@@ -5,6 +5,8 @@ import type { BarConfig } from '@/domain/schemas';
 
 export type { DamagedBar };
 
+export const damagedBarName = ({ name }: DamagedBar): string => name ?? 'Unnamed bar';
+
 type BarsState = {
   phase: 'loading' | 'ready' | 'unreadable';
   /** Runs ahead of storage by the edits that are being saved. */

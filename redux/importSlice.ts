@@ -10,7 +10,7 @@ export type ImportStep =
   | { name: 'reading' | 'adding'; barsDone: number; barCount: number }
   | { name: 'added'; barCount: number }
   | { name: 'refused'; title: string; text: string }
-  | { name: 'choosing'; backup: Backup; choice: ImportChoice; addingFailed: boolean };
+  | { name: 'choosing'; backup: Backup; choice: ImportChoice };
 
 type ImportState = {
   /** Counts the files picked, so that a slow read can tell that another has taken its place. */

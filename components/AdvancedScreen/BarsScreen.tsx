@@ -1,3 +1,4 @@
+import { BackupCard } from '@/components/Backup/BackupCard';
 import { BarList } from '@/components/BarListScreen/BarList';
 import type { BarProps } from '@/components/shell/RouteParams';
 import { Screen } from '@/components/shell/Screen';
@@ -10,7 +11,7 @@ import { countOf, pairingLabel } from '@/utils/words';
 export function BarsScreen() {
   return (
     <Screen title="Bars" subtitle="Choose one to edit">
-      <BarList card={EditableBar} />
+      <BarList card={EditableBar} header={<BackupCard />} />
     </Screen>
   );
 }
@@ -21,7 +22,7 @@ function EditableBar({ config: { bar } }: BarProps) {
     `Folding: ${FOLDING_LABELS[bar.foldingType]}`,
   ];
   return (
-    <Card flush>
+    <Card unpadded>
       <Row
         badge="pencil-outline"
         title={bar.name}

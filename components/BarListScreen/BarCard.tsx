@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LinkBadge } from '@/components/shell/LinkBadge';
@@ -15,10 +14,12 @@ import { formatLastUsed } from '@/utils/dates';
 import { open } from '@/utils/navigation';
 import { countOf, pairingLabel } from '@/utils/words';
 
+import { BarOutline } from './BarOutline';
+
 export function BarCard({ config: { bar, pending } }: BarProps) {
   const linked = useAppSelector((state) => selectLinkedBarId(state) === bar.id);
   return (
-    <Card flush>
+    <Card unpadded>
       <Touch
         onPress={() => open(linked ? '/control' : '/connect', { barId: bar.id })}
         style={styles.card}
@@ -30,12 +31,12 @@ export function BarCard({ config: { bar, pending } }: BarProps) {
           {linked ? (
             <LinkBadge barId={bar.id} />
           ) : (
-            <AppText variant="caption" color={colors.soft}>
+            <AppText variant="caption" color={colors.onSurfaceVariant}>
               {bar.lastUsedAt ? formatLastUsed(bar.lastUsedAt) : 'Never used'}
             </AppText>
           )}
         </View>
-        <Outline moduleCount={bar.moduleCount} />
+        <BarOutline moduleCount={bar.moduleCount} />
         <View style={styles.line}>
           <View style={[styles.line, styles.facts]}>
             <AppText variant="row">{countOf(bar.moduleCount, 'module')}</AppText>
@@ -43,9 +44,9 @@ export function BarCard({ config: { bar, pending } }: BarProps) {
               <Icon
                 name={bar.deviceId ? 'bluetooth' : 'bluetooth-off'}
                 size={18}
-                color={colors.soft}
+                color={colors.onSurfaceVariant}
               />
-              <AppText color={colors.soft} numberOfLines={1} style={styles.shrink}>
+              <AppText color={colors.onSurfaceVariant} numberOfLines={1} style={styles.shrink}>
                 {pairingLabel(bar)}
               </AppText>
             </View>
@@ -58,21 +59,6 @@ export function BarCard({ config: { bar, pending } }: BarProps) {
   );
 }
 
-const Outline = memo(function Outline({ moduleCount }: { moduleCount: number }) {
-  return (
-    <View aria-hidden>
-      <View style={styles.beam} />
-      <View style={styles.modules}>
-        {Array.from({ length: moduleCount }, (_, index) => (
-          <View key={index} style={styles.rod}>
-            <View style={styles.tool} />
-          </View>
-        ))}
-      </View>
-    </View>
-  );
-});
-
 const styles = StyleSheet.create({
   card: { paddingHorizontal: PADDING, paddingVertical: 10, gap: GAP, borderRadius: radii.card },
   line: { flexDirection: 'row', alignItems: 'center', columnGap: GAP },
@@ -81,14 +67,4 @@ const styles = StyleSheet.create({
   device: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 2 },
   grow: { flex: 1, minWidth: 0 },
   shrink: { flexShrink: 1 },
-  beam: { height: 5, borderRadius: radii.round, backgroundColor: colors.ink },
-  modules: { flexDirection: 'row', justifyContent: 'space-around' },
-  rod: {
-    width: 2,
-    height: 22,
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    backgroundColor: colors.go,
-  },
-  tool: { width: 10, height: 10, borderRadius: radii.round, backgroundColor: colors.leaf },
 });

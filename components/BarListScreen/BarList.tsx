@@ -1,12 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import { useIsFocused } from 'expo-router';
-import { type ComponentType, useCallback } from 'react';
+import { type ComponentType, type ReactElement, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
 import type { BarProps } from '@/components/shell/RouteParams';
 import { Page } from '@/components/ui/Page';
-import { colors, GAP, PADDING, readableColumn, shadows, targets } from '@/components/ui/theme';
+import { GAP, PADDING, radii, readableColumn, shadows, targets } from '@/components/ui/theme';
 import { VersionLabel } from '@/components/ui/VersionLabel';
 import { useAppSelector } from '@/hooks/store';
 import type { DamagedBar } from '@/redux/barsSlice';
@@ -18,7 +18,7 @@ import { AddBarKey, NoBarYet } from './NoBarYet';
 /** A sound bar is listed by its id, so that an edit redraws its card and not the list. */
 type Entry = string | DamagedBar;
 
-type Props = { card: ComponentType<BarProps> };
+type Props = { card: ComponentType<BarProps>; header?: ReactElement };
 
 const idOf = (entry: Entry) => (typeof entry === 'string' ? entry : entry.id);
 
@@ -32,7 +32,7 @@ function SoundBar({ barId, card: BarCard }: Props & { barId: string }) {
   return config && <BarCard config={config} />;
 }
 
-export function BarList({ card }: Props) {
+export function BarList({ card, header }: Props) {
   const barIds = useAppSelector(selectBarIds, shallowEqual);
   const damaged = useAppSelector(({ bars }) => bars.damaged);
   const entries = [...barIds, ...damaged];
@@ -48,38 +48,56 @@ export function BarList({ card }: Props) {
     ),
     [card],
   );
+  if (entries.length === 0) return <NoBarYetPage />;
   return (
     <>
-      <View style={styles.version}>
-        <VersionLabel />
+      <FlashList
+        data={entries}
+        keyExtractor={idOf}
+        renderItem={renderEntry}
+        ListHeaderComponent={header && <View style={styles.entry}>{header}</View>}
+        ListFooterComponent={VersionLabel}
+        ListFooterComponentStyle={styles.footer}
+        contentContainerStyle={styles.list}
+      />
+      <View style={styles.floating}>
+        <AddBarKey />
       </View>
-      {entries.length === 0 ? (
-        <Page centered>
-          <NoBarYet />
-        </Page>
-      ) : (
-        <FlashList
-          data={entries}
-          keyExtractor={idOf}
-          renderItem={renderEntry}
-          contentContainerStyle={styles.list}
-        />
-      )}
-      {entries.length > 0 && <AddBarKey style={styles.floating} />}
     </>
   );
 }
 
+function NoBarYetPage() {
+  return (
+    <Page>
+      <View style={styles.middle}>
+        <NoBarYet />
+      </View>
+      <View style={styles.version}>
+        <VersionLabel />
+      </View>
+    </Page>
+  );
+}
+
 const styles = StyleSheet.create({
-  list: { paddingBottom: targets.glove + 2 * PADDING },
+  list: { flexGrow: 1 },
   entry: { ...readableColumn, padding: GAP, paddingBottom: 0 },
-  version: { position: 'absolute', left: PADDING, bottom: PADDING },
+  // It follows the last card, and is tall enough for that card to scroll clear of Add bar.
+  footer: {
+    flexGrow: 1,
+    minHeight: targets.glove + 2 * PADDING,
+    padding: PADDING,
+    alignItems: 'flex-start',
+    justifyContent: 'flex-end',
+  },
+  middle: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 12 },
+  version: { alignSelf: 'flex-start', margin: PADDING - GAP },
   floating: {
     position: 'absolute',
     right: PADDING,
     bottom: PADDING,
-    paddingHorizontal: 18,
-    borderColor: colors.card,
+    borderRadius: radii.button,
     boxShadow: shadows.floating,
   },
 });

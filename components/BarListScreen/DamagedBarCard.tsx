@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { ImportButton } from '@/components/Backup/ImportButton';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Key } from '@/components/ui/Key';
@@ -7,12 +8,12 @@ import { Pill } from '@/components/ui/Pill';
 import { colors, GAP } from '@/components/ui/theme';
 import { useAppDispatch } from '@/hooks/store';
 import { useConfirm } from '@/hooks/useConfirm';
-import type { DamagedBar } from '@/redux/barsSlice';
+import { type DamagedBar, damagedBarName } from '@/redux/barsSlice';
 import { deleteBar } from '@/redux/barThunks';
 
 const CAUSES: Record<DamagedBar['cause'], string> = {
   unreadable:
-    'Its saved settings cannot be read, so it cannot connect. Delete it and add it again.',
+    'Its saved settings cannot be read, so it cannot connect. Replace it from a backup, or delete it and add it again.',
   newerFormat:
     'A newer version of Tasselhand saved it, so it cannot connect. Update the app to use it.',
 };
@@ -20,7 +21,7 @@ const CAUSES: Record<DamagedBar['cause'], string> = {
 export function DamagedBarCard({ bar }: { bar: DamagedBar }) {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
-  const name = bar.name ?? 'Unnamed bar';
+  const name = damagedBarName(bar);
 
   async function remove() {
     const text = 'All that is saved for it will be deleted from this phone. This cannot be undone.';
@@ -37,7 +38,8 @@ export function DamagedBarCard({ bar }: { bar: DamagedBar }) {
         </AppText>
         <Pill tone="alarm" icon="alert" label="Damaged" />
       </View>
-      <AppText color={colors.soft}>{CAUSES[bar.cause]}</AppText>
+      <AppText color={colors.onSurfaceVariant}>{CAUSES[bar.cause]}</AppText>
+      <ImportButton label="Replace from backup" mendingId={bar.id} />
       <Key icon="trash-can-outline" label="Delete bar" onPress={remove} />
     </Card>
   );

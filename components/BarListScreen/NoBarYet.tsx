@@ -1,3 +1,4 @@
+import { ImportButton } from '@/components/Backup/ImportButton';
 import { BarPreview } from '@/components/BarDrawing/BarPreview';
 import { Key, type KeyProps } from '@/components/ui/Key';
 import { Message } from '@/components/ui/Message';
@@ -15,6 +16,7 @@ export function NoBarYet() {
       text="Add your detasseling bar, then pair it over Bluetooth."
     >
       <AddBarKey tone="primary" />
+      <ImportButton />
     </Message>
   );
 }

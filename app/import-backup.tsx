@@ -1,0 +1,5 @@
+import { ImportScreen } from '@/components/Backup/ImportScreen';
+
+export default function ImportBackupRoute() {
+  return <ImportScreen />;
+}
