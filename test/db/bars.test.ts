@@ -3,7 +3,7 @@ import { changeBar, changeTimings, setInitialHeight } from '@/domain/edits';
 import { addBar, deleteBar, loadBars, saveBarDetails } from '@/redux/barThunks';
 import { connectBar } from '@/redux/connectThunks';
 import { moveWings } from '@/redux/controlThunks';
-import { saveEdit } from '@/redux/editThunks';
+import { saveEdit } from '@/redux/saveThunks';
 import { selectPending } from '@/redux/selectors';
 
 import { MemoryStorage } from '../support/memoryStorage';
@@ -63,7 +63,9 @@ test.each([
   const storage = await storageWith(north, south);
   const app = await launch(storage);
   storage.failWrites();
-  expect(await app.dispatch(change)).toBe(false);
+  const result = await app.dispatch(change);
+  await app.clock.advance();
+  expect(result.saved ?? result).toBe(false);
   expect(app.toasts).toEqual([expect.stringContaining(error)]);
   expect(app.bars().configs).toEqual({ north, south });
 });
@@ -152,7 +154,7 @@ test.each([
       ['north', false],
       ['south', true],
     ] as const) {
-      expect(await app.dispatch(saveBarDetails(barId, details))).toBe(works);
+      expect((await app.dispatch(saveBarDetails(barId, details))).saved).toBe(works);
       await app.dispatch(connectBar(barId, SIMULATED_DEVICE, new AbortController().signal));
       await app.clock.advance(2000);
       expect(app.link.traffic.length > 0).toBe(works);

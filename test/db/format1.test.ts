@@ -100,3 +100,19 @@ test('the first save after an unfinished change undoes that change, and keeps th
     west: { ...west, timings: { ...west.timings, foldStepMs: 900 } },
   });
 });
+
+test('a bar whose deletion was unfinished is whole after a kill at any write of its next save', async () => {
+  const journal = JSON.stringify({ format: 1, data: Object.entries(finished) });
+  const foldSteps: number[] = [];
+  for (let killedAt = 1; killedAt <= 14; killedAt++) {
+    const storage = holding({ 'tasselhand:journal': journal });
+    const app = await launch(storage);
+    storage.beforeWrite = () => storage.writes >= killedAt && new Promise(() => {});
+    void app.dispatch(editBar('west', changeTimings({ foldStepMs: 900 })));
+    await app.clock.advance(1000);
+    const { configs } = (await launch(new MemoryStorage(storage.values))).bars();
+    expect(configs).toEqual({ west: { ...west, timings: expect.anything() } });
+    foldSteps.push(configs.west.timings.foldStepMs);
+  }
+  expect(foldSteps.join(' ')).toMatch(/^(10000 )+(900 ?)+$/);
+});

@@ -5,7 +5,7 @@ import { changeAssignments } from '@/domain/edits';
 import { removeModule } from '@/domain/modules';
 import type { BarConfig, BarModule } from '@/domain/schemas';
 import { saveBarDetails, saveModule } from '@/redux/barThunks';
-import { saveEdit } from '@/redux/editThunks';
+import { saveEdit } from '@/redux/saveThunks';
 
 import { barWith, readStored, upTo } from '../support/rig';
 import { launch, storageWith } from '../support/launch';
@@ -50,7 +50,7 @@ test('any edits leave positions 1..n, unique addresses and a module for every fu
         const before = app.bars().configs.north;
         const module = before.modules[index % before.modules.length];
         const [thunk, accepted] = EDITS[name](before, module, n);
-        expect(await app.dispatch(thunk)).toBe(accepted);
+        expect((await app.dispatch(thunk)).saved).toBe(accepted);
 
         const after = app.bars().configs.north;
         const ids = after.modules.map(({ id }) => id);

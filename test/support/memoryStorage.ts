@@ -1,4 +1,5 @@
 import type { KeyValueStore } from '@/db/keyValueStore';
+import type { Clock } from '@/link/clock';
 
 export class MemoryStorage implements KeyValueStore {
   writes = 0;
@@ -30,6 +31,15 @@ export class MemoryStorage implements KeyValueStore {
     this.writes += 1;
     await this.beforeWrite(key);
     this.values.delete(key);
+  }
+
+  /** As on a phone: each write takes time, and waits for those before it. */
+  queueWrites(clock: Clock, nextWriteMs: () => number) {
+    let freeAt = 0;
+    this.beforeWrite = () => {
+      freeAt = Math.max(freeAt, clock.now()) + nextWriteMs();
+      return new Promise<void>((resolve) => clock.after(freeAt - clock.now(), resolve));
+    };
   }
 
   failWrites() {
