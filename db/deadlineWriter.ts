@@ -6,7 +6,10 @@ export const WRITE_DEADLINE_MS = 1500;
 /** The part of the app's clock that storage needs. `after` returns a function that cancels. */
 export type Timers = { after(ms: number, run: () => void): () => void };
 
+/** The write has not ended, and may yet land. */
 export class WriteTimeout extends Error {}
+/** The write is known not to have landed, as on a full phone. */
+export class WriteRefused extends Error {}
 
 /** Writes single keys. A write that hangs counts as failed, and is tracked until it ends. */
 export class DeadlineWriter {
@@ -24,13 +27,11 @@ export class DeadlineWriter {
     return this.busyKeys.has(key);
   }
 
-  /** Null removes the key. A write that rejects may still have landed. */
+  /** Null removes the key. */
   write(key: string, value: string | null): Promise<void> {
     return new Promise((resolve, reject) => {
       // Two writes to one key could land in either order.
       if (this.isBusy(key)) throw new WriteTimeout(key);
-      const writing =
-        value === null ? this.storage.removeItem(key) : this.storage.setItem(key, value);
       this.busyKeys.add(key);
 
       let isLate = false;
@@ -38,7 +39,7 @@ export class DeadlineWriter {
         isLate = true;
         reject(new WriteTimeout(key));
       });
-      writing
+      this.attempt(key, value)
         .finally(() => {
           cancelDeadline();
           this.busyKeys.delete(key);
@@ -46,5 +47,15 @@ export class DeadlineWriter {
         })
         .then(resolve, reject);
     });
+  }
+
+  /** A write that reports a failure may have landed all the same, so the key is read back. */
+  private async attempt(key: string, value: string | null): Promise<void> {
+    try {
+      await (value === null ? this.storage.removeItem(key) : this.storage.setItem(key, value));
+    } catch {
+      const [found] = await this.storage.multiGet([key]);
+      if (found?.[1] !== value) throw new WriteRefused(key);
+    }
   }
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { DeadlineWriter } from './deadlineWriter';
+import { type DeadlineWriter, WriteRefused } from './deadlineWriter';
 import { decodeRecord, encodeRecord, KEY_PREFIX } from './records';
 
 /** Null stands for a key that does not exist. */
@@ -18,18 +18,14 @@ export const isJournalKey = (key: string) => JOURNAL_KEY.test(key);
  * to a copy with a higher number. Only the highest copy counts, so the late write does no harm.
  */
 export class Journal {
+  /** Storage may hold the latest write or an earlier one. */
+  isInDoubt = false;
   /** The numbers of the copies that may be in storage, lowest first. */
   private copies: number[] = [];
   private isRemoving = false;
   private latestWrite = 0;
-  private latestSuccess = 0;
 
   constructor(private readonly writer: DeadlineWriter) {}
-
-  /** The latest write has not succeeded, so storage may hold it or an earlier one. */
-  get isInDoubt(): boolean {
-    return this.latestSuccess < this.latestWrite;
-  }
 
   /** Finds the journal among all that is stored, and returns the entries that are in force. */
   open(stored: ReadonlyMap<string, string | null>): Entry[] {
@@ -46,9 +42,18 @@ export class Journal {
   /** An empty journal is removed, unless an earlier write could still bring it back. */
   async write(entries: Entry[]): Promise<void> {
     const thisWrite = ++this.latestWrite;
-    if (entries.length === 0 && !this.copies.some((copy) => this.isBusy(copy))) await this.remove();
-    else await this.writer.write(keyOfCopy(this.claimCopy()), encodeRecord(entries));
-    this.latestSuccess = Math.max(this.latestSuccess, thisWrite);
+    const wasInDoubt = this.isInDoubt;
+    this.isInDoubt = true;
+    try {
+      const canRemove = entries.length === 0 && !this.copies.some((copy) => this.isBusy(copy));
+      if (canRemove) await this.remove();
+      else await this.writer.write(keyOfCopy(this.claimCopy()), encodeRecord(entries));
+      if (thisWrite === this.latestWrite) this.isInDoubt = false;
+    } catch (error) {
+      const changedNothing = error instanceof WriteRefused;
+      if (changedNothing && thisWrite === this.latestWrite) this.isInDoubt = wasInDoubt;
+      throw error;
+    }
   }
 
   private isBusy(copy: number): boolean {
