@@ -1,9 +1,12 @@
 export function recordedFeedback() {
   const feedback = {
     toasts: [] as string[],
-    vibrations: 0,
-    toast: (_tone, text: string) => void feedback.toasts.push(text),
-    vibrateAlarm: () => void (feedback.vibrations += 1),
+    /** The toasts whose cause has ended. */
+    ended: [] as string[],
+    toast(_tone, text: string, cause?) {
+      feedback.toasts.push(text);
+      cause?.ended.addEventListener('abort', () => feedback.ended.push(text));
+    },
   };
   return feedback;
 }
