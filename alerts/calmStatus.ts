@@ -35,15 +35,17 @@ function powerStateOf({ requested, confirmed }: PowerReport): keyof typeof POWER
   return requested === 'on' ? 'switchingOn' : 'switchingOff';
 }
 
+const withWings = (powerWord: string, foldState: FoldState) =>
+  `${powerWord} · ${FOLD_WORDS[foldState]}`;
+
+const moduleCounts = ({ listed, enabled, reporting }: CalmFacts['modules']) =>
+  `${enabled} of ${countOf(listed, 'module')} enabled, ${reporting === listed ? 'all' : reporting} reporting`;
+
 export function calmWords({ power, foldingType, foldState, modules }: CalmFacts): Words {
-  const { listed, enabled, reporting } = modules;
   const powerWord = POWER_WORDS[powerStateOf(power)];
   return {
-    title: foldingType === 'none' ? powerWord : `${powerWord} · ${FOLD_WORDS[foldState]}`,
-    advice:
-      foldingType === 'manual' && foldState !== 'unfolded'
-        ? BY_HAND
-        : `${enabled} of ${countOf(listed, 'module')} enabled, ${reporting === listed ? 'all' : reporting} reporting`,
+    title: foldingType === 'none' ? powerWord : withWings(powerWord, foldState),
+    advice: foldingType === 'manual' && foldState !== 'unfolded' ? BY_HAND : moduleCounts(modules),
   };
 }
 
@@ -57,14 +59,20 @@ export function calmMark({ power, foldingType, foldState }: CalmFacts): CalmMark
   return power.confirmed === 'unknown' || wingsUnknown ? 'unsure' : 'running';
 }
 
+const wholeTitles = (...foldStates: FoldState[]) =>
+  foldStates.flatMap((state) => Object.values(POWER_WORDS).map((word) => withWings(word, state)));
+
 /** The manual's entries for the words above, and for the link badge. */
-export const STATUS_EXPLANATIONS: Record<string, Explanation> = {
+export const STATUS_EXPLANATIONS: Record<
+  string,
+  Explanation & { titles: string[]; foundBy?: string[] }
+> = {
   connected: {
     titles: ['Connected'],
     meaning: 'The badge at the top of Control says that the bar answers the app’s checks.',
   },
   running: {
-    titles: [POWER_WORDS.on, '7 of 8 modules enabled, all reporting'],
+    titles: [POWER_WORDS.on, moduleCounts({ listed: 8, enabled: 7, reporting: 8 })],
     meaning:
       'The bar has confirmed Power on. The second line counts the modules that it has confirmed enabled, and those that report.',
   },
@@ -85,15 +93,18 @@ export const STATUS_EXPLANATIONS: Record<string, Explanation> = {
   },
   wings: {
     titles: [FOLD_WORDS.unfolded, FOLD_WORDS.folded],
+    foundBy: wholeTitles('unfolded', 'folded'),
     meaning: 'The bar has reported where its wings are.',
   },
   wingsMoving: {
     titles: [FOLD_WORDS.unfolding, FOLD_WORDS.folding],
+    foundBy: wholeTitles('unfolding', 'folding'),
     meaning: 'The bar has taken the command, and has not yet reported the end of the movement.',
     whatToDo: 'Watch the wings, and keep everyone clear.',
   },
   wingsUnknown: {
     titles: [FOLD_WORDS.unknown],
+    foundBy: wholeTitles('unknown'),
     meaning:
       'The bar has not reported its wings on this connection, or a movement was cut short. They may stand anywhere.',
     whatToDo:

@@ -26,14 +26,16 @@ export type Finding = Words & {
   modules?: BarModule[];
 };
 
-/** What the manual says under a title. The texts are HTML. */
+/** What the manual says. Alerts that share one share their entry. The texts are HTML. */
 export type Explanation = {
-  /** The first is the entry's heading. The others are further wordings that the app may show. */
-  titles: [string, ...string[]];
+  /** Its names outside the status row, such as on the link badge. */
+  alsoShownAs?: string[];
   meaning: string;
   whatToDo?: string;
   /** Follows "Ends when". */
   endsWhen?: string;
+  /** Needed only where alerts that sound differently share an entry. */
+  sound?: string;
 };
 
 export type Entry = {

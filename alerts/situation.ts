@@ -1,5 +1,12 @@
 import type { BarConfig, BarModule } from '@/domain/schemas';
-import type { LinkReport, PowerReport, SettingsReport } from '@/link/events';
+import {
+  type LinkReport,
+  NO_LINK,
+  NOTHING_CONFIRMED,
+  type PowerReport,
+  type SettingsReport,
+  UNKNOWN_POWER,
+} from '@/link/events';
 
 import type { FailedCommand } from './failedCommands';
 
@@ -23,4 +30,19 @@ export type Situation = {
   storageFailing: boolean;
   /** The app is off the screen, and the phone does not let it work there. */
   unwatched: boolean;
+};
+
+export const NOTHING_WRONG: Situation = {
+  config: undefined,
+  link: NO_LINK,
+  power: UNKNOWN_POWER,
+  settings: NOTHING_CONFIRMED,
+  missing: [],
+  neverHeard: [],
+  heard: [],
+  unlisted: [],
+  failedCommands: [],
+  foldTimedOut: false,
+  storageFailing: false,
+  unwatched: false,
 };

@@ -58,13 +58,13 @@ const failedSettings = (situation: Situation, chosen: (setting: AskedSetting) =>
     .filter(({ settings }) => settings.length > 0);
 
 const FAILED_COMMAND: Explanation = {
-  titles: [UNANSWERED, REFUSED],
   meaning: `The bar said no to your change, or did not answer it within
     ${duration(LINK_MS.giveUpAfter)}. The banner names the change, and the bar’s reason if it gave
     one. The control goes back to its last confirmed value. With no answer, the bar may have made
     the change all the same.`,
   whatToDo: 'Look at the bar, then try again. If it keeps refusing, pass its reason to the maker.',
   endsWhen: 'the same change succeeds, or you tap <b>Dismiss</b>.',
+  sound: 'the alarm for Power, and for a row of a running bar. Otherwise one short cue.',
 };
 
 export const powerOffRefused: Entry = {
@@ -81,7 +81,6 @@ export const powerOffRefused: Entry = {
         faults: faultsOf(command),
       })),
   manual: {
-    titles: ['Bar refused to switch off'],
     meaning: 'The bar got Power off and said no. The app keeps sending it.',
     whatToDo: `${OWN_STOP}. Keep everyone clear.`,
     endsWhen: 'the bar confirms that it is off, or you tap <b>Dismiss</b>.',
@@ -143,7 +142,6 @@ export const maleRowOn: Entry = {
     };
   },
   manual: {
-    titles: ['Male row 5 is not off', 'Male rows 5 and 10 are not off', '4 male rows are not off'],
     meaning:
       'The planting pattern puts this module over a male row, and the bar has not confirmed it off. Cutting a male row spoils the pollination.',
     whatToDo:
@@ -186,7 +184,6 @@ export const foldTimeout: Entry = {
       advice: 'Look at the wings before you drive on.',
     },
   manual: {
-    titles: ['Folding not confirmed'],
     meaning: `The bar did not report the end of a fold or unfold within
       ${duration(LINK_MS.foldReportWithin)}. The app does not know where the wings are.`,
     whatToDo:

@@ -6,7 +6,7 @@ import type { Entry } from '../entry';
 
 export const UNKNOWN_WORDS = 'The bar answers in words that the app does not know';
 
-const WHY_RECONNECTING_FAILS: Record<ConnectFailure, string> = {
+export const WHY_RECONNECTING_FAILS: Record<ConnectFailure, string> = {
   unreachable: 'It is out of range, has no power, or is linked to another phone.',
   noAnswer: 'Its radio connects, but its controller does not answer.',
   unknownWords: `${UNKNOWN_WORDS}.`,
@@ -36,7 +36,7 @@ export const linkLost: Entry = {
     };
   },
   manual: {
-    titles: ['Link lost'],
+    alsoShownAs: ['Lost'],
     meaning: `The bar has missed ${MISSED_PONGS} checks in a row, or the radio link did not come back.
       The badge says <b>Lost</b>, and the controls are locked. The banner says whether the bar may
       still be running, and why reconnecting fails.`,
@@ -60,7 +60,6 @@ export const barSilent: Entry = {
         : 'Check that its controller has power.',
     },
   manual: {
-    titles: ['The bar is silent'],
     meaning:
       'The radio is connected, but nothing at all comes from the bar. Its controller may hang, or be restarting.',
     whatToDo: 'Stop driving and look at the bar. Use the machine’s own stop if you need to.',
@@ -74,7 +73,7 @@ export const linkDropped: Entry = {
   tone: 'pending',
   find: ({ link, power }) => link.status === 'reconnecting' && !mayBeRunning(power) && DROPPED,
   manual: {
-    titles: [DROPPED.title, 'Reconnecting'],
+    alsoShownAs: ['Reconnecting'],
     meaning:
       'The radio link broke, and the app is connecting again. Every connection begins by switching the bar off.',
     whatToDo: 'If the bar was running, stop driving until you have switched it on again.',
@@ -89,7 +88,11 @@ export const droppedWhileRunning: Entry = {
   alarm: 'always',
   noToast: true,
   growsFrom: ['barSilent'],
-  find: ({ link, power }) => link.status === 'reconnecting' && mayBeRunning(power) && DROPPED,
+  find: ({ link, power }) =>
+    link.status === 'reconnecting'
+      ? mayBeRunning(power) && DROPPED
+      : link.status === 'connected' &&
+        power.wasOn && { ...DROPPED, advice: 'It is back, and the bar is being switched off' },
 };
 
 export const checkingLink: Entry = {
@@ -100,7 +103,7 @@ export const checkingLink: Entry = {
       advice: 'Controls return when the bar answers',
     },
   manual: {
-    titles: ['Checking the link…'],
+    alsoShownAs: ['Checking'],
     meaning:
       'The app did not watch the bar while it was off the screen, and now asks whether the bar is still there.',
     whatToDo: 'Wait a moment. You can still switch off.',

@@ -51,7 +51,6 @@ export const moduleMissing: Entry = {
           : 'Stop and check its cable, or disable it',
     })),
   manual: {
-    titles: ['Module 2 is missing', 'Modules 2 and 3 are missing', '8 modules are missing'],
     meaning: `An enabled module has been silent for ${duration(LINK_MS.moduleMissingAfter)}, or the
       bar reports it gone. The number is its position. A module that goes again within
       ${duration(ALERT_MS.flicker)} of its return sounds anew only if it stays away for
@@ -76,7 +75,6 @@ export const unknownWords: Entry = {
     );
   },
   manual: {
-    titles: [UNKNOWN_WORDS],
     meaning:
       'The bar sends lines, but the app cannot read them. The cables are not at fault: the controller speaks another protocol, or its radio is set to another speed.',
     whatToDo:
@@ -95,7 +93,6 @@ export const noModuleReported: Entry = {
       advice: 'The controller answers, but tells of no module. Open Link check.',
     })),
   manual: {
-    titles: ['No module has reported yet'],
     meaning:
       'The controller answers, but it has reported no module as present since you connected. The app cannot watch the rows.',
     whatToDo:
@@ -111,14 +108,13 @@ export const otherAddresses: Entry = {
   find: (situation) =>
     missingFor(situation, 'address', (modules) => ({
       title: 'The bar reports other addresses',
-      advice: `${missingTitle(modules)}. Heard instead: ${listOf(strangeAddresses(situation), 4)}. Open Modules in Advanced settings.`,
+      advice: `${missingTitle(modules)}. Heard instead: ${listOf(strangeAddresses(situation), 4)}. Tap Use the modules found in Advanced settings.`,
     })),
   manual: {
-    titles: ['The bar reports other addresses'],
     meaning:
       'Modules in your list have not reported, while the bar reports hardware addresses that are not in it. The list is probably wrong, and the cables fine.',
     whatToDo:
-      'Switch off. Open <b>Modules</b> in Advanced settings and tap <b>Use the modules found</b>, or correct the addresses one by one.',
+      'Switch off. In <b>Advanced settings</b>, tap <b>Use the modules found</b>, or correct each address under <b>Modules</b>.',
     endsWhen: 'every enabled module reports.',
   },
 };
@@ -133,7 +129,6 @@ export const unlistedSwitchedOff: Entry = {
       advice: `No module of this bar has address ${listOf(unlisted)}`,
     },
   manual: {
-    titles: ['Unlisted module switched off'],
     meaning:
       'The bar has a module at an address that is not in your list. The app disabled it, so that it does not work unseen.',
     whatToDo: 'If you need it, add it with that address under <b>Modules</b> in Advanced settings.',

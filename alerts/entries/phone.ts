@@ -11,7 +11,7 @@ export const notWatching: Entry = {
         'Keep Tasselhand on screen, or allow its notifications and background use in the phone’s settings.',
     },
   manual: {
-    titles: ['Not watching the bar', 'Tasselhand has stopped watching the bar'],
+    alsoShownAs: ['Tasselhand has stopped watching the bar'],
     meaning:
       'The app left the screen while the bar was running, and the phone does not let it work there. No further alert can reach you, and the bar may stop itself.',
     whatToDo:
@@ -29,7 +29,6 @@ export const couldNotSave: Entry = {
       advice: 'The phone’s storage may be full. Changes are not sent.',
     },
   manual: {
-    titles: ['Could not save'],
     meaning:
       'The phone could not store a change. The app sends only what it has stored, so switches and heights go back. Power and folding still work.',
     whatToDo: 'Free some storage on the phone, then make the change again.',

@@ -9,7 +9,6 @@ export const powerInDoubt: Entry = {
   noToast: true,
   find: ({ power }) => power.inDoubt && { title: 'The bar may be running', advice: OWN_STOP },
   manual: {
-    titles: ['The bar may be running'],
     meaning:
       'The bar did not confirm a power command. The app cannot tell whether it is on, and keeps trying to switch it off.',
     whatToDo: `${OWN_STOP}. Keep everyone clear.`,
@@ -28,7 +27,6 @@ export const wentQuiet: Entry = {
       advice: 'Check it: it may have restarted and stopped.',
     },
   manual: {
-    titles: ['The bar went quiet'],
     meaning: `A running bar sent nothing for a while, and then came back. Its controller may have
       restarted, as it can when the engine starts. Then it has stopped and forgotten its settings.`,
     whatToDo: `Look at the bar. <b>Switch on again</b> sends the settings and starts it. Check the
@@ -49,7 +47,6 @@ export const switchedOffByApp: Entry = {
       advice: 'Check the bar, then switch it on again',
     },
   manual: {
-    titles: ['Switched off after reconnecting'],
     meaning:
       'The link broke while the bar was on. When it came back, the app switched the bar off.',
     whatToDo:

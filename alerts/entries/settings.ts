@@ -57,7 +57,6 @@ export const syncing: Entry = {
   find: ({ settings }) =>
     settings.syncing && { title: 'Syncing…', advice: 'Sending this phone’s settings to the bar' },
   manual: {
-    titles: ['Syncing…'],
     meaning:
       'The app is giving the bar this phone’s settings, as it does on every connection. The controls wait, but you can still switch off.',
     endsWhen: 'every setting is confirmed or has failed.',
@@ -78,7 +77,6 @@ export const syncIncomplete: Entry = {
     };
   },
   manual: {
-    titles: ['Sync incomplete'],
     meaning: `The bar did not confirm some settings, so it may hold old values. The banner names
       them after “Not set”. After “Never answered” it names each kind of setting that the bar
       ignored altogether: its controller may not know that kind.`,
@@ -120,7 +118,6 @@ export const notConfirmed: Entry = {
       advice: `May differ on the bar: ${labelsOf(config, inDoubt)}`,
     },
   manual: {
-    titles: ['Not confirmed'],
     meaning: 'A change got no answer, so the bar may hold another value than the screen shows.',
     whatToDo: 'Tap <b>Resend</b> to give the bar the value on the screen.',
     endsWhen: 'the bar confirms that value.',

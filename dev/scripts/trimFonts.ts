@@ -35,7 +35,7 @@ async function trimFonts() {
   }
   copyFileSync(join(BARLOW, 'LICENSE_FONT'), join(ASSETS, 'fonts/OFL.txt'));
   const manual = { regular: await forManual('500Medium'), bold: await forManual('700Bold') };
-  writeFileSync(join(ASSETS, 'manual/fonts.json'), `${JSON.stringify(manual, null, 2)}\n`);
+  writeFileSync(join(__dirname, '../../manual/fonts.json'), `${JSON.stringify(manual, null, 2)}\n`);
 }
 
 void trimFonts();

@@ -1,7 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page, test } from '@playwright/test';
 
-import { manualHtml } from '@/assets/manual';
+import { manualHtml } from '@/manual';
 import { colors } from '@/components/ui/palette';
 import { LEVEL_LABELS, LEVELS, PROFILE_FIELDS, PURPOSES } from '@/domain/choices';
 import { DEFAULT_BAR, DEFAULT_MODULE, DEFAULT_PROFILES, DEFAULT_TIMINGS } from '@/domain/defaults';
