@@ -1,5 +1,5 @@
 // The manual learns the alerts' wordings by putting these situations to the catalogue.
-import { WHY_RECONNECTING_FAILS } from '@/alerts/entries/link';
+import { CONNECT_FAILURES, type ConnectFailure } from '@/alerts/connectFailures';
 import { type FailureReport, withFailure } from '@/alerts/failedCommands';
 import { NOTHING_WRONG, type Situation } from '@/alerts/situation';
 import { DEFAULT_BAR, newBarConfig } from '@/domain/defaults';
@@ -58,7 +58,7 @@ const failingSettings = (asked: Setting[]): Change[] => [
   ),
 ];
 
-const RECONNECT_FAILURES = Object.keys(WHY_RECONNECTING_FAILS) as Situation['link']['failure'][];
+const RECONNECT_FAILURES = Object.keys(CONNECT_FAILURES) as ConnectFailure[];
 
 const CHANGES: Change[] = [
   ...[null, ...RECONNECT_FAILURES].flatMap((failure) =>

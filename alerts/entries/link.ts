@@ -1,24 +1,9 @@
 import { LINK_MS, MISSED_PONGS } from '@/domain/linkTimings';
-import { type ConnectFailure, mayBeRunning } from '@/link/events';
+import { mayBeRunning } from '@/link/events';
 import { duration } from '@/utils/words';
 
+import { CONNECT_FAILURES } from '../connectFailures';
 import type { Entry } from '../entry';
-
-export const UNKNOWN_WORDS = 'The bar answers in words that the app does not know';
-
-export const WHY_RECONNECTING_FAILS: Record<ConnectFailure, string> = {
-  unreachable: 'It is out of range, has no power, or is linked to another phone.',
-  noAnswer: 'Its radio connects, but its controller does not answer.',
-  unknownWords: `${UNKNOWN_WORDS}.`,
-  incompatible: 'The device no longer offers a bar’s Bluetooth service.',
-  forgotten: 'This phone no longer knows the device. Pair it again.',
-  bluetoothOff: 'Bluetooth is off on this phone.',
-  denied: 'The app is not allowed to use Bluetooth.',
-  unsupported: 'This phone’s Bluetooth is not available.',
-  locationOff: 'Location is off on this phone.',
-  scanThrottled: 'The phone allows no more scans for now.',
-  cancelled: 'The last attempt was interrupted.',
-};
 
 export const linkLost: Entry = {
   kind: 'linkLost',
@@ -27,7 +12,7 @@ export const linkLost: Entry = {
   growsFrom: ['barSilent', 'droppedWhileRunning'],
   find({ link, power }) {
     if (link.status !== 'lost') return false;
-    const why = link.failure && WHY_RECONNECTING_FAILS[link.failure];
+    const why = link.failure && CONNECT_FAILURES[link.failure].cause;
     return {
       title: 'Link lost',
       advice: mayBeRunning(power)

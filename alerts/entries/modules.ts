@@ -2,10 +2,10 @@ import { LINK_MS } from '@/domain/linkTimings';
 import type { BarModule } from '@/domain/schemas';
 import { duration, listOf } from '@/utils/words';
 
+import { UNKNOWN_WORDS } from '../connectFailures';
 import { type Entry, type Finding, missingFaultId, type Words } from '../entry';
 import type { Situation } from '../situation';
 import { ALERT_MS } from '../timings';
-import { UNKNOWN_WORDS } from './link';
 
 const strangeAddresses = ({ config, heard }: Situation) =>
   heard.filter((each) => !config?.modules.some(({ address }) => address === each));

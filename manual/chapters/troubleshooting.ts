@@ -1,7 +1,14 @@
+import { CONNECT_FAILURES } from '@/alerts/connectFailures';
 import { FOLDING_LABELS } from '@/domain/choices';
 import { FORK_GAP_MM } from '@/domain/limits';
 
 import { type Chapter, topic } from '../markup';
+
+const EXPLAINED_ELSEWHERE = ['denied', 'bluetoothOff', 'locationOff', 'unknownWords'];
+
+const otherConnectFailures = Object.entries(CONNECT_FAILURES)
+  .filter(([failure]) => !EXPLAINED_ELSEWHERE.includes(failure))
+  .map(([, { title, advice }]) => topic(`“${title}”`, advice));
 
 export const troubleshooting: Chapter = {
   id: 'troubleshooting',
@@ -28,6 +35,7 @@ export const troubleshooting: Chapter = {
       `Check that the controller is on and near, then tap <b>Retry</b>. If the controller was
       replaced, tap <b>Pair another device</b>.`,
     ),
+    ...otherConnectFailures,
     topic(
       'Fold and Unfold do nothing',
       `They work only when the bar is connected, switched on and not already folding or unfolding.
