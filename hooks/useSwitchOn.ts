@@ -5,6 +5,7 @@ import { listOf } from '@/utils/words';
 
 import { useAppStore } from './store';
 import { useConfirm } from './useConfirm';
+import { commitDrafts } from './useDraft';
 
 /** Switches the bar on, and asks first if the bar lacks some of its settings. */
 export function useSwitchOn() {
@@ -12,6 +13,8 @@ export function useSwitchOn() {
   const confirm = useConfirm();
 
   return async (): Promise<void> => {
+    // A height that was typed but not finished goes out ahead of Power on.
+    commitDrafts();
     const outcome = await store.dispatch(switchOn());
     const config = selectLinkedConfig(store.getState());
     if (outcome !== 'incomplete' || !config) return;

@@ -11,7 +11,7 @@ export const nudgeAllCylinders =
   (dispatch, getState) => {
     const config = selectLinkedConfig(getState());
     const stuck = config && moduleAtLimit(config, direction);
-    if (stuck) return `${moduleName(stuck)} is at its ${direction > 0 ? 'upper' : 'lower'} limit`;
+    if (stuck) return `${moduleName(stuck)} is at its limit`;
     dispatch(operate(stepCylinders(direction)));
     return null;
   };

@@ -13,9 +13,9 @@ export function BarPreview(shape: Omit<BarShape, 'foldState'>) {
       {...shape}
       foldState="unfolded"
       style={styles.preview}
-      renderModule={(index, place) => (
+      renderModule={(place) => (
         <ModuleFigure
-          key={index}
+          key={place.position}
           {...place}
           mode="tire"
           heightMm={DEFAULT_MODULE.initialHeightTireMm}

@@ -1,8 +1,10 @@
-import { G, Path } from 'react-native-svg';
+import { memo } from 'react';
+import { G, Path, Text } from 'react-native-svg';
 
-import { colors } from '@/components/ui/theme';
+import { colors, typography } from '@/components/ui/theme';
 import type { Mode } from '@/domain/choices';
 import { LIMITS } from '@/domain/limits';
+import type { ModuleLook } from '@/redux/moduleView';
 
 import type { Place } from './geometry';
 
@@ -10,7 +12,7 @@ type Props = Place & {
   /** Null where the bar has not told us. */
   mode: Mode | null;
   heightMm: number | null;
-  color?: string;
+  look?: ModuleLook;
 };
 
 const CYLINDER_LENGTH = 17;
@@ -19,28 +21,49 @@ const TOOLS = {
   tire: 'M-1.5 0a4.7 4.7 0 1 0 -9.4 0a4.7 4.7 0 1 0 9.4 0M1.5 0a4.7 4.7 0 1 0 9.4 0a4.7 4.7 0 1 0 -9.4 0',
   knife: 'M0 0L-12 -3L-9 2.5ZM0 0L12 -3L9 2.5Z',
 };
+const COLORS: Record<ModuleLook, { figure: string; number: string }> = {
+  working: { figure: colors.primary, number: colors.onSurface },
+  idle: { figure: colors.idle, number: colors.placeholder },
+  male: { figure: colors.idle, number: colors.tertiary },
+  alarming: { figure: colors.error, number: colors.error },
+};
 
-export function ModuleFigure({ x, y, scale, reach, mode, heightMm, color = colors.primary }: Props) {
+export const ModuleFigure = memo(function ModuleFigure(props: Props) {
+  const { x, y, scale, reach, numberY, position, mode, heightMm, look = 'working' } = props;
   const raised =
     heightMm === null ? 0.5 : Math.min(1, Math.max(0, heightMm / LIMITS.initialHeightTireMm.max));
-  const highest = CYLINDER_LENGTH + SHORTEST_ROD;
-  const toolY = highest + (1 - raised) * Math.max(0, reach / scale - highest);
+  const highest = (CYLINDER_LENGTH + SHORTEST_ROD) * scale;
+  const rodY = y + CYLINDER_LENGTH * scale;
+  const toolY = y + highest + (1 - raised) * Math.max(0, reach - highest);
   return (
-    <G transform={`translate(${x} ${y}) scale(${scale})`} stroke={color} fill="none">
-      <Path d={`M0 0V${CYLINDER_LENGTH}`} strokeWidth={Math.max(8, 4 / scale)} />
+    <G stroke={COLORS[look].figure} fill="none">
+      <Path d={`M${x} ${y}V${rodY}`} strokeWidth={Math.max(4, 8 * scale)} />
       <Path
-        d={`M0 ${CYLINDER_LENGTH}V${toolY}`}
-        strokeWidth={Math.max(3, 1.6 / scale)}
-        strokeDasharray={heightMm === null ? '4 4' : undefined}
+        d={`M${x} ${rodY}V${toolY}`}
+        strokeWidth={Math.max(1.6, 3 * scale)}
+        strokeDasharray={heightMm === null ? [4 * scale, 4 * scale] : undefined}
       />
       {mode && (
         <Path
           d={TOOLS[mode]}
-          transform={`translate(0 ${toolY})`}
+          transform={`translate(${x} ${toolY}) scale(${scale})`}
           strokeWidth={3.4}
           strokeLinejoin="round"
         />
       )}
+      {numberY !== null && (
+        <Text
+          x={x}
+          y={numberY}
+          textAnchor="middle"
+          fontFamily={typography.tag.fontFamily}
+          fontSize={typography.tag.fontSize}
+          fill={COLORS[look].number}
+          stroke="none"
+        >
+          {position}
+        </Text>
+      )}
     </G>
   );
-}
+});

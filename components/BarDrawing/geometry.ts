@@ -3,10 +3,20 @@ import { type FoldingType, type FoldState, isMoving } from '@/domain/choices';
 export type Size = { width: number; height: number };
 export type Point = { x: number; y: number };
 
-/** Where a module hangs, how large it is drawn, and how far down its tool can reach. */
-export type Place = Point & { scale: number; reach: number };
+/** Where a module hangs, how large it is drawn, how far its tool reaches and where its number is. */
+export type Place = Point & {
+  position: number;
+  scale: number;
+  reach: number;
+  numberY: number | null;
+};
 
-export type BarShape = { moduleCount: number; foldingType: FoldingType; foldState: FoldState };
+export type BarShape = {
+  moduleCount: number;
+  foldingType: FoldingType;
+  foldState: FoldState;
+  numbered?: boolean;
+};
 
 /** How much of the bar's length each wing takes. Two wings meet in the middle. */
 const WING_SHARE: Record<FoldingType, number> = {
@@ -16,40 +26,46 @@ const WING_SHARE: Record<FoldingType, number> = {
   manual: 0.25,
 };
 
-const MARGIN = 12;
-const BEAM_Y = 8;
+const MARGIN = 10;
 /** A module and its plant at scale 1. */
-const MODULE_WIDTH = 36;
-const FULL_HEIGHT = 105;
+const MODULE_WIDTH = 32;
+const FULL_HEIGHT = 85;
 const PLANT_HEIGHT = 30;
+const NUMBER = { width: 21, lineHeight: 13, marginBelow: 4 };
 
-export function layOutBar({ moduleCount, foldingType, foldState }: BarShape, size: Size) {
-  const { width, height } = size;
-  const length = width - 2 * MARGIN;
+export function layOutBar({ moduleCount, foldingType, foldState, numbered }: BarShape, size: Size) {
+  const length = size.width - 2 * MARGIN;
+  const rowWidth = length / moduleCount;
+  // Where the numbers would touch, the even ones go on a second line.
+  const numberLines = rowWidth < NUMBER.width ? 2 : 1;
+  const numbersHeight = numbered ? numberLines * NUMBER.lineHeight + NUMBER.marginBelow : 0;
+  const groundY = Math.max(1, size.height - numbersHeight);
   // A tall drawing spends most of its height on the rods, whose length is what it shows.
   const scale = Math.min(
-    Math.max(1.15, height / 170),
-    length / moduleCount / MODULE_WIDTH,
-    height / FULL_HEIGHT,
+    Math.max(1.15, groundY / 170),
+    rowWidth / MODULE_WIDTH,
+    groundY / FULL_HEIGHT,
   );
+  const beamWidth = groundY < 60 ? 5 : 8;
   const share = WING_SHARE[foldingType];
   // A hinge stands between two modules, where there are enough of them.
   const wing =
     share === 0.5 || moduleCount < 3 ? share : Math.round(moduleCount * share) / moduleCount;
   const folded = foldState === 'folded' ? 1 : Number(isMoving(foldState)) / 2;
   // Wings are drawn only part of the way up, so that their modules stay apart.
-  const lift = wing > 0 ? folded * height * 0.36 : 0;
+  const lift = wing > 0 ? folded * groundY * 0.36 : 0;
 
   const pointAt = (along: number): Point => {
     const outward = wing > 0 ? Math.max(0, wing - Math.min(along, 1 - along)) : 0;
     return {
       x: MARGIN + length * (along + Math.sign(0.5 - along) * outward * folded * 0.14),
-      y: BEAM_Y + (wing > 0 ? lift * (1 - outward / wing) : 0),
+      y: beamWidth + (wing > 0 ? lift * (1 - outward / wing) : 0),
     };
   };
 
   const plantsShown = lift === 0;
-  const reach = height - BEAM_Y - lift - (plantsShown ? PLANT_HEIGHT * scale * 0.4 : 0) - 8 * scale;
+  const reach =
+    groundY - beamWidth - lift - (plantsShown ? PLANT_HEIGHT * scale * 0.4 : 0) - 8 * scale;
   const [left, leftHinge, rightHinge, right] = [
     pointAt(0),
     pointAt(wing),
@@ -58,6 +74,10 @@ export function layOutBar({ moduleCount, foldingType, foldState }: BarShape, siz
   ];
   return {
     size,
+    groundY,
+    rowWidth,
+    scale,
+    beamWidth,
     middle: [leftHinge, rightHinge] as const,
     /** Each from its hinge to its tip. */
     wings:
@@ -69,9 +89,13 @@ export function layOutBar({ moduleCount, foldingType, foldState }: BarShape, siz
         : [],
     places: Array.from({ length: moduleCount }, (_, index): Place => ({
       ...pointAt((index + 0.5) / moduleCount),
+      position: index + 1,
       scale,
       reach,
+      numberY: numbered ? groundY + ((index % numberLines) + 1) * NUMBER.lineHeight : null,
     })),
     plantsShown,
   };
 }
+
+export type BarGeometry = ReturnType<typeof layOutBar>;

@@ -1,112 +1,143 @@
-import { memo } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { memo, use, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { RemedyKey } from '@/components/shell/RemedyKey';
 import { StatusRow } from '@/components/shell/StatusRow';
 import { Card } from '@/components/ui/Card';
-import { Dock } from '@/components/ui/Dock';
-import { GAP, targets } from '@/components/ui/theme';
-import { useBar } from '@/hooks/useBar';
+import { CrampedContext } from '@/components/ui/Frame';
+import { colors, radii, shadows } from '@/components/ui/theme';
 
+import type { Part } from './controlLayout';
 import { FoldKeys } from './FoldKeys';
 import { HeightsCard } from './HeightsCard';
 import { LiveDrawing } from './LiveDrawing';
 import { ModeCard } from './ModeCard';
-import { ModuleTiles } from './ModuleTiles';
+import { ModuleTiles, type TileList } from './ModuleTiles';
 import { PowerKey } from './PowerKey';
+import { Remedy } from './Remedy';
+import { RowButtons } from './RowButtons';
+import { useControlLayout } from './useControlLayout';
 
-const TABLET_WIDTH = 720;
-/** Below this, Mode scrolls with the tiles. The heights, which take most taps, always stay in view. */
-const ROOMY_HEIGHT = 720;
-const SIDE_WIDTH = 384;
-const TILES_BESIDE_CONTROLS = 18;
+type Props = { barId: string; onOpenAllRows(): void };
 
-export const ControlPanel = memo(function ControlPanel({ barId }: { barId: string }) {
-  const window = useWindowDimensions();
-  const insets = useSafeAreaInsets();
-  const roomy = window.height - insets.top - insets.bottom >= ROOMY_HEIGHT;
-  const tablet = window.width >= TABLET_WIDTH;
-  const fewTiles = useBar(barId, ({ bar }) => bar.moduleCount <= TILES_BESIDE_CONTROLS);
+/**
+ * Puts Control's parts where its layout says. One and two columns share one tree and differ only in
+ * their styles, so that rotation keeps the focus, a held button and an open sheet.
+ */
+export const ControlPanel = memo(function ControlPanel({ barId, onOpenAllRows }: Props) {
+  const layout = useControlLayout(barId);
+  const { bottom } = useSafeAreaInsets();
+  const cramped = use(CrampedContext);
+  const tiles = useRef<TileList>(null);
+  const { gap, sideWidth, sideHeight, pinned, heightOf } = layout;
+  const margin = gap / 2;
 
-  const overview = (
-    <Card
-      unpadded
-      style={[
-        styles.overview,
-        (roomy || tablet) && styles.roomyOverview,
-        tablet && fewTiles && styles.tallOverview,
-      ]}
-    >
-      <StatusRow style={styles.status} />
-      <View style={styles.drawing}>
-        <LiveDrawing barId={barId} />
-        <RemedyKey style={styles.remedy} />
-      </View>
-    </Card>
-  );
-  const mode = <ModeCard barId={barId} />;
-  const keys = (
-    <>
-      <FoldKeys barId={barId} />
-      <PowerKey />
-    </>
-  );
+  // In the right column, the cards share what height is left over.
+  const cell = (part: Part | 'dock') => ({ height: heightOf[part], flexGrow: 1, margin });
+  const parts = {
+    heights: <HeightsCard barId={barId} layout={layout} style={cell('heights')} />,
+    mode: <ModeCard barId={barId} layout={layout} style={cell('mode')} />,
+    rowButtons: <RowButtons barId={barId} layout={layout} onOpenAllRows={onOpenAllRows} />,
+  };
+  const columns = sideWidth
+    ? {
+        tiles: {
+          marginLeft: margin,
+          marginRight: sideWidth + gap + margin,
+          marginBottom: bottom + margin,
+        },
+        controls: [
+          styles.side,
+          {
+            right: margin,
+            width: sideWidth + gap,
+            height: sideHeight + bottom + margin,
+            paddingBottom: bottom + margin,
+          },
+        ],
+        dock: [cell('dock'), styles.dockCard],
+      }
+    : {
+        tiles: { marginHorizontal: margin },
+        controls: { paddingHorizontal: margin },
+        dock: {
+          height: heightOf.dock + bottom,
+          paddingBottom: gap + bottom,
+          marginTop: margin,
+          marginHorizontal: -margin,
+        },
+      };
 
-  if (tablet) {
-    return (
-      <View style={[styles.panel, { paddingBottom: GAP + insets.bottom }]}>
-        {overview}
-        <View style={styles.columns}>
-          <ModuleTiles barId={barId} fill />
-          <View style={styles.side}>
-            <HeightsCard barId={barId} />
-            {mode}
-            <Card style={styles.keys}>{keys}</Card>
-          </View>
-        </View>
-      </View>
-    );
-  }
   return (
-    <>
-      <View style={styles.panel}>
-        {overview}
-        <ModuleTiles barId={barId} footer={roomy ? undefined : mode} />
-        <View style={styles.settings}>
-          <HeightsCard barId={barId} />
-          {roomy && mode}
+    <View style={[styles.fill, { marginTop: margin }]}>
+      <View
+        style={{
+          width: layout.overviewWidth,
+          height: heightOf.status + (pinned.drawing ? heightOf.drawing : 0),
+          // The drawing gives way to the keyboard once the tiles have.
+          flexShrink: 1,
+          minHeight: heightOf.status,
+          marginLeft: gap,
+          marginVertical: margin,
+        }}
+      >
+        <Card unpadded style={styles.fill}>
+          <StatusRow
+            style={pinned.drawing && styles.statusAboveDrawing}
+            onShowModule={(position) => tiles.current?.showModule(position)}
+          />
+          {pinned.drawing && (
+            <View style={styles.drawing}>
+              <LiveDrawing barId={barId} />
+              <Remedy barId={barId} style={styles.remedy} />
+            </View>
+          )}
+        </Card>
+      </View>
+
+      <View style={[styles.tiles, columns.tiles]}>
+        {pinned.rowButtons && parts.rowButtons}
+        <ModuleTiles
+          ref={tiles}
+          barId={barId}
+          layout={layout}
+          header={
+            <>
+              {!pinned.heights && parts.heights}
+              {!pinned.rowButtons && parts.rowButtons}
+              {!pinned.drawing && (
+                <Card unpadded style={cell('drawing')}>
+                  <LiveDrawing barId={barId} />
+                </Card>
+              )}
+            </>
+          }
+          footer={<>{!pinned.mode && parts.mode}</>}
+        />
+        {/* It takes its room from the end of the list, so that no control moves. */}
+        {!pinned.drawing && <Remedy barId={barId} style={{ margin }} />}
+      </View>
+
+      <View style={columns.controls}>
+        {pinned.heights && parts.heights}
+        {pinned.mode && !cramped && parts.mode}
+        <View style={[styles.dock, { gap, padding: gap }, columns.dock]}>
+          <FoldKeys barId={barId} narrow={layout.narrowControls} gap={gap} />
+          <PowerKey />
         </View>
       </View>
-      <Dock>{keys}</Dock>
-    </>
+    </View>
   );
 });
 
 const styles = StyleSheet.create({
-  panel: { flex: 1, paddingVertical: GAP },
-  overview: {
-    flexGrow: 1000,
-    flexShrink: 1,
-    height: targets.glove + 62,
-    minHeight: targets.glove,
-    maxHeight: 250,
-    marginHorizontal: GAP,
-    marginBottom: GAP / 2,
-  },
-  roomyOverview: { height: targets.glove + 76 },
-  tallOverview: { maxHeight: 380 },
-  status: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  fill: { flex: 1 },
+  statusAboveDrawing: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   drawing: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
   remedy: { minWidth: 228 },
-  settings: { gap: GAP, marginHorizontal: GAP, marginTop: GAP / 2 },
-  columns: { flexGrow: 1, flexDirection: 'row' },
-  side: {
-    width: SIDE_WIDTH,
-    gap: GAP,
-    justifyContent: 'space-between',
-    marginVertical: GAP / 2,
-    marginRight: GAP,
-  },
-  keys: { flexDirection: 'row', gap: GAP, padding: GAP },
+  tiles: { flex: 1, overflow: 'hidden' },
+  // With the keyboard up, the heights stay in view at the top of this column.
+  side: { position: 'absolute', bottom: 0, maxHeight: '100%' },
+  dock: { flexDirection: 'row', backgroundColor: colors.surface, boxShadow: shadows.card },
+  dockCard: { flexGrow: 2, borderRadius: radii.card },
 });

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { HOLD_HINT, HoldKey } from '@/components/ui/HoldKey';
-import { colors, GAP, radii } from '@/components/ui/theme';
+import { colors, radii } from '@/components/ui/theme';
 import { type FoldDirection, FUNCTION_LABELS } from '@/domain/choices';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { useBar } from '@/hooks/useBar';
@@ -13,7 +13,9 @@ const DIRECTIONS: FoldDirection[] = ['fold', 'unfold'];
 const ROOM_FOR_HINT = '\u00a0';
 const HINTS = { link: null, power: 'Power on first', moving: 'Wait for the wings' };
 
-export function FoldKeys({ barId }: { barId: string }) {
+type Props = { barId: string; narrow: boolean; gap: number };
+
+export function FoldKeys({ barId, narrow, gap }: Props) {
   const dispatch = useAppDispatch();
   const folds = useBar(barId, ({ bar }) => bar.foldingType !== 'none');
   const obstacle = useAppSelector(selectFoldObstacle);
@@ -21,7 +23,7 @@ export function FoldKeys({ barId }: { barId: string }) {
   if (!folds) return null;
   const hint = obstacle && HINTS[obstacle];
   return (
-    <View style={styles.pair}>
+    <View style={[styles.pair, { gap }]}>
       {DIRECTIONS.map((direction) => (
         <HoldKey
           key={direction}
@@ -30,7 +32,7 @@ export function FoldKeys({ barId }: { barId: string }) {
           accessibilityHint={hint ?? HOLD_HINT}
           tone={requested === direction ? 'pending' : 'outline'}
           disabled={obstacle !== null}
-          style={styles.key}
+          style={[styles.button, { width: narrow ? 64 : 80 }]}
           onHeld={() => dispatch(moveWings(direction))}
         />
       ))}
@@ -44,8 +46,8 @@ export function FoldKeys({ barId }: { barId: string }) {
 }
 
 const styles = StyleSheet.create({
-  pair: { flexDirection: 'row', gap: GAP },
-  key: { width: 80, paddingHorizontal: 0, gap: 0 },
+  pair: { flexDirection: 'row' },
+  button: { paddingHorizontal: 0, gap: 0 },
   hint: {
     position: 'absolute',
     left: 0,

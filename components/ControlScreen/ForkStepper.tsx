@@ -1,5 +1,4 @@
-import { useEffect, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { NumberInput } from '@/components/ui/NumberInput';
@@ -7,56 +6,43 @@ import { Stepper } from '@/components/ui/Stepper';
 import { colors } from '@/components/ui/theme';
 import type { ForkField } from '@/domain/choices';
 import { formatNumber, LIMITS } from '@/domain/limits';
-import { useAppDispatch } from '@/hooks/store';
 import { useBar } from '@/hooks/useBar';
 import { usePending } from '@/hooks/usePending';
-import { enterForkHeight, nudgeForkHeight } from '@/redux/controlThunks';
+
+import { useHeightEntry } from './HeightEntry';
+import { useSteps } from './useSteps';
 
 type Props = {
   barId: string;
   field: ForkField;
-  together: boolean;
   disabled: boolean;
-  refused: boolean;
-  /** Gets the cause of a refusal, or null. */
-  onResult(refusal: string | null): void;
+  /** The label stands above the number instead of beside the buttons. */
+  narrow: boolean;
 };
 
-export function ForkStepper({ barId, field, together, disabled, refused, onResult }: Props) {
-  const dispatch = useAppDispatch();
+export function ForkStepper({ barId, field, disabled, narrow }: Props) {
   const heightMm = useBar(barId, ({ bar }) => bar[field]);
   const pending = usePending(barId, field);
-  const [typed, setTyped] = useState<string | null>(null);
+  const entry = useHeightEntry();
+  const step = useSteps(
+    ({ bar }) => bar[field],
+    (direction) => entry.step(field, direction),
+  );
   const { label, unit } = LIMITS[field];
-
-  // Android's back button hides the keyboard and keeps the focus: that gives up the typed height.
-  useEffect(() => {
-    const hiding = Keyboard.addListener('keyboardDidHide', () => setTyped(null));
-    return () => hiding.remove();
-  }, []);
-
-  // A typed height is sent when it is finished, never digit by digit.
-  function finishTyping() {
-    if (typed !== null) onResult(dispatch(enterForkHeight(field, typed, together)));
-    setTyped(null);
-  }
-
-  function step(direction: 1 | -1) {
-    if (typed !== null) finishTyping();
-    else onResult(dispatch(nudgeForkHeight(field, direction, together)));
-  }
+  const { text: typed, change } = entry.drafts[field];
+  const labelLook = {
+    color: disabled ? colors.onSurfaceVariant : colors.onSurface,
+    maxFontSizeMultiplier: 1,
+  };
 
   if (heightMm === undefined) return null;
   return (
     <View style={styles.row}>
-      <AppText
-        variant="label"
-        color={disabled ? colors.onSurfaceVariant : colors.onSurface}
-        maxFontSizeMultiplier={1}
-        style={styles.label}
-      >
-        {label.replace(' ', '\n')}
-      </AppText>
+      {!narrow && (
+        <AppText variant="label" style={styles.labelBeside} {...labelLook}>
+          {label.replace(' ', '\n')}
+        </AppText>
+      )}
       <View style={styles.stepper}>
         <Stepper label={label} disabled={disabled} onStep={step}>
           <NumberInput
@@ -65,11 +51,20 @@ export function ForkStepper({ barId, field, together, disabled, refused, onResul
             unit={unit}
             value={typed ?? formatNumber(heightMm)}
             pending={pending || typed !== null}
-            invalid={refused && typed === null}
+            invalid={entry.refusal?.field === field && typed === null}
             disabled={disabled}
-            onChangeText={setTyped}
-            onBlur={finishTyping}
+            // Takes the focus back when rotation has mounted the field anew.
+            autoFocus={typed !== null}
+            selectTextOnFocus={typed === null}
+            onChangeText={change}
+            onFocus={() => entry.focus(field)}
+            onBlur={() => entry.blur(field)}
           />
+          {narrow && (
+            <AppText variant="caption" centered style={styles.labelAbove} {...labelLook}>
+              {label}
+            </AppText>
+          )}
         </Stepper>
       </View>
     </View>
@@ -78,6 +73,7 @@ export function ForkStepper({ barId, field, together, disabled, refused, onResul
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  label: { flexBasis: 56, flexGrow: 1, flexShrink: 0 },
+  labelBeside: { flexBasis: 56, flexGrow: 1, flexShrink: 0 },
+  labelAbove: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
   stepper: { width: 216, flexGrow: 3, flexShrink: 1 },
 });

@@ -1,62 +1,45 @@
-import { useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { use } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
+import { CrampedContext } from '@/components/ui/Frame';
 import { Icon } from '@/components/ui/Icon';
-import { colors, DISABLED_OPACITY, GAP, radii, targets } from '@/components/ui/theme';
+import { BORDER_WIDTH, colors, DISABLED_OPACITY, radii, targets } from '@/components/ui/theme';
 import { Touch } from '@/components/ui/Touch';
 import type { ForkField } from '@/domain/choices';
+import { changeBar } from '@/domain/edits';
 import { FORK_GAP_MM } from '@/domain/limits';
-import { useAppSelector } from '@/hooks/store';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useAppDispatch, useAppSelector } from '@/hooks/store';
+import { useBar } from '@/hooks/useBar';
+import { editBar } from '@/redux/editThunks';
 import { selectControlsReady } from '@/redux/selectors';
 
+import type { ControlLayout } from './controlLayout';
 import { ForkStepper } from './ForkStepper';
+import { useHeightEntry } from './HeightEntry';
+
+type Props = { barId: string; layout: ControlLayout; style: StyleProp<ViewStyle> };
 
 const FIELDS: ForkField[] = ['tearHeightMm', 'cutHeightMm'];
-const REFUSAL_SHOWN_MS = 8000;
 
-export function HeightsCard({ barId }: { barId: string }) {
-  const ready = useAppSelector(selectControlsReady);
-  const [together, setTogether] = useState(false);
-  const [refusal, setRefusal] = useState<{ field: ForkField; message: string } | null>(null);
-  const bothInk = together ? colors.onPrimary : colors.onSurface;
-
-  useAnnouncement(refusal?.message);
-  useEffect(() => {
-    if (!refusal) return;
-    const fading = setTimeout(() => setRefusal(null), REFUSAL_SHOWN_MS);
-    return () => clearTimeout(fading);
-  }, [refusal]);
-
+export function HeightsCard({ barId, layout: { gap, narrowControls }, style }: Props) {
+  const disabled = !useAppSelector(selectControlsReady);
+  const { refusal, focused } = useHeightEntry();
+  // Sideways, the keyboard leaves room for one height and Power.
+  const only = use(CrampedContext) ? focused : null;
   return (
-    <Card style={styles.card}>
-      <View style={styles.row}>
-        <Touch
-          role="switch"
-          aria-label="Both"
-          accessibilityHint="Moves cutting and tearing height together"
-          aria-checked={together}
-          disabled={!ready}
-          onPress={() => setTogether(!together)}
-          style={[styles.both, together && styles.bothOn, !ready && styles.disabled]}
-        >
-          <Icon name={together ? 'link-variant' : 'link-variant-off'} color={bothInk} />
-          <AppText singleLine variant="tag" color={bothInk}>
-            Both
-          </AppText>
-        </Touch>
+    <Card unpadded style={[styles.card, style, only && styles.oneField]}>
+      <View style={[styles.row, { padding: gap, paddingBottom: 1 }]}>
+        <BothSwitch barId={barId} disabled={disabled} />
         <View style={styles.steppers}>
-          {FIELDS.map((field) => (
+          {(only ? [only] : FIELDS).map((field) => (
             <ForkStepper
               key={field}
               barId={barId}
               field={field}
-              together={together}
-              disabled={!ready}
-              refused={refusal?.field === field}
-              onResult={(message) => setRefusal(message === null ? null : { field, message })}
+              disabled={disabled}
+              narrow={narrowControls}
             />
           ))}
         </View>
@@ -64,9 +47,9 @@ export function HeightsCard({ barId }: { barId: string }) {
       {/* The line is always there, so that a refusal moves nothing. */}
       <AppText
         role={refusal ? 'alert' : undefined}
-
         variant={refusal ? 'tag' : 'caption'}
         color={refusal ? colors.error : colors.onSurfaceVariant}
+        maxFontSizeMultiplier={1}
         singleLine
         centered
       >
@@ -76,14 +59,37 @@ export function HeightsCard({ barId }: { barId: string }) {
   );
 }
 
+function BothSwitch({ barId, disabled }: { barId: string; disabled: boolean }) {
+  const dispatch = useAppDispatch();
+  const together = useBar(barId, ({ bar }) => bar.forksTogether);
+  const ink = together ? colors.onPrimary : colors.onSurface;
+  return (
+    <Touch
+      role="switch"
+      aria-label="Both"
+      accessibilityHint="Moves cutting and tearing height together"
+      aria-checked={together}
+      disabled={disabled}
+      onPress={() => dispatch(editBar(barId, changeBar({ forksTogether: !together })))}
+      style={[styles.both, together && styles.bothOn, disabled && styles.disabled]}
+    >
+      <Icon name={together ? 'link-variant' : 'link-variant-off'} color={ink} />
+      <AppText singleLine variant="tag" color={ink}>
+        Both
+      </AppText>
+    </Touch>
+  );
+}
+
 const styles = StyleSheet.create({
-  card: { padding: GAP, paddingBottom: 3, gap: 2 },
+  card: { justifyContent: 'center', paddingBottom: 3 },
+  oneField: { height: 86 },
   row: { flexDirection: 'row', gap: 6 },
   both: {
     width: targets.least,
     alignItems: 'center',
     justifyContent: 'center',
-    borderWidth: 1.5,
+    borderWidth: BORDER_WIDTH,
     borderColor: colors.outline,
     borderRadius: radii.button,
   },

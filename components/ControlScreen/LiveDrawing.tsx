@@ -1,56 +1,52 @@
-import { useDeferredValue } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
 import { BarDrawing } from '@/components/BarDrawing/BarDrawing';
 import type { Place } from '@/components/BarDrawing/geometry';
 import { ModuleFigure } from '@/components/BarDrawing/ModuleFigure';
-import { colors } from '@/components/ui/theme';
 import { type Mode, MODES } from '@/domain/choices';
 import { useAppSelector } from '@/hooks/store';
 import { useBar } from '@/hooks/useBar';
-import {
-  useModuleHeight,
-  useModuleLook,
-  useWorkingModule,
-  type WorkingModule,
-} from '@/hooks/useModuleState';
+import { selectModuleHeight, selectModuleView } from '@/redux/moduleView';
 
-export function LiveDrawing({ barId }: { barId: string }) {
+/** Fills its parent. Its changes are deferred, so that a tapped control is drawn first. */
+export const LiveDrawing = memo(function LiveDrawing({ barId }: { barId: string }) {
   const moduleCount = useBar(barId, ({ bar }) => bar.moduleCount);
   const foldingType = useBar(barId, ({ bar }) => bar.foldingType);
+  const pattern = useDeferredValue(useBar(barId, ({ bar }) => bar.pattern));
   const foldState = useAppSelector(({ live }) => live.fold.state);
   const connected = useAppSelector(({ live }) => live.link.status === 'connected');
-  const confirmedMode = useAppSelector(
-    ({ live }) => MODES.find((each) => each === live.settings.confirmed.mode) ?? null,
+  const mode = useDeferredValue(
+    useAppSelector(
+      ({ live }) => MODES.find((each) => each === live.settings.confirmed.mode) ?? null,
+    ),
   );
-  // Redrawing every tool can wait until the tapped segment has been drawn.
-  const mode = useDeferredValue(confirmedMode);
   if (!moduleCount || !foldingType) return null;
   return (
     <BarDrawing
+      numbered
       moduleCount={moduleCount}
       foldingType={foldingType}
       foldState={foldState}
+      pattern={pattern}
       dimmed={!connected}
       style={StyleSheet.absoluteFill}
-      renderModule={(index, place) => (
-        <ModuleAt key={index} barId={barId} index={index} mode={mode} place={place} />
+      renderModule={(place) => (
+        <LiveFigure key={place.position} barId={barId} mode={mode} place={place} />
       )}
     />
   );
-}
+});
 
 type Props = { barId: string; mode: Mode | null; place: Place };
 
-const FIGURE_COLORS = { working: colors.primary, idle: colors.idle, alarming: colors.error };
-
-function ModuleAt({ index, ...figure }: Props & { index: number }) {
-  const module = useWorkingModule(figure.barId, index);
-  return module && <LiveFigure module={module} {...figure} />;
-}
-
-function LiveFigure({ barId, module, mode, place }: Props & { module: WorkingModule }) {
-  const heightMm = useModuleHeight(barId, module.address);
-  const look = useModuleLook(barId, module);
-  return <ModuleFigure mode={mode} heightMm={heightMm} color={FIGURE_COLORS[look]} {...place} />;
-}
+const LiveFigure = memo(function LiveFigure({ barId, mode, place }: Props) {
+  const reported = useDeferredValue(
+    useAppSelector((state) => {
+      const view = selectModuleView(state, barId, place.position - 1);
+      return view && { look: view.look, heightMm: selectModuleHeight(state, barId, view.address) };
+    }, shallowEqual),
+  );
+  return reported && <ModuleFigure mode={mode} {...reported} {...place} />;
+});

@@ -1,31 +1,55 @@
-import { StyleSheet } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Segments } from '@/components/ui/Segments';
-import { GAP } from '@/components/ui/theme';
-import { LEVEL_LABELS, LEVELS, MODE_LABELS, MODES, PROFILE_FIELDS } from '@/domain/choices';
-import { useAppDispatch, useAppSelector } from '@/hooks/store';
+import {
+  LEVEL_LABELS,
+  LEVELS,
+  type Mode,
+  MODE_LABELS,
+  MODES,
+  PROFILE_FIELDS,
+} from '@/domain/choices';
+import { useAppDispatch, useAppSelector, useAppStore } from '@/hooks/store';
 import { useBar } from '@/hooks/useBar';
+import { useConfirm } from '@/hooks/useConfirm';
 import { usePending } from '@/hooks/usePending';
 import { chooseMode, chooseResponsiveness } from '@/redux/controlThunks';
-import { selectControlsReady } from '@/redux/selectors';
+import { selectControlsReady, selectMayBeRunning } from '@/redux/selectors';
 
-type Props = { barId: string; disabled: boolean };
+import type { ControlLayout } from './controlLayout';
 
-export function ModeCard({ barId }: { barId: string }) {
+type Props = { barId: string; disabled: boolean; compact: boolean };
+type CardProps = { barId: string; layout: ControlLayout; style: StyleProp<ViewStyle> };
+
+export function ModeCard({ barId, layout, style }: CardProps) {
   const disabled = !useAppSelector(selectControlsReady);
   return (
-    <Card style={styles.card}>
-      <ModeChoice barId={barId} disabled={disabled} />
-      <LevelChoice barId={barId} disabled={disabled} />
+    <Card unpadded style={[styles.card, style]}>
+      <View style={[styles.row, { padding: layout.gap }]}>
+        <ModeChoice barId={barId} disabled={disabled} compact={layout.narrowControls} />
+        <LevelChoice barId={barId} disabled={disabled} compact={layout.narrowControls} />
+      </View>
     </Card>
   );
 }
 
-function ModeChoice({ barId, disabled }: Props) {
-  const dispatch = useAppDispatch();
+function ModeChoice({ barId, ...look }: Props) {
+  const store = useAppStore();
+  const confirm = useConfirm();
   const mode = useBar(barId, ({ bar }) => bar.mode);
   const pending = usePending(barId, 'mode');
+
+  async function choose(chosen: Mode) {
+    const movesRunningBar = chosen !== mode && selectMayBeRunning(store.getState());
+    const question = {
+      title: 'The bar is running',
+      text: `Every cylinder will move to its ${MODE_LABELS[chosen]} height at once.`,
+      confirmLabel: `Switch to ${MODE_LABELS[chosen]}`,
+    };
+    if (!movesRunningBar || (await confirm(question))) store.dispatch(chooseMode(chosen));
+  }
+
   if (!mode) return null;
   return (
     <Segments
@@ -34,13 +58,13 @@ function ModeChoice({ barId, disabled }: Props) {
       labels={MODE_LABELS}
       value={mode}
       pending={pending}
-      disabled={disabled}
-      onChoose={(chosen) => dispatch(chooseMode(chosen))}
+      {...look}
+      onChoose={choose}
     />
   );
 }
 
-function LevelChoice({ barId, disabled }: Props) {
+function LevelChoice({ barId, ...look }: Props) {
   const dispatch = useAppDispatch();
   const level = useBar(barId, ({ bar }) => bar.responsiveness);
   const pending = usePending(barId, ...PROFILE_FIELDS);
@@ -52,12 +76,13 @@ function LevelChoice({ barId, disabled }: Props) {
       labels={LEVEL_LABELS}
       value={level}
       pending={pending}
-      disabled={disabled}
+      {...look}
       onChoose={(chosen) => dispatch(chooseResponsiveness(chosen))}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', padding: GAP, paddingTop: 3, gap: 6 },
+  card: { justifyContent: 'center' },
+  row: { flexDirection: 'row', paddingTop: 3, gap: 6 },
 });

@@ -1,105 +1,75 @@
 import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
 import { AppText } from '@/components/ui/AppText';
-import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
-import { colors, GAP, radii, SINGLE_LINE_TEXT_SCALE, targets } from '@/components/ui/theme';
-import { Touch } from '@/components/ui/Touch';
-import { moduleName } from '@/domain/modules';
-import { moduleSettingKey } from '@/domain/settings';
+import { colors, radii, shadows } from '@/components/ui/theme';
 import { useAppSelector } from '@/hooks/store';
-import {
-  useModuleHeight,
-  useModuleLook,
-  useWorkingModule,
-  type WorkingModule,
-} from '@/hooks/useModuleState';
-import { selectPending, selectPresence } from '@/redux/selectors';
-import { open } from '@/utils/navigation';
+import { type ModuleView, selectModuleView } from '@/redux/moduleView';
 
+import type { ControlLayout } from './controlLayout';
 import { ModuleSwitch } from './ModuleSwitch';
-import { PresenceDot } from './PresenceDot';
+import { TileReadout } from './TileReadout';
 
-type Props = { barId: string; module: WorkingModule };
+type Props = { barId: string; index: number; layout: ControlLayout };
 
-const HALF_HEIGHT = targets.least + 2;
-export const TILE_PITCH = 2 * HALF_HEIGHT + GAP;
-
-const INKS = { working: colors.onSurface, idle: colors.onSurfaceVariant, alarming: colors.error };
-
-export function ModuleTile({ barId, index }: { barId: string; index: number }) {
-  const module = useWorkingModule(barId, index);
-  return module && <Tile barId={barId} module={module} />;
-}
-
-// The height and the pending mark change most often, so each redraws by itself.
-function Tile({ barId, module }: Props) {
-  const presence = useAppSelector((state) => selectPresence(state, barId, module.address).presence);
-  const look = useModuleLook(barId, module);
+/** A plain view, not Paper's card: 24 tiles mount at once, and each card is several views. */
+export function ModuleTile({ barId, index, layout: { tiles, gap } }: Props) {
+  const module = useAppSelector((state) => selectModuleView(state, barId, index), shallowEqual);
+  if (!module) return null;
   return (
-    <Card unpadded testID={`tile-${module.position}`} style={[styles.tile, grounds[look]]}>
-      <Touch
-        aria-label={`${moduleName(module)} details`}
-        accessibilityHint={presence}
-        onPress={() => open('/module', { barId, moduleId: module.id })}
-        style={styles.readout}
-      >
-        <View style={styles.top}>
-          <AppText
-            maxFontSizeMultiplier={SINGLE_LINE_TEXT_SCALE}
-            variant="title"
-            color={INKS[look]}
-            style={styles.position}
-          >
-            {module.position}
-          </AppText>
-          <HeightPendingMark barId={barId} module={module} />
-          <PresenceDot presence={presence} enabled={module.enabled} />
-        </View>
-        <AppText singleLine variant="row" color={INKS[look]}>
-          {presence === 'missing' ? 'Missing' : <Height barId={barId} module={module} />}
-          {presence === 'present' && (
-            <AppText variant="caption" color={colors.onSurfaceVariant} maxFontSizeMultiplier={1}>
-              {' mm'}
-            </AppText>
-          )}
-        </AppText>
-      </Touch>
-      <View style={styles.lower}>
-        <ModuleSwitch barId={barId} module={module} />
-      </View>
-    </Card>
+    <View
+      testID={`tile-${module.position}`}
+      style={[styles.tile, grounds[module.look], { height: tiles.height, margin: gap / 2 }]}
+    >
+      <TileReadout
+        barId={barId}
+        size={tiles.size}
+        id={module.id}
+        position={module.position}
+        address={module.address}
+        presence={module.presence}
+        mayBeOn={module.mayBeOn}
+        look={module.look}
+      />
+      <ModuleSwitch barId={barId} module={module} style={styles.switch} />
+      {(module.male || module.keptOff) && <RowTag module={module} />}
+    </View>
   );
 }
 
-function Height({ barId, module }: Props) {
-  return useModuleHeight(barId, module.address) ?? '–';
-}
-
-function HeightPendingMark({ barId, module }: Props) {
-  const key = moduleSettingKey('initialHeight', module.address);
-  // While the mode itself is pending, its own mark speaks for all the heights.
-  const pending = useAppSelector(
-    (state) => selectPending(state, barId, key) && !selectPending(state, barId, 'mode'),
+/** Says why a pattern keeps this module off. */
+function RowTag({ module: { male, keptOff, enabled } }: { module: ModuleView }) {
+  const maleGround = enabled ? colors.error : colors.tertiary;
+  return (
+    <AppText
+      variant="tag"
+      centered
+      maxFontSizeMultiplier={1}
+      color={colors.onTertiary}
+      style={[styles.tag, { backgroundColor: keptOff ? colors.onSurfaceVariant : maleGround }]}
+    >
+      {male ? 'Male' : 'By hand'}
+    </AppText>
   );
-  return pending && <Icon name="clock-outline" size={16} color={colors.pending} />;
 }
 
 const grounds = StyleSheet.create({
-  working: {},
+  working: { backgroundColor: colors.surface },
   idle: { backgroundColor: colors.surfaceDisabled },
+  male: { backgroundColor: colors.tertiaryContainer },
   alarming: { backgroundColor: colors.errorContainer, boxShadow: `0 0 0 2.5px ${colors.error}` },
 });
 
 const styles = StyleSheet.create({
-  tile: { margin: GAP / 2 },
-  readout: {
-    minHeight: HALF_HEIGHT + 1,
-    paddingLeft: GAP,
-    justifyContent: 'center',
-    borderRadius: radii.card,
+  tile: { borderRadius: radii.card, boxShadow: shadows.card },
+  switch: { flex: 1 },
+  tag: {
+    position: 'absolute',
+    top: '50%',
+    left: 0,
+    right: 0,
+    marginTop: -8,
+    lineHeight: 15,
+    pointerEvents: 'none',
   },
-  top: { flexDirection: 'row', alignItems: 'center', paddingRight: 6 },
-  position: { flexGrow: 1 },
-  lower: { borderTopWidth: 1, borderColor: colors.outlineVariant },
 });

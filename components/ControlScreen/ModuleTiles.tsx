@@ -1,74 +1,74 @@
 import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, useCallback, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import {
+  type ReactElement,
+  type Ref,
+  useCallback,
+  useImperativeHandle,
+  useMemo,
+  useState,
+} from 'react';
 
 import { AppText } from '@/components/ui/AppText';
-import { GAP } from '@/components/ui/theme';
 import { useBar } from '@/hooks/useBar';
 
-import { ModuleTile, TILE_PITCH } from './ModuleTile';
+import { type ControlLayout, listScrolls } from './controlLayout';
+import { endOffset } from './listPlace';
+import { ModuleTile } from './ModuleTile';
+import { useListPlace } from './useListPlace';
+
+export type TileList = { showModule(position: number): void };
 
 type Props = {
+  ref: Ref<TileList>;
   barId: string;
-  /** Takes all the width that is left, instead of the height that its rows need. */
-  fill?: boolean;
-  footer?: ReactElement;
+  layout: ControlLayout;
+  header: ReactElement;
+  footer: ReactElement;
 };
 
-const LEAST_COLUMNS = 4;
-const TILE_WIDTH = 100;
-const FOOTER_HEIGHT = 100;
-/** This much overflow is only margin. */
-const HIDES_NOTHING = 2 * GAP;
+// `useListPlace` keeps the place, also across a change in the number of columns.
+const NO_ANCHORING = { disabled: true };
 
-export function ModuleTiles({ barId, fill, footer }: Props) {
+export function ModuleTiles({ ref, barId, layout, header, footer }: Props) {
   const count = useBar(barId, ({ bar }) => bar.moduleCount) ?? 0;
-  // Each tile reads its own module, so that switching one does not redraw the list.
+  // Each tile reads its own module, so that switching one does not render the list.
   const indexes = useMemo(() => Array.from({ length: count }, (_, index) => index), [count]);
-  const [room, setRoom] = useState({ width: 0, height: Infinity });
   const [atEnd, setAtEnd] = useState(false);
-  const fitting = Math.max(LEAST_COLUMNS, Math.floor(room.width / TILE_WIDTH));
-  const rows = Math.ceil(count / fitting);
-  const columns = Math.ceil(count / rows) || 1;
-  const height = rows * TILE_PITCH + (footer ? FOOTER_HEIGHT : 0);
+  const { list, restore, noteOffset, showModule } = useListPlace(layout);
+  useImperativeHandle(ref, () => ({ showModule }));
   const renderTile = useCallback(
-    ({ item }: { item: number }) => <ModuleTile barId={barId} index={item} />,
-    [barId],
+    ({ item }: { item: number }) => <ModuleTile barId={barId} index={item} layout={layout} />,
+    [barId, layout],
   );
   return (
-    <View
-      style={fill ? styles.fill : [styles.rows, { height }]}
-      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setRoom(layout)}
-    >
+    <>
       <FlashList
+        ref={list}
+        testID="module-list"
         data={indexes}
-        drawDistance={TILE_PITCH / 2}
-        numColumns={columns}
-
+        numColumns={layout.tiles.columns}
+        drawDistance={layout.tiles.height / 2}
         renderItem={renderTile}
-
-        contentContainerStyle={styles.content}
+        ListHeaderComponent={header}
         ListFooterComponent={footer}
-        ListFooterComponentStyle={styles.footer}
-        onScroll={({ nativeEvent }) =>
-          setAtEnd(nativeEvent.contentOffset.y + room.height > height - HIDES_NOTHING)
-        }
+        // A covered screen measures its tiles as empty, which would scroll the list to its top.
+        contentContainerStyle={{ height: layout.list.contentHeight, overflow: 'hidden' }}
+        maintainVisibleContentPosition={NO_ANCHORING}
+        // Otherwise the first tap with the keyboard up only closes it.
+        keyboardShouldPersistTaps="handled"
+        onLayout={restore}
+        onContentSizeChange={restore}
+        onScroll={({ nativeEvent: { contentOffset } }) => {
+          noteOffset(contentOffset.y);
+          setAtEnd(contentOffset.y > endOffset(layout) - layout.gap);
+        }}
       />
       {/* The rows can end exactly at the edge, and then nothing else says that more follow. */}
-      {room.height < height - HIDES_NOTHING && (
-        <AppText singleLine variant="tag" centered style={styles.more}>
+      {listScrolls(layout) && (
+        <AppText variant="tag" centered maxFontSizeMultiplier={1}>
           Swipe {atEnd ? 'down' : 'up'} for more
         </AppText>
       )}
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  // The tiles give way long before the drawing does.
-  rows: { flexGrow: 1, flexShrink: 1000 },
-  content: { paddingHorizontal: GAP / 2 },
-  footer: { padding: GAP / 2 },
-  more: { marginBottom: -GAP / 2 },
-});

@@ -12,14 +12,13 @@ export type ControlLayout = {
   gap: number;
   /** The width of the right column, which holds the heights, Mode and Power. Null in one column. */
   sideWidth: number | null;
+  sideHeight: number;
+  /** The status and the drawing run above both columns where the window is high enough. */
   overviewWidth: number;
-  /** The status and the drawing run above both columns. */
-  overviewSpans: boolean;
   pinned: Record<Part, boolean>;
   heightOf: Record<Part | 'status' | 'dock', number>;
-  /** There is no room for a height's label beside its stepper. */
-  narrowHeights: boolean;
-  foldButtonWidth: number;
+  /** The heights, Mode and the dock take their compact form. */
+  narrowControls: boolean;
   tiles: { columns: number; width: number; height: number; size: TileSize };
   list: { height: number; contentHeight: number; tilesFrom: number };
 };
@@ -28,11 +27,14 @@ const ROOMY_GAP = 8;
 const TIGHT_GAP = 6;
 const STATUS_HEIGHT = 56;
 /** Reconnect stands on the drawing, so the drawing is never lower than that button. */
-const DRAWING_HEIGHT = { least: 60, fair: 100, phone: 220, tablet: 340 };
+const DRAWING_HEIGHT = { least: 58, fair: 100, phone: 220, tablet: 340 };
 const ROW_BUTTONS_HEIGHT = { least: 48, fair: 56 };
 const TILE_HEIGHT = { least: 97, fair: 106, large: 136 };
-const TILE_WIDTH = { small: 55, medium: 72, large: 116, most: 210 };
-const SIDE_WIDTH = { least: 308, most: 384 };
+const TILE_WIDTH = { small: 55, medium: 72, large: 116 };
+const FEWEST_COLUMNS = 4;
+const TWO_COLUMNS_FROM = 588;
+const FULL_CONTROLS_WIDTH = 356;
+const SIDE_WIDTH = { least: 304, most: 384 };
 /** The line under a list that scrolls. */
 export const HINT_HEIGHT = 18;
 /** One row of tiles, and the hint. */
@@ -45,11 +47,10 @@ const clamp = (value: number, least: number, most: number) =>
 
 /** The fewest columns at which every row fits, or else as many as the width takes. */
 function columnsFor(count: number, room: Room, gap: number): number {
-  const across = (tileWidth: number) => (room.width + gap) / (tileWidth + gap);
-  const most = Math.floor(across(TILE_WIDTH[room.textScale < LARGE_TEXT ? 'small' : 'medium']));
-  const fewest = room.width < 500 ? 4 : Math.ceil(across(TILE_WIDTH.most));
+  const narrowest = TILE_WIDTH[room.textScale < LARGE_TEXT ? 'small' : 'medium'];
+  const most = Math.floor((room.width + gap) / (narrowest + gap));
   const rowsThatFit = Math.floor(room.height / (TILE_HEIGHT.least + gap));
-  const columns = clamp(Math.max(fewest, Math.ceil(count / rowsThatFit)), 1, most);
+  const columns = clamp(Math.max(FEWEST_COLUMNS, Math.ceil(count / rowsThatFit)), 1, most);
   // Rows of even length: ten modules stand 5 + 5, not 6 + 4.
   return Math.ceil(count / Math.ceil(count / columns));
 }
@@ -66,18 +67,18 @@ function arrange(room: Room, moduleCount: number, gap: number): ControlLayout {
     rowButtons: ROW_BUTTONS_HEIGHT.least,
     heights: 140 + gap,
     mode: 83 + gap,
-    dock: 58 + 2 * gap,
+    dock: 60 + 2 * gap,
   };
   const stacked = (...parts: (keyof typeof heightOf)[]) =>
     parts.reduce((sum, part) => sum + heightOf[part] + gap, 0);
 
   const fullWidth = room.width - 2 * gap;
-  const twoColumns = room.width >= 600 && room.width > room.height;
+  const twoColumns = room.width >= TWO_COLUMNS_FROM && room.width > room.height;
   const sideWidth = twoColumns
     ? clamp(Math.round(room.width * 0.46), SIDE_WIDTH.least, SIDE_WIDTH.most)
     : null;
   const listWidth = sideWidth ? fullWidth - sideWidth - gap : fullWidth;
-  const sideHeight = stacked('heights', 'mode', 'dock');
+  const fullSideHeight = stacked('heights', 'mode', 'dock');
 
   // The list starts with all the height that is left, and hands it out part by part.
   let listHeight = room.height - gap - stacked('status') - (twoColumns ? 0 : heightOf.dock);
@@ -96,15 +97,19 @@ function arrange(room: Room, moduleCount: number, gap: number): ControlLayout {
   const leastPitch = TILE_HEIGHT.least + gap;
   const twoRows = leastPitch * Math.min(2, Math.ceil(moduleCount / columnsAt(0)));
 
-  const drawing = take(heightOf.drawing, LEAST_LIST_HEIGHT);
+  // Heights that scroll must still show whole, since they take most of a day's taps.
+  const drawing = take(
+    heightOf.drawing,
+    twoColumns ? LEAST_LIST_HEIGHT : stacked('heights') + HINT_HEIGHT,
+  );
   const heights = twoColumns || take(stacked('heights'), LEAST_LIST_HEIGHT);
   const rowButtons = heights && take(stacked('rowButtons'), Math.max(twoRows, LEAST_LIST_HEIGHT));
   const mode = twoColumns
-    ? room.height - gap >= sideHeight
+    ? room.height - gap >= fullSideHeight
     : rowButtons && take(stacked('mode'), twoRows);
-  const overviewSpans = twoColumns && listHeight >= sideHeight;
+  const overviewSpans =
+    twoColumns && rowButtons && listHeight + stacked('rowButtons') >= fullSideHeight;
   if (!drawing) heightOf.drawing = DRAWING_HEIGHT.fair;
-  if (!rowButtons) heightOf.rowButtons = ROW_BUTTONS_HEIGHT.fair;
 
   const pinned = { drawing, heights, rowButtons, mode };
   const scrolling = (...parts: Part[]) => stacked(...parts.filter((part) => !pinned[part]));
@@ -115,7 +120,7 @@ function arrange(room: Room, moduleCount: number, gap: number): ControlLayout {
   const contentAt = (tileHeight: number) => aroundTiles + rows * (tileHeight + gap);
 
   // Spare height goes to the buttons, the drawing, the tiles, the drawing again and the tiles again.
-  const besideSide = overviewSpans ? sideHeight : 0;
+  const besideSide = overviewSpans ? fullSideHeight - stacked('rowButtons') : 0;
   const allFit = contentAt(TILE_HEIGHT.least) <= listHeight;
   const needed = Math.max(
     besideSide,
@@ -124,22 +129,20 @@ function arrange(room: Room, moduleCount: number, gap: number): ControlLayout {
   if (rowButtons) grow('rowButtons', ROW_BUTTONS_HEIGHT.fair, needed);
   if (drawing) {
     grow('drawing', DRAWING_HEIGHT.fair, needed);
-    const most = room.width < 600 ? DRAWING_HEIGHT.phone : DRAWING_HEIGHT.tablet;
+    const most = room.width < TWO_COLUMNS_FROM ? DRAWING_HEIGHT.phone : DRAWING_HEIGHT.tablet;
     grow('drawing', most, Math.max(besideSide, contentAt(TILE_HEIGHT.fair)));
   }
   const height = Math.max(TILE_HEIGHT.least, Math.floor((listHeight - aroundTiles) / rows) - gap);
   const width = (listWidth + gap) / columns - gap;
-  const controlsWidth = sideWidth ?? fullWidth;
 
   return {
     gap,
     sideWidth,
+    sideHeight: room.height - gap - (overviewSpans ? stacked('status') + heightOf.drawing : 0),
     overviewWidth: overviewSpans ? fullWidth : listWidth,
-    overviewSpans,
     pinned,
     heightOf,
-    narrowHeights: controlsWidth < 356,
-    foldButtonWidth: controlsWidth < 356 ? 64 : 80,
+    narrowControls: (sideWidth ?? fullWidth) < FULL_CONTROLS_WIDTH,
     tiles: { columns, width, height, size: tileSize(width, height) },
     list: { height: listHeight, contentHeight: contentAt(height), tilesFrom },
   };
@@ -149,6 +152,6 @@ export const listScrolls = ({ list }: ControlLayout): boolean => list.contentHei
 
 export function layOutControl(room: Room, moduleCount: number): ControlLayout {
   const roomy = arrange(room, moduleCount, ROOMY_GAP);
-  const cramped = roomy.narrowHeights || listScrolls(roomy) || roomy.tiles.size === 'small';
+  const cramped = roomy.narrowControls || listScrolls(roomy) || roomy.tiles.size === 'small';
   return cramped ? arrange(room, moduleCount, TIGHT_GAP) : roomy;
 }

@@ -1,19 +1,19 @@
 import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { HEADER_HEIGHT } from '@/components/ui/Header';
+import { headerHeight } from '@/components/ui/Header';
 import { useBar } from '@/hooks/useBar';
 import { useWindowShape } from '@/hooks/useWindowShape';
 
 import { type ControlLayout, layOutControl } from './controlLayout';
 
 export function useControlLayout(barId: string): ControlLayout {
-  const { width, height } = useWindowShape();
+  const { width, height, short } = useWindowShape();
   const textScale = useWindowDimensions().fontScale;
   const moduleCount = useBar(barId, ({ bar }) => bar.moduleCount) ?? 1;
   return useMemo(
-    () => layOutControl({ width, height: height - HEADER_HEIGHT, textScale }, moduleCount),
-    [width, height, textScale, moduleCount],
+    () => layOutControl({ width, height: height - headerHeight(short), textScale }, moduleCount),
+    [width, height, short, textScale, moduleCount],
   );
 }
 

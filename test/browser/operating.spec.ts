@@ -14,6 +14,7 @@ test('a new user adds a bar, works it, and finds every setting kept', async ({ a
   await expect(app.part('status')).toContainText('Running · Unfolded');
   await app.tap(
     'Knife',
+    'Switch to Knife',
     'Fast',
     'Raise cutting height',
     'Raise cutting height',

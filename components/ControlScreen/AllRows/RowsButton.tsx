@@ -1,0 +1,19 @@
+import { Key, type KeyProps } from '@/components/ui/Key';
+import type { Edit } from '@/domain/schemas';
+
+import { useRowsEdit } from '../useRowsEdit';
+
+type Props = KeyProps & { barId: string; edit: Edit };
+
+/** A button that switches several rows at once. */
+export function RowsButton({ barId, edit, tone, disabled, ...button }: Props) {
+  const { ready, pending, send } = useRowsEdit(barId);
+  return (
+    <Key
+      tone={pending ? 'pending' : tone}
+      disabled={disabled || !ready}
+      onPress={() => send(edit)}
+      {...button}
+    />
+  );
+}

@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { FieldError } from '@/components/ui/Field';
+import { useKeptInView } from '@/components/ui/keepInView';
+import { Key } from '@/components/ui/Key';
+import { TextBox } from '@/components/ui/TextBox';
+import { GAP } from '@/components/ui/theme';
+import { choosePattern, COMMON_PATTERNS, patternName, typedBlocks } from '@/domain/pattern';
+import { firstProblem } from '@/domain/schemas';
+import { useBar } from '@/hooks/useBar';
+
+import { useRowsEdit } from '../useRowsEdit';
+
+const COMMON_NAMES = COMMON_PATTERNS.map(patternName);
+
+export function TypedPattern({ barId }: { barId: string }) {
+  const chosen = useBar(barId, ({ bar }) => patternName(bar.pattern?.blocks ?? [])) ?? '';
+  const [text, setText] = useState(COMMON_NAMES.includes(chosen) ? '' : chosen);
+  const [problem, setProblem] = useState<string>();
+  const { ready, pending, send } = useRowsEdit(barId);
+  const [field, keepInView] = useKeptInView();
+  const settledTone = text !== '' && text === chosen ? 'primary' : 'outline';
+
+  function submit() {
+    const { data: blocks, error } = typedBlocks.safeParse(text);
+    setProblem(error && firstProblem(error));
+    if (!blocks) return;
+    Keyboard.dismiss();
+    setText(patternName(blocks));
+    send(choosePattern(blocks));
+  }
+
+  return (
+    <View ref={field} collapsable={false} style={styles.field}>
+      <View style={styles.row}>
+        <TextBox
+          label="Other pattern"
+          placeholder="Other, such as 8:2"
+          // The number pad has no colon.
+          keyboardType="numbers-and-punctuation"
+          value={text}
+          invalid={problem !== undefined}
+          style={styles.input}
+          onChangeText={(typed) => {
+            setText(typed);
+            setProblem(undefined);
+          }}
+          onFocus={keepInView}
+          onSubmitEditing={submit}
+        />
+        <Key
+          label="Use"
+          aria-label="Use pattern"
+          tone={pending ? 'pending' : settledTone}
+          disabled={!ready}
+          style={styles.use}
+          onPress={submit}
+        />
+      </View>
+      <FieldError message={problem} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 4 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: GAP },
+  input: { flex: 1 },
+  use: { minWidth: 76 },
+});
