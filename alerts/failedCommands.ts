@@ -22,8 +22,8 @@ export type AskedSetting = {
   /** What the screen went back to. */
   kept: SettingValue | undefined;
   moduleId: string | undefined;
-  /** What a switch of a row was for. */
-  row: 'maleOff' | 'other' | null;
+  /** Null unless it switches a row. `male` is what the pattern made of that row at the time. */
+  row: { male: boolean } | null;
 };
 
 export type FailedCommand = {
@@ -68,7 +68,7 @@ function describe(config: BarConfig, setting: Setting): AskedSetting {
   return {
     ...asked,
     label: `${moduleName(module)} ${value ? 'on' : 'off'}`,
-    row: isMaleRowOff(config, setting) ? 'maleOff' : 'other',
+    row: { male: isMaleRow(config.bar.pattern, module.position) },
   };
 }
 
@@ -118,7 +118,7 @@ export function withFailure(
   return others.map((each) => (each === batch ? grown : each));
 }
 
-// Each of these drops the failures that a report makes good, and returns the same list if none.
+// Each of these drops the failures that a change has made good or pointless, and returns the same list if none.
 
 /** The bar took the value that was asked for, or another new value for the same setting. */
 export const afterSettings = (commands: FailedCommand[], before: Confirmed, now: Confirmed) =>
@@ -126,6 +126,14 @@ export const afterSettings = (commands: FailedCommand[], before: Confirmed, now:
     const value = now[key];
     if (value === undefined || value === before[key]) return false;
     return value === asked || (kept !== asked && value !== kept);
+  });
+
+/** The module has been removed, or a later pass has put it over another kind of row. */
+export const afterEdits = (commands: FailedCommand[], config: BarConfig) =>
+  withoutSettings(commands, ({ key, moduleId, row }) => {
+    const module = config.modules.find(({ id }) => id === moduleId);
+    if (row && module && row.male !== isMaleRow(config.bar.pattern, module.position)) return true;
+    return !settingsOf(config).has(key);
   });
 
 export function afterPower(commands: FailedCommand[], before: PowerReport, now: PowerReport) {

@@ -4,6 +4,7 @@ import type { Dispatch, Middleware, MiddlewareAPI } from '@reduxjs/toolkit';
 import { type Alert, ALERT_CODES, CATALOGUE, isAlert, noticesOf } from '@/alerts/catalogue';
 import { SYNC_FAULT_PREFIX } from '@/alerts/entries/settings';
 import { type Fault, MISSING_FAULT_PREFIX, missingFaultId } from '@/alerts/entry';
+import { afterEdits } from '@/alerts/failedCommands';
 import { FlickerWatch } from '@/alerts/flicker';
 import {
   type AlertEvent,
@@ -64,6 +65,7 @@ class AlertAnnouncer {
   }
 
   review(): void {
+    this.dropPointlessFailures();
     const alerts = selectOpenAlerts(this.state);
     const before = this.open;
     this.open = new Map(alerts.flatMap(({ faults }) => faults).map((fault) => [fault.id, fault]));
@@ -89,6 +91,13 @@ class AlertAnnouncer {
 
   private get history(): AlertEvent[] {
     return this.state.alerts.events;
+  }
+
+  private dropPointlessFailures(): void {
+    const config = selectLinkedConfig(this.state);
+    const { failedCommands } = this.state.alerts;
+    const left = config ? afterEdits(failedCommands, config) : failedCommands;
+    if (left !== failedCommands) this.store.dispatch(alertsChanged({ failedCommands: left }));
   }
 
   /** Returns whether any of them is news to the driver. */

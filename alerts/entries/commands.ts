@@ -1,8 +1,6 @@
 import { FUNCTION_LABELS } from '@/domain/choices';
 import { LINK_MS } from '@/domain/linkTimings';
-import { isMaleRow } from '@/domain/pattern';
 import type { BarModule } from '@/domain/schemas';
-import { settingsOf } from '@/domain/settings';
 import { duration, listOf } from '@/utils/words';
 
 import type { Entry, Explanation, Fault, Finding } from '../entry';
@@ -45,17 +43,13 @@ function describe(situation: Situation, command: FailedCommand): Finding {
 const failedOfKind = ({ failedCommands }: Situation, ...kinds: FailedCommand['kind'][]) =>
   failedCommands.filter(({ kind }) => kinds.includes(kind));
 
-/** The failed batches, cut down to the chosen settings. A setting of a removed module is left out. */
+/** The failed batches, cut down to the chosen settings. */
 const failedSettings = (situation: Situation, chosen: (setting: AskedSetting) => boolean) =>
   situation.failedCommands
-    .map((command) => ({
-      ...command,
-      settings: command.settings.filter(
-        (setting) =>
-          chosen(setting) && situation.config && settingsOf(situation.config).has(setting.key),
-      ),
-    }))
+    .map((command) => ({ ...command, settings: command.settings.filter(chosen) }))
     .filter(({ settings }) => settings.length > 0);
+
+const sparesMaleRow = ({ row, asked }: AskedSetting) => row?.male === true && asked === 0;
 
 const FAILED_COMMAND: Explanation = {
   meaning: `The bar said no to your change, or did not answer it within
@@ -119,12 +113,7 @@ export const maleRowOn: Entry = {
   alarm: 'whileRunning',
   dismissible: true,
   find(situation) {
-    const stillMale = (setting: AskedSetting) =>
-      setting.row === 'maleOff' &&
-      modulesOf(situation, [setting]).some(({ position }) =>
-        isMaleRow(situation.config?.bar.pattern ?? null, position),
-      );
-    const commands = failedSettings(situation, stillMale);
+    const commands = failedSettings(situation, sparesMaleRow);
     const [latest] = commands;
     if (!latest) return false;
     const modules = modulesOf(
@@ -156,8 +145,8 @@ export const rowFailed: Entry = {
   alarm: 'whileRunning',
   dismissible: true,
   find: (situation) =>
-    failedSettings(situation, ({ row }) => row === 'other').map((command) =>
-      describe(situation, command),
+    failedSettings(situation, (setting) => setting.row !== null && !sparesMaleRow(setting)).map(
+      (command) => describe(situation, command),
     ),
   manual: FAILED_COMMAND,
 };

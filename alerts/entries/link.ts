@@ -9,7 +9,7 @@ export const linkLost: Entry = {
   kind: 'linkLost',
   tone: 'alarm',
   alarm: 'whileRunning',
-  growsFrom: ['barSilent', 'droppedWhileRunning'],
+  growsFrom: ['barSilent', 'unknownWords', 'droppedWhileRunning'],
   find({ link, power }) {
     if (link.status !== 'lost') return false;
     const why = link.failure && CONNECT_FAILURES[link.failure].cause;

@@ -1,7 +1,8 @@
 import { NO_FAULTS } from '@/dev/bar/faults';
-import { appLeftScreen, disconnect } from '@/redux/connectThunks';
+import { disconnect } from '@/redux/connectThunks';
 import { enableModule, nudgeForkHeight } from '@/redux/controlThunks';
 
+import { phoneOf } from '../alerts/watching';
 import { barWith, connectedRig, runningRig, upTo } from '../support/rig';
 
 test('a silent module is named by its position within 3 s, until its STAT returns', async () => {
@@ -13,11 +14,14 @@ test('a silent module is named by its position within 3 s, until its STAT return
   expect(rig.alerts()).toEqual([]);
   await rig.clock.advance(100);
   expect(rig.alerts()).toMatchObject([
-    { kind: 'moduleMissing', moduleId: 'north-m2', title: 'Module 2 is missing' },
+    { kind: 'moduleMissing', moduleIds: ['north-m2'], title: 'Module 2 is missing' },
   ]);
 
   rig.hear('STAT;7;1;300');
-  expect(rig.store.getState().alerts.events).toMatchObject([{ cleared: true }]);
+  await rig.clock.advance();
+  expect(rig.store.getState().alerts.events).toMatchObject([
+    { moduleId: 'north-m2', cleared: true },
+  ]);
 });
 
 test('present = 0 is missing at once', async () => {
@@ -80,12 +84,16 @@ test('the history keeps the last 50 alerts, and never drops an open one', async 
   const rig = await connectedRig();
   rig.bar.setFaults({ silentAddresses: [7] });
   await rig.clock.advance(4000);
-  for (let round = 0; round < 120; round++) {
-    rig.bar.setFaults({ nakReason: round % 2 ? null : 'no' });
-    await rig.act(nudgeForkHeight('tearHeightMm', 1, false));
+  for (let round = 0; round < 60; round++) {
+    for (const nakReason of [`reason ${round}`, null]) {
+      rig.bar.setFaults({ nakReason });
+      await rig.act(nudgeForkHeight('tearHeightMm', 1, false));
+    }
   }
-  expect(rig.store.getState().alerts.events).toHaveLength(50);
-  expect(rig.alerts()).toMatchObject([{ id: 1, kind: 'moduleMissing' }]);
+  const { events } = rig.store.getState().alerts;
+  expect(events).toHaveLength(50);
+  expect(events[0].advice).toContain('reason 59');
+  expect(events[49]).toMatchObject({ kind: 'moduleMissing', cleared: false });
 });
 
 test('STAT causes no storage write', async () => {
@@ -99,7 +107,10 @@ test('STAT causes no storage write', async () => {
 test.each([
   ['the module goes missing', (rig) => rig.clock.advance(3000)],
   ['the link ends', (rig) => rig.act(disconnect())],
-  ['the app leaves the screen', (rig) => rig.act(appLeftScreen())],
+  [
+    'the app leaves the screen',
+    (rig) => (phoneOf(rig).screen.changes.emit(false), rig.clock.advance(500)),
+  ],
 ])('last seen is stored when %s', async (_name, happen) => {
   const rig = await connectedRig();
   rig.bar.setFaults({ silentAddresses: [7] });
