@@ -43,9 +43,9 @@ export class BarSession {
     this.reconnectDeadline = new Timer(clock);
     this.farewell = new Timer(clock);
     link.onFrame((line) => this.connection?.receive(line));
-    link.onState((state) => {
+    link.onState((state, cause = 'unreachable') => {
       if (state === 'connected' || !this.connection) return;
-      if (this.attempt) this.attemptFailed('unreachable');
+      if (this.attempt) this.attemptFailed(cause);
       else this.reconnectAtOnce();
     });
   }

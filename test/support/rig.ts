@@ -21,18 +21,14 @@ export async function createRig(config = barWith([11, 7, 23])) {
   const barId = config.bar.id;
   const storage = await storageWith(config);
   const addresses = config.modules.map(({ address }) => address);
-  const { clock, bar, link, feedback, store } = await launch(storage, addresses);
+  const app = await launch(storage, addresses);
+  const { clock, link, store } = app;
 
   let unreadFrom = 0;
   const rig = {
+    ...app,
     barId,
-    clock,
     storage,
-    bar,
-    link,
-    feedback,
-    store,
-    dispatch: store.dispatch,
     live: () => store.getState().live,
     shown: () => store.getState().bars.configs[barId]!,
     stored: async () =>
