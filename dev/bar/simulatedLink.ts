@@ -23,6 +23,7 @@ export const OTHER_DEVICES = {
 };
 export type OtherDevice = keyof typeof OTHER_DEVICES;
 
+const SERVICE_UUID = '6e400001-b5a3-f393-e0a9-e50e24dcca9e';
 const FOUND_AFTER_MS = 600;
 const CONNECT_MS = 300;
 const ONE_WAY_MS = 15;
@@ -40,7 +41,8 @@ export class SimulatedLink implements BarLink {
   otherDevices: OtherDevice[] = [];
 
   private readonly inTheAir = new Set<Cancel>();
-  private deviceId = SIMULATED_DEVICE.id;
+  /** Of the latest attempt, if it succeeded. */
+  private device: FoundDevice | undefined;
   private splitter = new LineSplitter();
   private scanning: ScanStream | undefined;
   private cancelConnect: Cancel | undefined;
@@ -57,7 +59,7 @@ export class SimulatedLink implements BarLink {
     bar.faultChanges.add(() => {
       const failure = this.radioFailure();
       if (failure) this.scanning?.end(new LinkError(failure));
-      if (failure || !this.isInReach(this.deviceId)) this.drop();
+      if (failure || !this.findInReach(this.device?.id)) this.drop();
     });
   }
 
@@ -80,6 +82,7 @@ export class SimulatedLink implements BarLink {
 
   connect(deviceId: string): Promise<void> {
     this.endEverything();
+    this.device = undefined;
     return new Promise((resolve, reject) => {
       const timer = new Timer(this.clock);
       this.cancelConnect = () => {
@@ -88,11 +91,12 @@ export class SimulatedLink implements BarLink {
       };
       timer.start(CONNECT_MS, () => {
         const { refuseToConnect, connectFailure } = this.bar.faults;
-        const reachable = this.isInReach(deviceId) && !refuseToConnect;
+        const device = this.findInReach(deviceId);
+        const reachable = device && !refuseToConnect;
         const failure = this.radioFailure() ?? (reachable ? connectFailure : 'unreachable');
         if (failure) return reject(new LinkError(failure));
         this.connected = true;
-        this.deviceId = deviceId;
+        this.device = device;
         this.splitter = new LineSplitter();
         this.bar.phoneConnected();
         this.states.emit('connected');
@@ -117,6 +121,15 @@ export class SimulatedLink implements BarLink {
 
   async disconnect(): Promise<void> {
     this.endEverything();
+  }
+
+  services() {
+    const used = { uuid: SERVICE_UUID, bridge: 'Nordic UART', writesWithResponse: false };
+    return this.device ? { offered: [SERVICE_UUID], used } : null;
+  }
+
+  async readSignal(): Promise<number | null> {
+    return this.connected && this.device ? this.device.rssi : null;
   }
 
   putInReach(devices: OtherDevice[]): void {
@@ -155,8 +168,8 @@ export class SimulatedLink implements BarLink {
     return this.bar.faults.outOfRange ? others : [SIMULATED_DEVICE, ...others];
   }
 
-  private isInReach(deviceId: string): boolean {
-    return this.devicesInReach().some(({ id }) => id === deviceId);
+  private findInReach(deviceId: string | undefined): FoundDevice | undefined {
+    return this.devicesInReach().find(({ id }) => id === deviceId);
   }
 
   private log(from: TrafficLine['from'], frame: string): void {

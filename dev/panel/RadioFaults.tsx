@@ -20,6 +20,7 @@ const SWITCHES = [
 const CONNECT_FAILURES: [LinkFailure, string][] = [
   ['forgotten', 'Device forgotten'],
   ['incompatible', 'Incompatible device'],
+  ['pinRefused', 'PIN refused'],
   ['cancelled', 'Connect interrupted'],
 ];
 
