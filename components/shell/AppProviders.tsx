@@ -12,9 +12,6 @@ import { useAppSelector } from '@/hooks/store';
 import { useAppLifecycle } from '@/hooks/useAppLifecycle';
 
 import { Stage } from './Stage';
-import { ToastHost } from './ToastHost';
-
-const NO_RIPPLE = { rippleEffectEnabled: false };
 
 export function AppProviders({ children }: { children: ReactNode }) {
   const [fontsLoaded, fontError] = useFonts({ ...fontFiles, ...iconFont });
@@ -28,10 +25,9 @@ export function AppProviders({ children }: { children: ReactNode }) {
   if (!ready) return null;
   return (
     <GestureHandlerRootView style={styles.root}>
-      <PaperProvider theme={paperTheme} settings={NO_RIPPLE}>
+      <PaperProvider theme={paperTheme}>
         <StatusBar style="dark" />
         <Stage>{children}</Stage>
-        <ToastHost />
       </PaperProvider>
     </GestureHandlerRootView>
   );

@@ -8,6 +8,7 @@ import { CrampedContext, Frame } from '@/components/ui/Frame';
 import { Header } from '@/components/ui/Header';
 import { GAP, readableColumn } from '@/components/ui/theme';
 import { useAppSelector } from '@/hooks/store';
+import { selectHasStatus } from '@/redux/notices';
 import { selectLinkedBarId } from '@/redux/selectors';
 import { goBack } from '@/utils/navigation';
 
@@ -40,6 +41,7 @@ export function Screen({
   children,
 }: ScreenProps) {
   const linked = useAppSelector(selectLinkedBarId) !== null;
+  const hasStatus = useAppSelector(selectHasStatus);
   const { bottom } = useSafeAreaInsets();
   const docked = linked || dock !== undefined;
   const dockAtSide = useDockAtSide();
@@ -51,7 +53,7 @@ export function Screen({
       </Header>
       <DockLayout>
         <View style={[styles.fill, keepsInset && { marginBottom: bottom }]}>
-          {linked && !ownStatus && <StatusCard />}
+          {hasStatus && !ownStatus && <StatusCard />}
           <View style={styles.fill}>{children}</View>
         </View>
         {docked && (

@@ -8,12 +8,13 @@ import { WindowSizeContext } from '@/hooks/useWindowShape';
 import { noteTouch } from '@/utils/bounce';
 
 import { ConfirmProvider } from './ConfirmProvider';
+import { ToastHost } from './ToastHost';
 
 function fingerLanded({ nativeEvent }: GestureResponderEvent) {
   for (const finger of nativeEvent.changedTouches) noteTouch(finger);
 }
 
-/** Holds the screens, and above them the sheets and dialogs. */
+/** Holds the screens, and above them the sheets, dialogs and toasts. */
 export function Stage({ children }: { children: ReactNode }) {
   const [size, setSize] = useState<{ width: number; height: number }>(Dimensions.get('window'));
   const [covers, setCovers] = useState(0);
@@ -54,6 +55,7 @@ export function Stage({ children }: { children: ReactNode }) {
               </View>
             </ConfirmProvider>
           </Portal.Host>
+          <ToastHost />
         </WindowSizeContext>
       </View>
     </StageContext>

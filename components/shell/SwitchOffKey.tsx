@@ -11,7 +11,7 @@ export function SwitchOffKey({ style }: Pick<KeyProps, 'style'>) {
   const possible = useAppSelector(selectCanSwitchOff);
   const mayBeRunning = useAppSelector(selectMayBeRunning);
   const pending = useAppSelector(({ live }) => live.power.requested === 'off');
-  const { gesture, onPress } = usePowerOffTap(() => void dispatch(switchOff()), possible);
+  const { gesture, ...handlers } = usePowerOffTap(() => void dispatch(switchOff()), possible);
   return (
     <GestureDetector gesture={gesture}>
       <Key
@@ -21,7 +21,7 @@ export function SwitchOffKey({ style }: Pick<KeyProps, 'style'>) {
         disabled={!possible}
         style={style}
         takesEveryTap
-        onPress={onPress}
+        {...handlers}
       />
     </GestureDetector>
   );

@@ -46,7 +46,7 @@ export function Header({ title, subtitle, onBack, children }: Props) {
             testID="titles"
             title={
               <>
-                <AppText role="heading" variant={narrow ? 'button' : 'title'} singleLine>
+                <AppText role="heading" variant={narrow || short ? 'button' : 'title'} singleLine>
                   {title}
                 </AppText>
                 <AppText variant="caption" singleLine style={styles.subtitle}>

@@ -30,6 +30,7 @@ export function Key({ iconAfter, ...props }: KeyProps) {
       style={[styles.button, look.box, style]}
       contentStyle={[styles.content, iconAfter && styles.iconAfter]}
       labelStyle={[styles.label, { color: look.text }]}
+      onTouchEnd={props.onTouchEnd}
       onPressIn={vibrateTap}
       onPress={onPress && (takesEveryTap ? () => onPress() : unlessBounced(onPress))}
     >
@@ -40,7 +41,7 @@ export function Key({ iconAfter, ...props }: KeyProps) {
 
 const styles = StyleSheet.create({
   button: { borderWidth: BORDER_WIDTH },
-  content: { minHeight: targets.glove, minWidth: targets.glove, paddingHorizontal: 2 },
+  content: { minHeight: targets.glove, minWidth: targets.glove, paddingHorizontal: 3 },
   iconAfter: { flexDirection: 'row-reverse' },
   label: { ...typography.button, flexShrink: 1, fontVariant: ['tabular-nums'] },
 });

@@ -10,7 +10,7 @@ type Props = { centered?: boolean; children: ReactNode };
 
 /** A scrolling column of cards that keeps the field being typed in above the keyboard. */
 export function Page({ centered, children }: Props) {
-  const { scroller, scrollProps, content, keepInView } = useScrollToFocus<ScrollView>();
+  const { scroller, scrollProps, contentProps, keepInView } = useScrollToFocus<ScrollView>();
   return (
     <ScrollView
       ref={scroller}
@@ -18,7 +18,7 @@ export function Page({ centered, children }: Props) {
       contentContainerStyle={styles.content}
       {...scrollProps}
     >
-      <View ref={content} collapsable={false} style={[styles.column, centered && styles.centered]}>
+      <View {...contentProps} style={[styles.column, centered && styles.centered]}>
         <KeepInView value={keepInView}>{children}</KeepInView>
       </View>
     </ScrollView>

@@ -27,7 +27,7 @@ const TitleContext = createContext<Pick<SheetProps, 'title' | 'onClose'>>({ titl
 
 /** Slides up from the bottom of the view that it is placed in. */
 export function Sheet({ title, height, onClose, children }: SheetProps) {
-  const { scroller, scrollProps, content, keepInView } =
+  const { scroller, scrollProps, contentProps, keepInView } =
     useScrollToFocus<BottomSheetScrollViewMethods>();
   return (
     <View style={styles.layer}>
@@ -49,7 +49,7 @@ export function Sheet({ title, height, onClose, children }: SheetProps) {
             onClose={onClose}
           >
             <BottomSheetScrollView ref={scroller} {...scrollProps}>
-              <View ref={content} collapsable={false} style={styles.content}>
+              <View {...contentProps} style={styles.content}>
                 <KeepInView value={keepInView}>{children}</KeepInView>
               </View>
             </BottomSheetScrollView>

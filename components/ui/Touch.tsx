@@ -4,6 +4,7 @@ import {
   type StyleProp,
   StyleSheet,
   type View,
+  type ViewProps,
   type ViewStyle,
 } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
@@ -35,6 +36,7 @@ export type TouchProps = AccessibilityProps & {
   eager?: boolean;
   style?: StyleProp<ViewStyle>;
   onPress?(): void;
+  onTouchEnd?: ViewProps['onTouchEnd'];
 };
 
 /** How far a finger may slide off in a bouncing cab, and still tap. */

@@ -46,5 +46,11 @@ export function useScrollToFocus<Scroller extends Pick<ScrollView, 'scrollTo'>>(
     },
   } satisfies ScrollViewProps;
 
-  return { scroller, scrollProps, content, keepInView };
+  const contentProps = {
+    ref: content,
+    collapsable: false,
+    onBlur: () => void (focused.current = null),
+  };
+
+  return { scroller, scrollProps, contentProps, keepInView };
 }

@@ -1,0 +1,57 @@
+import { expect, test } from './fixtures';
+import { layoutFaults } from './layoutFaults';
+import { setWindow, USUAL_WINDOW } from './windows';
+
+const SIDEWAYS = { width: 844, height: 390, insets: { left: 47, right: 47, bottom: 21 } };
+// A browser shows no keyboard. These are what one leaves of the smallest windows.
+const ABOVE_KEYBOARD = [
+  { width: 320, height: 300 },
+  { width: 640, height: 150 },
+  { width: 360, height: 190 },
+];
+
+test('rotating keeps the typed text, the focus and an open question, clear of the notch', async ({
+  app,
+  page,
+}) => {
+  await app.connect();
+  await app.tap('Module 3 details');
+  const height = app.field('Initial cylinder height');
+  await height.fill('620');
+  await setWindow(page, SIDEWAYS);
+  await expect(height).toBeFocused();
+
+  for (const button of await page.getByRole('button').filter({ visible: true }).all()) {
+    const { x, width } = (await button.boundingBox())!;
+    expect(x).toBeGreaterThanOrEqual(SIDEWAYS.insets.left);
+    expect(x + width).toBeLessThanOrEqual(SIDEWAYS.width - SIDEWAYS.insets.right);
+  }
+  const save = (await app.button('Save').boundingBox())!;
+  expect(save.y + save.height).toBeLessThanOrEqual(SIDEWAYS.height - SIDEWAYS.insets.bottom);
+
+  await app.tap('Copy to all modules');
+  await setWindow(page, USUAL_WINDOW);
+  await app.answer('Copy');
+  await expect(app.part('toast')).toBeVisible();
+  expect(await app.received()).toContain('SET;H0;8;620');
+});
+
+async function expectRoomToType(app, field) {
+  await field.focus();
+  for (const window of ABOVE_KEYBOARD) {
+    await setWindow(app.page, window);
+    await expect(field).toBeInViewport({ ratio: 0.98 });
+    await expect(field).toBeFocused();
+    await expect.poll(() => layoutFaults(app.page, { inView: /^(Save|Switch off)$/ })).toEqual([]);
+  }
+  await setWindow(app.page, USUAL_WINDOW);
+}
+
+test('the keyboard leaves a form its field, Save and Switch off', async ({ app }) => {
+  await app.connect();
+  await app.powerOn();
+  await app.enterAdvanced();
+  await app.tap('Operating times');
+  await expectRoomToType(app, app.field('Fold step time'));
+  await expect(app.button('Back')).toBeVisible();
+});
