@@ -1,4 +1,4 @@
-import { Linking, PermissionsAndroid, Platform } from 'react-native';
+import { AppState, Linking, PermissionsAndroid, Platform } from 'react-native';
 import { BleManager } from 'react-native-ble-plx';
 
 import type { BarLink } from '@/link/barLink';
@@ -14,6 +14,7 @@ export function createBluetooth(clock: Clock): { link: BarLink; radio: Radio } {
     platform: Platform,
     permissions: PermissionsAndroid,
     linking: Linking,
+    appState: AppState,
     createManager: () => new BleManager(),
   });
   return { link: new BleLink(clock, radio), radio };

@@ -1,4 +1,4 @@
-import type { Linking, PermissionsAndroid } from 'react-native';
+import type { AppState, Linking, PermissionsAndroid } from 'react-native';
 import type { BleManager } from 'react-native-ble-plx';
 
 export type Manager = Pick<
@@ -10,7 +10,9 @@ export type Manager = Pick<
   | 'cancelDeviceConnection'
   | 'onDeviceDisconnected'
   | 'discoverAllServicesAndCharacteristicsForDevice'
+  | 'servicesForDevice'
   | 'characteristicsForDevice'
+  | 'readRSSIForDevice'
   | 'requestConnectionPriorityForDevice'
   | 'monitorCharacteristicForDevice'
   | 'writeCharacteristicWithResponseForDevice'
@@ -22,6 +24,7 @@ export type Phone = {
   platform: { OS: string; Version: number | string };
   permissions: Pick<typeof PermissionsAndroid, 'check' | 'requestMultiple'>;
   linking: Pick<typeof Linking, 'openSettings' | 'sendIntent'>;
+  appState: Pick<typeof AppState, 'addEventListener'>;
   createManager(): Manager;
 };
 

@@ -30,7 +30,10 @@ export interface BarLink {
    */
   send(frame: string): Promise<void>;
   onFrame(callback: (frame: string) => void): Unsubscribe;
-  /** Reports each connection's start and end once. A failed attempt reports nothing. */
+  /**
+   * Reports each connection's start and end once. A failed attempt reports nothing. An end has a
+   * `cause` if the operator must act on it.
+   */
   onState(callback: (state: BarLinkState, cause?: LinkFailure) => void): Unsubscribe;
   /** Ends the connection, and cancels a scan or a connect that is under way. Never rejects. */
   disconnect(): Promise<void>;

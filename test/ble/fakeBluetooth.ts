@@ -45,6 +45,9 @@ export function createFakeBluetooth(
       openSettings: async () => void system.opened.push('app settings'),
       sendIntent: async (action) => void system.opened.push(action),
     },
+    appState: {
+      addEventListener: (_event, listener) => ({ remove: manager.pairing.appStates.add(listener) }),
+    } as Phone['appState'],
     createManager() {
       system.managersBuilt++;
       if (phone === 'ios') {

@@ -2,12 +2,13 @@ import type { SimulatedBar } from '@/dev/bar/simulatedBar';
 import { SIMULATED_DEVICE } from '@/dev/bar/simulatedLink';
 import { type Clock, Timer } from '@/link/clock';
 import { Listeners } from '@/link/listeners';
-import { BAR_UUIDS } from '@/link/protocol';
 
+import { FakePairing } from './fakePairing';
 import { bleError, FakePeripheral } from './fakePeripheral';
 
 const ADVERTISING_MS = 200;
 const CONNECT_MS = 200;
+const REFRESH_MS = 1000;
 const IOS_CANCEL_MS = 50;
 
 /**
@@ -16,11 +17,13 @@ const IOS_CANCEL_MS = 50;
  */
 export class FakeManager {
   readonly peripheral: FakePeripheral;
-  readonly scans: { at: number; uuids: string[]; options: object }[] = [];
+  readonly pairing: FakePairing;
+  readonly scans: { at: number; uuids: string[] | null; options: object }[] = [];
   readonly connects: { options: object; whileScanning: boolean }[] = [];
   readonly priorities: number[] = [];
   /** Error codes for the next connects, one each. */
   connectErrors: number[] = [];
+  rssi = SIMULATED_DEVICE.rssi;
   priorityFails = false;
   /** As when the cancel reaches the native side before the connect does. */
   cancelMissesConnect = false;
@@ -39,7 +42,8 @@ export class FakeManager {
     private readonly platform: { OS: string; Version: number | string },
     seed: number,
   ) {
-    this.peripheral = new FakePeripheral(clock, bar, seed);
+    this.pairing = new FakePairing(clock, this.android, () => this.drop());
+    this.peripheral = new FakePeripheral(clock, bar, this.pairing, seed);
     this.advertiser = new Timer(clock);
     let reported = this.state;
     bar.faultChanges.add(({ outOfRange }) => {
@@ -55,7 +59,8 @@ export class FakeManager {
 
   get listenerCount() {
     const { stateEvents, scanEvents, disconnections, peripheral } = this;
-    return stateEvents.size + scanEvents.size + disconnections.size + peripheral.monitorCount;
+    const sources = [stateEvents, scanEvents, disconnections, this.pairing.appStates];
+    return sources.reduce((sum, { size }) => sum + size, peripheral.monitorCount);
   }
 
   /** Holds the radio in a state. Null gives it back to the bar's faults. */
@@ -89,8 +94,8 @@ export class FakeManager {
     const repeat = () =>
       this.advertiser.start(ADVERTISING_MS, () => {
         repeat();
-        const heard = uuids.includes(BAR_UUIDS.service) && !this.bar.faults.outOfRange;
-        if (heard) this.advertise({ id, localName: name, rssi });
+        const wanted = uuids?.some((uuid) => this.peripheral.advertised.includes(uuid)) ?? true;
+        if (wanted && !this.bar.faults.outOfRange) this.advertise({ id, localName: name, rssi });
       });
     repeat();
   }
@@ -122,12 +127,14 @@ export class FakeManager {
         if (options?.timeout) timer.start(options.timeout, () => fail(this.android ? 2 : 3));
         return;
       }
-      timer.start(CONNECT_MS, () => {
+      const refreshes = this.android && options?.refreshGatt === 'OnConnected';
+      timer.start(CONNECT_MS + (refreshes ? REFRESH_MS : 0), () => {
         const code = this.connectErrors.shift();
         if (code !== undefined) return fail(code);
         const refused = this.stateError || this.bar.faults.refuseToConnect;
         if (refused) return fail(this.android ? 201 : 200);
         this.failConnect = undefined;
+        if (refreshes) this.peripheral.cachedServices = null;
         this.peripheral.connect();
         resolve();
       });
@@ -156,6 +163,15 @@ export class FakeManager {
 
   discoverAllServicesAndCharacteristicsForDevice() {
     return this.peripheral.discover();
+  }
+
+  async servicesForDevice() {
+    return Object.keys(this.peripheral.table).map((uuid) => ({ uuid }));
+  }
+
+  async readRSSIForDevice(id) {
+    if (!this.peripheral.connected) throw bleError(205);
+    return { id, rssi: this.rssi };
   }
 
   async characteristicsForDevice(_id, service) {

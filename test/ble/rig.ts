@@ -1,6 +1,6 @@
 import { SimulatedBar } from '@/dev/bar/simulatedBar';
 import { SIMULATED_DEVICE } from '@/dev/bar/simulatedLink';
-import { type BarLink, type FoundDevice, LinkError } from '@/link/barLink';
+import { type BarLink, type FoundDevice, LinkError, type ScanOptions } from '@/link/barLink';
 import type { Radio } from '@/link/radio';
 import { FakeClock } from '@/test/support/fakeClock';
 
@@ -35,8 +35,8 @@ export function createRig<Services extends { link: BarLink; radio: Radio }>(
     return watched.outcome;
   }
 
-  function scan(timeoutMs = 10_000) {
-    const stream = link.scan(timeoutMs);
+  function scan(timeoutMs = 10_000, options?: ScanOptions) {
+    const stream = link.scan(timeoutMs, options);
     const found: FoundDevice[] = [];
     const read = async () => {
       for await (const device of stream) found.push(device);
@@ -61,5 +61,12 @@ export async function allowed(phone: PhoneName, seed?: number) {
 export async function connected(phone: PhoneName, seed?: number) {
   const rig = await allowed(phone, seed);
   expect(await rig.connect()).toBe('done');
+  return rig;
+}
+
+/** Connected to a bar that has sent a line, so that no pairing can be under way. */
+export async function answering(phone: PhoneName) {
+  const rig = await connected(phone);
+  rig.manager.peripheral.notify('PONG\n');
   return rig;
 }

@@ -1,13 +1,13 @@
+import { BRIDGES } from '@/ble/bridges';
 import { SIMULATED_DEVICE } from '@/dev/bar/simulatedLink';
-import { BAR_UUIDS } from '@/link/protocol';
 
 import { allowed, justLaunched } from './rig';
 
-test("a scan asks for the bar's service at low latency, and stops the radio at its end", async () => {
+test("a scan asks for the bridges' services at low latency, and stops the radio at its end", async () => {
   const { scan, clock, manager } = await allowed('android31');
   scan(10_000);
   await clock.advance(10_000);
-  expect(manager.scans).toMatchObject([{ uuids: [BAR_UUIDS.service], options: { scanMode: 2 } }]);
+  expect(manager.scans).toMatchObject([{ uuids: BRIDGES.map(({ service }) => service), options: { scanMode: 2 } }]);
   expect(manager.scanning).toBe(false);
 });
 

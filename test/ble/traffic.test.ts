@@ -1,12 +1,12 @@
 import { Buffer } from 'node:buffer';
 
-import { BAR_UUIDS } from '@/link/protocol';
 
-import { allowed, connected, watch } from './rig';
+import { NORDIC } from './fakePeripheral';
+import { allowed, answering, connected, watch } from './rig';
 
 describe.each(['android31', 'ios'] as const)('on %s', (phone) => {
   test('a frame is one base64 write without response, newline included', async () => {
-    const { link, manager, outcomeOf } = await connected(phone);
+    const { link, manager, outcomeOf } = await answering(phone);
     expect(await outcomeOf(link.send('#17 SET;EN;3;0'))).toBe('done');
     expect(manager.peripheral.writes).toMatchObject([
       { value: 'IzE3IFNFVDtFTjszOzAK', withResponse: false },
@@ -15,9 +15,9 @@ describe.each(['android31', 'ios'] as const)('on %s', (phone) => {
 
   test('a bar that has only writes with response and indications works too', async () => {
     const { link, manager, connect, outcomeOf, frames } = await allowed(phone);
-    manager.peripheral.services[BAR_UUIDS.service] = [
-      { uuid: BAR_UUIDS.write, isWritableWithResponse: true },
-      { uuid: BAR_UUIDS.notify, isIndicatable: true },
+    manager.peripheral.services[NORDIC.service] = [
+      { uuid: NORDIC.write, isWritableWithResponse: true },
+      { uuid: NORDIC.notify, isIndicatable: true },
     ];
     await connect();
     await outcomeOf(link.send('PING'));
@@ -34,7 +34,7 @@ describe.each(['android31', 'ios'] as const)('on %s', (phone) => {
   });
 
   test('a write that hangs ends the connection, and what waited is never written', async () => {
-    const { link, manager, clock, connect, states } = await connected(phone);
+    const { link, manager, clock, connect, states } = await answering(phone);
     manager.peripheral.stalled = true;
     const sent = ['PING', '#1 SET;PWR;ALL;1'].map((frame) => watch(link.send(frame)));
     await clock.advance(3000);

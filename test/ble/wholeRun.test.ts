@@ -1,16 +1,6 @@
-import { BarDatabase } from '@/db/barDatabase';
-import { SimulatedBar } from '@/dev/bar/simulatedBar';
-import { SIMULATED_DEVICE } from '@/dev/bar/simulatedLink';
-import { loadBars } from '@/redux/barThunks';
-import { connectBar } from '@/redux/connectThunks';
 import { enableModule, enterForkHeight, switchOn } from '@/redux/controlThunks';
-import { selectStatus } from '@/redux/notices';
-import { createAppStore } from '@/redux/store';
 
-import { FakeClock } from '../support/fakeClock';
-import { MemoryStorage } from '../support/memoryStorage';
-import { barWith } from '../support/sampleConfigs';
-import { createFakeBluetooth } from './fakeBluetooth';
+import { appOnFakePhone } from './appOnFakePhone';
 
 test.each([
   ['android30', 1],
@@ -19,27 +9,8 @@ test.each([
 ] as const)(
   'on %s the app connects, syncs, commands and reconnects through the real adapter',
   async (phone, seed) => {
-    const clock = new FakeClock();
-    const storage = new MemoryStorage();
-    const bar = new SimulatedBar(clock, [11, 7, 23]);
-    const { link, radio, drop } = createFakeBluetooth(clock, bar, { phone, seed });
-    await new BarDatabase(storage).save([barWith(bar.addresses)]);
-    const store = createAppStore({
-      link,
-      radio,
-      storage,
-      clock,
-      feedback: { toast() {}, vibrateAlarm() {} },
-    });
-    const status = () => selectStatus(store.getState());
-    async function act(...thunks) {
-      for (const thunk of thunks) {
-        store.dispatch(thunk);
-        await clock.advance(4000);
-      }
-    }
-
-    await act(loadBars(), connectBar('north', SIMULATED_DEVICE, new AbortController().signal));
+    const { clock, bar, drop, act, connect, status } = await appOnFakePhone(phone, seed);
+    await connect();
     expect(Object.keys(bar.held)).toHaveLength(22);
     await act(
       switchOn(),
