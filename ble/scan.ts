@@ -25,7 +25,12 @@ function merge(device: Device, earlier: FoundDevice | undefined): FoundDevice {
   };
 }
 
-export function startScan(clock: Clock, radio: BleRadio, timeoutMs: number, { all }: ScanOptions): ScanStream {
+export function startScan(
+  clock: Clock,
+  radio: BleRadio,
+  timeoutMs: number,
+  { all }: ScanOptions,
+): ScanStream {
   const seen = new Map<string, FoundDevice>();
   const timer = new Timer(clock);
   let scanner: Manager | undefined;

@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
 
-import { secondsUntil } from '@/redux/connectThunks';
+import { secondsUntil } from '@/redux/scanThunks';
 
 import { useAppDispatch } from './store';
 

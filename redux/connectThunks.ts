@@ -1,15 +1,13 @@
-import { failureOf } from '@/link/barLink';
 import type { RadioStatus, SystemSetting } from '@/link/radio';
 
 import { silence } from './alertThunks';
 import { type Device, liveChanged } from './liveSlice';
-import { deviceFound, radioChanged, scanCleared, scanEnded, scanStarted } from './radioSlice';
+import { radioChanged } from './radioSlice';
 import { selectLinkedBarId } from './selectors';
 import type { AppThunk } from './types';
 
-export const SCAN_SECONDS = 10;
-
-const requestRadio =
+/** Resolves with whether the radio can be used. */
+export const requestRadio =
   (): AppThunk<Promise<boolean>> =>
   async (dispatch, _getState, { radio }) =>
     dispatch(radioChanged(await radio.request())).payload === 'ready';
@@ -22,27 +20,7 @@ export const followRadio =
     if (status === 'ready') void session.tryNow();
   };
 
-/** Aborting ends the scan and forgets its results. */
-export const scanForBars =
-  (signal: AbortSignal): AppThunk<Promise<void>> =>
-  async (dispatch, _getState, { link, clock }) => {
-    if (!(await dispatch(requestRadio())) || signal.aborted) return;
-    const scan = link.scan(SCAN_SECONDS * 1000);
-    dispatch(scanStarted(clock.now() + SCAN_SECONDS * 1000));
-    signal.addEventListener('abort', () => {
-      void scan.return?.();
-      dispatch(scanCleared());
-    });
-    let failure = null;
-    try {
-      for await (const device of scan) if (!signal.aborted) dispatch(deviceFound(device));
-    } catch (error) {
-      failure = failureOf(error);
-    }
-    if (!signal.aborted) dispatch(scanEnded(failure));
-  };
-
-/** Aborting cancels the attempt, but keeps a link on which the bar has answered. */
+/** Aborting cancels the attempt, but keeps a working link, and a failure for Link check. */
 export const connectBar =
   (barId: string, device: Device, signal: AbortSignal): AppThunk<Promise<void>> =>
   async (dispatch, getState, { session, database, background }) => {
@@ -57,8 +35,7 @@ export const connectBar =
     if (!('bar' in stored)) return;
     session.open(stored, device.id);
     signal.addEventListener('abort', () => {
-      const { status } = getState().live.link;
-      if (status === 'connecting' || status === 'idle') session.close();
+      if (getState().live.link.status === 'connecting') session.close();
     });
   };
 
@@ -93,8 +70,3 @@ export const openSystemSetting =
     radio
       .openSettings(setting)
       .catch(() => feedback.toast('alarm', 'Could not open it. Use the phone’s Settings app.'));
-
-export const secondsUntil =
-  (deadline: number): AppThunk<number> =>
-  (_dispatch, _getState, { clock }) =>
-    Math.max(0, Math.ceil((deadline - clock.now()) / 1000));

@@ -14,6 +14,8 @@ import { selectRadioProblem } from '@/redux/selectors';
 import { goHome } from '@/utils/navigation';
 import { deviceLabel } from '@/utils/words';
 
+import { WHAT_CONNECTING_DOES } from './DeviceList';
+import { LinkCheckButton } from './LinkCheckButton';
 import { ProblemMessage } from './ProblemMessage';
 
 type Props = BarProps & { device: Device; onPairAnother(): void };
@@ -26,16 +28,18 @@ export function Attempt({ config, device, onPairAnother }: Props) {
     useCallback((signal) => connectBar(barId, device, signal), [barId, device]),
   );
   const radioProblem = useAppSelector(selectRadioProblem);
-  const failure = useAppSelector(({ live }) => live.link.failure);
+  // The failure of an earlier visit is still there until this attempt has begun.
+  const failure = useAppSelector(({ live }) => (live.device === device ? live.link.failure : null));
   const syncing = useAppSelector(({ live }) => live.link.status === 'connected');
   const done = useAppSelector(({ live }) => Object.keys(live.settings.confirmed).length);
   const total = settingsOf(config).size;
 
-  if (radioProblem) return <ProblemMessage failure={radioProblem} onRetry={retry} />;
-  if (failure) {
+  const problem = radioProblem ?? failure;
+  if (problem) {
     return (
-      <ProblemMessage failure={failure} onRetry={retry}>
-        <Key label="Pair another device" onPress={onPairAnother} />
+      <ProblemMessage failure={problem} onRetry={retry}>
+        <LinkCheckButton />
+        {!radioProblem && <Key label="Pair another device" onPress={onPairAnother} />}
       </ProblemMessage>
     );
   }
@@ -44,7 +48,7 @@ export function Attempt({ config, device, onPairAnother }: Props) {
     <Message
       icon={syncing ? 'sync' : 'bluetooth-connect'}
       title={syncing ? 'Syncing settings…' : `Connecting to ${deviceLabel(device.name)}…`}
-      text="Connecting switches the bar off and gives it this phone’s settings."
+      text={WHAT_CONNECTING_DOES}
     >
       <Progress
         label="Sync"

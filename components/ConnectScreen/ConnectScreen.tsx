@@ -9,17 +9,17 @@ import { Key } from '@/components/ui/Key';
 import { Message } from '@/components/ui/Message';
 import { Page } from '@/components/ui/Page';
 import { Sheet } from '@/components/ui/Sheet';
+import { GAP } from '@/components/ui/theme';
 import { useAppSelector } from '@/hooks/store';
 import { usePairingConsent } from '@/hooks/usePairingConsent';
 import { useDisconnect } from '@/hooks/usePowerOffFirst';
+import { useWindowShape } from '@/hooks/useWindowShape';
 import type { Device } from '@/redux/liveSlice';
 import { selectLinkedConfig, selectRadioProblem } from '@/redux/selectors';
 
 import { Attempt } from './Attempt';
 import { DeviceList } from './DeviceList';
 import { ScanMessage } from './ScanMessage';
-
-const SHEET_HEIGHT = '48%';
 
 export function ConnectScreen({ config }: BarProps) {
   const { id: barId, name, deviceId, deviceName } = config.bar;
@@ -31,6 +31,9 @@ export function ConnectScreen({ config }: BarProps) {
   const found = useAppSelector(
     (state) => state.radio.scan.devices.length > 0 && !selectRadioProblem(state),
   );
+  const listsAll = useAppSelector(({ radio }) => radio.scan.all);
+  const { short, wide } = useWindowShape();
+  const sideBySide = short && wide;
   const mayPair = usePairingConsent(barId);
   const disconnect = useDisconnect();
 
@@ -62,22 +65,32 @@ export function ConnectScreen({ config }: BarProps) {
       {linked?.id === barId && !syncing && (
         <Redirect href={{ pathname: '/control', params: { barId } }} />
       )}
-      <Page>{step()}</Page>
-      {found && !device && (
-        <>
-          <View style={styles.underSheet} />
-          <Sheet title="Bars nearby" height={SHEET_HEIGHT}>
-            <DeviceList
-              barId={barId}
-              action="Connect"
-              onChoose={async (chosen) => (await mayPair(chosen)) && setDevice(chosen)}
-            />
+      <View style={[styles.fill, sideBySide && styles.sideBySide]}>
+        <View style={styles.fill}>
+          <Page>
+            {step()}
             <SafeAreaView edges={['bottom']} />
-          </Sheet>
-        </>
-      )}
+          </Page>
+        </View>
+        {found && !device && (
+          <View style={sideBySide ? styles.besideMessage : styles.underMessage}>
+            <Sheet title={listsAll ? 'Devices nearby' : 'Bars nearby'} height="100%">
+              <DeviceList
+                action="Connect"
+                onChoose={async (chosen) => (await mayPair(chosen)) && setDevice(chosen)}
+              />
+              <SafeAreaView edges={['bottom']} />
+            </Sheet>
+          </View>
+        )}
+      </View>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ underSheet: { height: SHEET_HEIGHT } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  sideBySide: { flexDirection: 'row' },
+  underMessage: { height: '48%' },
+  besideMessage: { width: '55%', marginTop: GAP, marginRight: GAP },
+});

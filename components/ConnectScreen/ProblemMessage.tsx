@@ -1,65 +1,61 @@
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 
+import { CONNECT_FAILURES, type ConnectFailure } from '@/alerts/connectFailures';
+import type { IconName } from '@/components/ui/Icon';
 import { Key } from '@/components/ui/Key';
-import { Message, type MessageText } from '@/components/ui/Message';
+import { Message } from '@/components/ui/Message';
 import { useAppDispatch } from '@/hooks/store';
 import { openSystemSetting } from '@/redux/connectThunks';
-import type { LinkFailure, SystemSetting } from '@/redux/radioSlice';
+import type { SystemSetting } from '@/redux/radioSlice';
 
-type Problem = MessageText & { fix?: { label: string; setting: SystemSetting } };
+type PhoneProblem = {
+  icon: IconName;
+  fix?: { label: string; setting: SystemSetting };
+  /** Where to find the setting on this system. */
+  directions?: string;
+};
 
-const couldNotConnect = (text: string): Problem => ({
-  icon: 'link-variant-off',
-  title: 'Could not connect',
-  text,
-});
-
-const PROBLEMS: Record<LinkFailure, Problem> = {
-  unsupported: {
-    icon: 'cellphone-remove',
-    title: 'No Bluetooth LE',
-    text: 'This phone cannot talk to the bar. Use a phone that has Bluetooth Low Energy.',
-  },
+/** These have a title of their own. Every other failure is "Could not connect". */
+const PHONE_PROBLEMS: Partial<Record<ConnectFailure, PhoneProblem>> = {
+  unsupported: { icon: 'cellphone-remove' },
   denied: {
     icon: 'shield-lock-outline',
-    title: 'Allow Bluetooth',
-    text: `Tasselhand needs ${Platform.OS === 'ios' ? 'the Bluetooth permission' : 'the Nearby devices permission (Location, on older phones)'} to find and run your bar. It collects nothing.`,
     fix: { label: 'Open settings', setting: 'permissions' },
+    directions: Platform.select({
+      android: 'Android calls it Nearby devices, or Location on older phones.',
+    }),
   },
   bluetoothOff: {
     icon: 'bluetooth-off',
-    title: 'Bluetooth is off',
-    // iOS lets an app open only its own page of Settings.
-    text: `The app cannot reach the bar without it.${Platform.OS === 'ios' ? ' The switch is on the first page of Settings, under Bluetooth.' : ''}`,
     fix: { label: 'Turn Bluetooth on', setting: 'bluetooth' },
+    // iOS lets an app open only its own page of Settings.
+    directions: Platform.select({
+      ios: 'The switch is on the first page of Settings, under Bluetooth.',
+    }),
   },
   locationOff: {
     icon: 'map-marker-off-outline',
-    title: 'Location is off',
-    text: 'This phone finds Bluetooth devices only while Location is on. The app never reads where you are.',
     fix: { label: 'Turn Location on', setting: 'location' },
   },
-  scanThrottled: {
-    icon: 'timer-sand',
-    title: 'Could not scan',
-    text: 'The phone allows only a few scans in a row. Scan again in 30 s.',
-  },
-  unreachable: couldNotConnect(
-    'Check that the controller is on, near you, and not connected to another phone.',
-  ),
-  cancelled: couldNotConnect('The attempt was interrupted.'),
-  forgotten: couldNotConnect('This phone no longer knows that device. Pair the bar again.'),
-  incompatible: couldNotConnect('This device is not a compatible bar.'),
+  scanThrottled: { icon: 'timer-sand' },
 };
 
-type Props = { failure: LinkFailure; bare?: boolean; onRetry?(): void; children?: ReactNode };
+type Props = { failure: ConnectFailure; bare?: boolean; onRetry?(): void; children?: ReactNode };
 
 export function ProblemMessage({ failure, bare, onRetry, children }: Props) {
   const dispatch = useAppDispatch();
-  const { fix, ...text } = PROBLEMS[failure];
+  const { title, advice } = CONNECT_FAILURES[failure];
+  const phoneProblem = PHONE_PROBLEMS[failure];
+  const { icon = 'link-variant-off', fix, directions } = phoneProblem ?? {};
   return (
-    <Message tone={fix ? 'pending' : 'alarm'} bare={bare} {...text}>
+    <Message
+      tone={fix ? 'pending' : 'alarm'}
+      bare={bare}
+      icon={icon}
+      title={phoneProblem ? title : 'Could not connect'}
+      text={directions ? `${advice} ${directions}` : advice}
+    >
       {fix && (
         <Key
           tone="primary"

@@ -1,5 +1,7 @@
+import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { CONNECT_FAILURES } from '@/alerts/connectFailures';
 import { Key } from '@/components/ui/Key';
 import { Message } from '@/components/ui/Message';
 import { Progress } from '@/components/ui/Progress';
@@ -7,29 +9,41 @@ import { targets } from '@/components/ui/theme';
 import { useAppSelector } from '@/hooks/store';
 import { useRadioTask } from '@/hooks/useRadioTask';
 import { useSecondsLeft } from '@/hooks/useSecondsLeft';
-import { SCAN_SECONDS, scanForBars } from '@/redux/connectThunks';
+import { SCAN_SECONDS, scanForBars } from '@/redux/scanThunks';
 import { selectRadioProblem } from '@/redux/selectors';
 import { countOf } from '@/utils/words';
 
+import { LinkCheckButton } from './LinkCheckButton';
 import { ProblemMessage } from './ProblemMessage';
 
 /** Scans for as long as it shows, and tells how that is going. */
 export function ScanMessage({ bare }: { bare?: boolean }) {
-  const scanAgain = useRadioTask(scanForBars);
+  const [all, setAll] = useState(false);
+  const scanAgain = useRadioTask(useCallback((signal) => scanForBars(signal, { all }), [all]));
   const { phase, endsAt, devices, failure } = useAppSelector(({ radio }) => radio.scan);
   const problem = useAppSelector(selectRadioProblem) ?? failure;
   const secondsLeft = useSecondsLeft(endsAt) ?? SCAN_SECONDS;
 
-  if (problem) return <ProblemMessage bare={bare} failure={problem} onRetry={scanAgain} />;
+  const noun = all ? 'device' : 'bar';
+  // A sheet would stay open over the next screen.
+  const linkCheck = !bare && <LinkCheckButton />;
+
+  if (problem) {
+    return (
+      <ProblemMessage bare={bare} failure={problem} onRetry={scanAgain}>
+        {linkCheck}
+      </ProblemMessage>
+    );
+  }
   if (phase !== 'ended') {
     return (
       <Message
         bare={bare}
         icon="bluetooth-audio"
-        title="Looking for bars…"
+        title={`Looking for ${noun}s…`}
         text="Switch the controller on and stay near."
       >
-        <View style={styles.keySized}>
+        <View style={styles.buttonSized}>
           <Progress
             label="Scan"
             done={SCAN_SECONDS - secondsLeft}
@@ -46,12 +60,8 @@ export function ScanMessage({ bare }: { bare?: boolean }) {
       bare={bare}
       icon={found ? 'bluetooth' : 'magnify-close'}
       tone={found ? 'go' : 'pending'}
-      title={found ? `${countOf(devices.length, 'bar')} found` : 'No bar found'}
-      text={
-        found
-          ? 'Choose yours from the list below.'
-          : 'Check that the controller is on, near you, and not connected to another phone.'
-      }
+      title={found ? `${countOf(devices.length, noun)} found` : `No ${noun} found`}
+      text={found ? 'Choose yours from the list.' : CONNECT_FAILURES.unreachable.advice}
     >
       <Key
         tone={found ? 'outline' : 'primary'}
@@ -59,10 +69,12 @@ export function ScanMessage({ bare }: { bare?: boolean }) {
         label="Scan again"
         onPress={scanAgain}
       />
+      {!all && <Key label="Show all devices" onPress={() => setAll(true)} />}
+      {!found && linkCheck}
     </Message>
   );
 }
 
 const styles = StyleSheet.create({
-  keySized: { minHeight: targets.glove, justifyContent: 'center' },
+  buttonSized: { minHeight: targets.glove, justifyContent: 'center' },
 });

@@ -7,7 +7,9 @@ test("a scan asks for the bridges' services at low latency, and stops the radio 
   const { scan, clock, manager } = await allowed('android31');
   scan(10_000);
   await clock.advance(10_000);
-  expect(manager.scans).toMatchObject([{ uuids: BRIDGES.map(({ service }) => service), options: { scanMode: 2 } }]);
+  expect(manager.scans).toMatchObject([
+    { uuids: BRIDGES.map(({ service }) => service), options: { scanMode: 2 } },
+  ]);
   expect(manager.scanning).toBe(false);
 });
 

@@ -1,6 +1,5 @@
 import { Buffer } from 'node:buffer';
 
-
 import { NORDIC } from './fakePeripheral';
 import { allowed, answering, connected, watch } from './rig';
 

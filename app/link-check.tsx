@@ -1,0 +1,5 @@
+import { LinkCheckScreen } from '@/components/LinkCheckScreen/LinkCheckScreen';
+
+export default function LinkCheckRoute() {
+  return <LinkCheckScreen />;
+}

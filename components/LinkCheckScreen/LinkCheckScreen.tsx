@@ -1,0 +1,54 @@
+import Constants from 'expo-constants';
+import { Platform, StyleSheet } from 'react-native';
+
+import { Screen } from '@/components/shell/Screen';
+import { Key } from '@/components/ui/Key';
+import { Page } from '@/components/ui/Page';
+import { useAppDispatch } from '@/hooks/store';
+import { diagnose } from '@/linkCheck/diagnosis';
+import { factsOf } from '@/linkCheck/facts';
+import { shareReport } from '@/redux/linkCheckThunks';
+
+import { DiagnosisCard } from './DiagnosisCard';
+import { FactCard } from './FactCard';
+import { TrafficCard } from './TrafficCard';
+import { useEvidence } from './useEvidence';
+
+const APP_AND_PHONE = {
+  version: Constants.expoConfig?.version ?? 'Not known',
+  phone: Platform.select({
+    android: `Android, API level ${Platform.Version}`,
+    ios: `iOS ${Platform.Version}`,
+    default: Platform.OS,
+  }),
+};
+
+export function LinkCheckScreen() {
+  const dispatch = useAppDispatch();
+  const evidence = useEvidence();
+  const { config, recording } = evidence;
+  return (
+    <Screen
+      title="Link check"
+      subtitle={config?.bar.name ?? 'No bar connected'}
+      dock={
+        <Key
+          tone="primary"
+          label="Share report"
+          style={styles.share}
+          onPress={() => void dispatch(shareReport(APP_AND_PHONE))}
+        />
+      }
+    >
+      <Page>
+        <DiagnosisCard {...diagnose(evidence)} />
+        {factsOf(evidence).map((group) => (
+          <FactCard key={group.title} {...group} />
+        ))}
+        {recording.lines.length > 0 && <TrafficCard recording={recording} />}
+      </Page>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ share: { flex: 1 } });
