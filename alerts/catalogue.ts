@@ -56,9 +56,10 @@ export type Notice = Words & {
   /** An alarm sounds until it is answered, and a cue once. */
   sound: 'alarm' | 'cue' | null;
   faults: Fault[];
-  /** The modules that it is about, and the position of the first. */
+  /** The modules that it is about. */
   moduleIds: string[];
-  position: number | undefined;
+  /** The tile that a tap on the banner brings into view. */
+  tilePosition: number | undefined;
 };
 
 /** A notice that is announced and goes into the history. */
@@ -86,6 +87,6 @@ export const noticesOf = (situation: Situation): Notice[] =>
         sound: soundOf(entry, situation),
         faults,
         moduleIds: modules.map(({ id }) => id),
-        position: modules[0]?.position,
+        tilePosition: entry.showsTile && modules[0]?.position,
       }));
   });

@@ -49,6 +49,8 @@ export type Entry = {
   noToast?: true;
   /** It tells of the past, so the driver may end it. */
   dismissible?: true;
+  /** A tap on its banner brings its first module's tile into view. */
+  showsTile?: true;
   /** The codes of its earlier stages, whose row in the history it takes over. */
   growsFrom?: string[];
   /** Its cause. The alert ends as soon as this finds nothing. */

@@ -112,6 +112,7 @@ export const maleRowOn: Entry = {
   tone: 'alarm',
   alarm: 'whileRunning',
   dismissible: true,
+  showsTile: true,
   find(situation) {
     const commands = failedSettings(situation, sparesMaleRow);
     const [latest] = commands;
@@ -144,6 +145,7 @@ export const rowFailed: Entry = {
   tone: 'alarm',
   alarm: 'whileRunning',
   dismissible: true,
+  showsTile: true,
   find: (situation) =>
     failedSettings(situation, (setting) => setting.row !== null && !sparesMaleRow(setting)).map(
       (command) => describe(situation, command),

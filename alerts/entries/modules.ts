@@ -42,6 +42,7 @@ export const moduleMissing: Entry = {
   kind: 'moduleMissing',
   tone: 'alarm',
   alarm: 'whileRunning',
+  showsTile: true,
   find: (situation) =>
     missingFor(situation, 'cable', (modules) => ({
       title: missingTitle(modules),

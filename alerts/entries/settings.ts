@@ -91,6 +91,7 @@ export const maleRowNotSet: Entry = {
   tone: 'alarm',
   alarm: 'whileRunning',
   noToast: true,
+  showsTile: true,
   find({ config, settings: { syncing, failed } }) {
     if (!config || syncing) return false;
     const rows = failed.filter((setting) => isMaleRowOff(config, setting));

@@ -7,7 +7,7 @@ import { Key } from '@/components/ui/Key';
 import { Pill } from '@/components/ui/Pill';
 import { Row } from '@/components/ui/Row';
 import { sheetRow } from '@/components/ui/Sheet';
-import { GAP, radii } from '@/components/ui/theme';
+import { GAP, MAX_TEXT_SCALE, radii } from '@/components/ui/theme';
 import { Touch } from '@/components/ui/Touch';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import type { AlertEvent } from '@/redux/alertsSlice';
@@ -23,11 +23,12 @@ import { RemedyKey } from './RemedyKey';
 
 function OpenNotice({ notice, onHelp }: { notice: Notice; onHelp(): void }) {
   const { tone, title, advice, detail } = notice;
+  const wholeText = detail === undefined ? advice : `${advice}\n${detail}`;
   const { ground, ink } = NOTICE_LOOKS[tone];
   return (
     <Touch
       aria-label={`Help: ${title}`}
-      accessibilityHint={[advice, detail].join(' ')}
+      accessibilityHint={wholeText}
       onPress={onHelp}
       style={[styles.notice, { backgroundColor: ground }]}
     >
@@ -35,8 +36,9 @@ function OpenNotice({ notice, onHelp }: { notice: Notice; onHelp(): void }) {
         <AppText variant="button" color={ink}>
           {title}
         </AppText>
-        <AppText color={ink}>{advice}</AppText>
-        {detail !== undefined && <AppText color={ink}>{detail}</AppText>}
+        <AppText color={ink} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+          {wholeText}
+        </AppText>
       </View>
       <View style={styles.help}>
         <Icon name="book-open-variant" color={ink} />

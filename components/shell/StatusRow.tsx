@@ -8,7 +8,6 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { colors, GAP, radii, targets } from '@/components/ui/theme';
 import { Touch } from '@/components/ui/Touch';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
-import { useWindowShape } from '@/hooks/useWindowShape';
 import { silence } from '@/redux/alertThunks';
 import {
   selectAlarmSounding,
@@ -24,13 +23,16 @@ import { AlertHistory } from './AlertHistory';
 import { NOTICE_LOOKS } from './noticeLooks';
 import { StatusWords } from './StatusWords';
 
+/** In a narrower row, Help gives way to Silence so that the title stays whole. */
+const ROOM_FOR_EVERY_BUTTON = 360;
+
 function selectRow(state: RootState) {
   const [notice, ...others] = selectNotices(state);
   return {
     ...selectStatus(state),
     look: NOTICE_LOOKS[selectStatusLook(state)],
     code: notice?.code,
-    position: notice?.position,
+    position: notice?.tilePosition,
     otherCount: others.length,
     sounding: selectAlarmSounding(state),
   };
@@ -71,10 +73,10 @@ export function StatusRow({ style, onShowModule }: Props) {
   const { tone, title, look, code, position, otherCount, sounding } = row;
   const barName = useBarNameToShow();
   const advice = barName === undefined ? row.advice : `${barName}: ${row.advice}`;
-  const { narrow, short } = useWindowShape();
+  const [narrow, setNarrow] = useState(false);
   const [historyOpen, setHistoryOpen] = useState(false);
 
-  const crowded = sounding && (narrow || short);
+  const crowded = sounding && narrow;
   const showModule = onShowModule && position !== undefined && (() => onShowModule(position));
   const openHistory = () => setHistoryOpen(true);
   const historySign = (
@@ -83,7 +85,10 @@ export function StatusRow({ style, onShowModule }: Props) {
   const ground = { backgroundColor: look.ground };
 
   return (
-    <View style={[styles.row, ground, style]}>
+    <View
+      style={[styles.row, ground, style]}
+      onLayout={({ nativeEvent }) => setNarrow(nativeEvent.layout.width < ROOM_FOR_EVERY_BUTTON)}
+    >
       {code && !crowded && (
         <Touch aria-label="Help" onPress={() => openManualAt(code)} style={styles.sideButton}>
           <Sign icon={look.icon} color={look.accent} text="Help" />

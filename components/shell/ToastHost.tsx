@@ -1,4 +1,5 @@
 import { usePathname } from 'expo-router';
+import type { ComponentProps } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
@@ -14,15 +15,31 @@ import {
   SINGLE_LINE_TEXT_SCALE,
   targets,
 } from '@/components/ui/theme';
+import { modulesAgainstPattern } from '@/domain/pattern';
 import { useAppSelector } from '@/hooks/store';
 import { useWindowShape } from '@/hooks/useWindowShape';
-import { selectLinkedBarId, selectRadioProblem, selectRemedy } from '@/redux/selectors';
+import type { LinkStatus } from '@/redux/liveSlice';
+import {
+  selectLinkedBarId,
+  selectLinkedConfig,
+  selectRadioProblem,
+  selectRemedy,
+} from '@/redux/selectors';
+import type { RootState } from '@/redux/types';
 
 /** The room of Back, and of the menu, at the ends of the header. */
 const HEADER_BUTTON = targets.least + 4;
-const BADGE_WIDTHS = { lost: 80, other: 140 };
+const WIDEST_BADGE = 140;
+const BADGE_WIDTHS: Partial<Record<LinkStatus, number>> = { lost: 80, connected: 118 };
 
-type Place = { area: ViewStyle; pill?: ViewStyle; variant: 'label' | 'tag' };
+/** No button stands on the drawing, and no message has taken its place. */
+function selectDrawingFree(state: RootState): boolean {
+  const config = selectLinkedConfig(state);
+  const offersPattern = config !== undefined && modulesAgainstPattern(config).length > 0;
+  return !offersPattern && !selectRemedy(state) && !selectRadioProblem(state);
+}
+
+type Place = { area: ViewStyle; pill: ViewStyle; text: ComponentProps<typeof AppText> };
 
 /**
  * A toast covers no control and never the link badge. On Control it stands on the drawing if that is
@@ -33,8 +50,8 @@ function usePlace(): Place {
   const header = headerHeight(useWindowShape().short);
   const onControl = usePathname() === '/control';
   const drawing = useDrawingArea(useAppSelector(selectLinkedBarId) ?? '');
-  const drawingFree = useAppSelector((state) => !selectRemedy(state) && !selectRadioProblem(state));
-  const lost = useAppSelector(({ live }) => live.link.status === 'lost');
+  const drawingFree = useAppSelector(selectDrawingFree);
+  const badgeWidth = useAppSelector(({ live }) => BADGE_WIDTHS[live.link.status] ?? WIDEST_BADGE);
 
   if (onControl && drawing && drawingFree) {
     const { left, top, width, height } = drawing;
@@ -42,39 +59,35 @@ function usePlace(): Place {
     return {
       area: { ...styles.onDrawing, ...offsets, width, height },
       pill: styles.roomy,
-      variant: 'label',
+      text: { variant: 'label' },
     };
   }
-  const sides = {
+  const inHeader = (top: number, right: number): ViewStyle => ({
+    alignSelf: 'stretch',
+    marginTop: insets.top + top,
     marginLeft: insets.left + HEADER_BUTTON,
-    marginRight: insets.right + HEADER_BUTTON,
-  };
+    marginRight: insets.right + HEADER_BUTTON + right,
+  });
   if (!onControl)
-    return {
-      area: { ...styles.inHeader, ...sides, marginTop: insets.top + header / 2 + 4 },
-      variant: 'tag',
-    };
-  const besideBadge = {
-    marginRight: sides.marginRight + BADGE_WIDTHS[lost ? 'lost' : 'other'],
-    marginTop: insets.top + 4,
-  };
+    return { area: inHeader(header / 2 + 4, 0), pill: styles.wide, text: { variant: 'tag' } };
   return {
-    area: { ...styles.inHeader, ...sides, ...besideBadge },
-    pill: { ...styles.overName, minHeight: header - GAP },
-    variant: 'tag',
+    area: inHeader(3, badgeWidth),
+    pill: { ...styles.wide, height: header - 6 },
+    // Three small lines fit the header. The banner under it says the same in the reader's size.
+    text: { variant: 'tag', numberOfLines: 3, maxFontSizeMultiplier: 1, style: styles.tight },
   };
 }
 
 function ToastPill({ type, text1 }: ToastConfigParams<unknown>) {
-  const { area, pill, variant } = usePlace();
+  const { area, pill, text } = usePlace();
   return (
     <View style={[styles.area, area]}>
       <View testID="toast" style={[styles.pill, pill, type === 'alarm' && styles.alarm]}>
         <AppText
-          variant={variant}
           color={colors.inverseOnSurface}
           maxFontSizeMultiplier={SINGLE_LINE_TEXT_SCALE}
           centered
+          {...text}
         >
           {text1}
         </AppText>
@@ -99,16 +112,16 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     padding: 4,
   },
-  inHeader: { alignSelf: 'stretch', alignItems: 'flex-start' },
   pill: {
     justifyContent: 'center',
-    paddingHorizontal: GAP,
-    paddingVertical: 2,
+    minHeight: 22,
+    paddingHorizontal: GAP / 2,
     borderRadius: radii.toast,
     backgroundColor: colors.inverseSurface,
     boxShadow: shadows.floating,
   },
   roomy: { minHeight: 44, paddingHorizontal: 14 },
-  overName: { width: '100%', maxWidth: 360 },
+  wide: { maxWidth: 420 },
+  tight: { lineHeight: 14 },
   alarm: { backgroundColor: colors.error },
 });
