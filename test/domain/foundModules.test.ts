@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { changeAssignments, changeModule, inTurn } from '@/domain/edits';
 import { adoptFoundModules } from '@/domain/foundModules';
