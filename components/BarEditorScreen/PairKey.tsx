@@ -47,7 +47,7 @@ export function PairKey({ barId, onPaired }: Props) {
       {scanning && (
         <ModalSheet title="Bars nearby" height="72%" onClose={() => setScanning(false)}>
           <ScanMessage bare />
-          <DeviceList barId={barId} action="Choose" onChoose={choose} />
+          <DeviceList action="Choose" onChoose={choose} />
         </ModalSheet>
       )}
     </>
