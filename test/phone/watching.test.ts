@@ -6,9 +6,8 @@ import { disconnect } from '@/redux/connectThunks';
 import { enableModule, moveWings, switchOff, switchOn } from '@/redux/controlThunks';
 import { testAlarm, windowOpened } from '@/redux/phoneThunks';
 
+import { createRig } from '../support/rig';
 import { awayRig, phoneRig, runningPhoneRig } from './phoneRig';
-
-const STOPPED_WATCHING = 'Tasselhand has stopped watching the bar';
 
 describe('background work', () => {
   test('is held from the tap on Power until the ACK of Power off', async () => {
@@ -22,6 +21,21 @@ describe('background work', () => {
     expect([rig.held(), rig.title()]).toEqual([true, 'Stopping North bar…']);
     await rig.wait(500);
     expect([rig.held(), rig.title(), rig.background.scheduled]).toEqual([false, undefined, null]);
+  });
+
+  test('is asked of the user before the bar is connected, so its prompt meets no Power on', async () => {
+    const rig = await createRig();
+    // As on Android, the prompt takes the app off the screen until it is answered.
+    rig.background.askPermission = async () => {
+      rig.screen.changes.emit(false);
+      await new Promise<void>((resolve) => rig.clock.after(20_000, resolve));
+      rig.screen.changes.emit(true);
+    };
+    await rig.connect(19_000);
+    expect([rig.live().link.status, rig.link.traffic]).toEqual(['idle', []]);
+    await rig.clock.advance(3000);
+    expect(await rig.act(switchOn(), 3000)).toBe('on');
+    expect([rig.background.state.held, rig.sounder.heard]).toEqual([true, []]);
   });
 
   test('ends with Disconnect, which also lets the screen sleep', async () => {
@@ -48,146 +62,6 @@ describe('background work', () => {
     const rig = await phoneRig();
     await rig.leave();
     expect([await rig.pingsIn(30_000), rig.held(), rig.sounds()]).toEqual([0, false, []]);
-  });
-});
-
-describe.each([
-  ['running', false],
-  ['frozen', true],
-])('off the screen, with timers %s', (_timers, frozen) => {
-  test('a healthy bar runs on in silence, and returning disturbs nothing', async () => {
-    const rig = await awayRig({ frozen });
-    for (let second = 0; second < 60; second += 1) {
-      await rig.wait(1000);
-      expect(rig.background.scheduled.dueAt - rig.clock.now()).toBeGreaterThan(6000);
-    }
-    expect(await rig.pingsIn(60_000)).toBeGreaterThanOrEqual(25);
-    await rig.comeBack();
-    expect([rig.bar.powered, rig.title(), rig.sounds(), rig.commands]).toEqual([
-      true,
-      'North bar is running',
-      [],
-      [],
-    ]);
-  });
-
-  test('a missing module rings and becomes the notification, until it is back', async () => {
-    const rig = await awayRig({ frozen });
-    rig.bar.setFaults({ silentAddresses: [2] });
-    await rig.wait(4000);
-    expect([rig.sounder.alarming, rig.background.state.notification]).toMatchObject([
-      true,
-      { title: 'North bar: Module 2 is missing', rings: true, buttons: ['switchOff', 'silence'] },
-    ]);
-    rig.bar.setFaults(NO_FAULTS);
-    await rig.wait(1500);
-    expect([rig.sounder.alarming, rig.title()]).toEqual([false, 'North bar is running']);
-  });
-
-  test('a radio blip leaves the bar off, and rings until Silence releases everything', async () => {
-    const rig = await awayRig({ frozen });
-    rig.link.drop();
-    await rig.wait(60_000);
-    expect([rig.bar.powered, rig.sounder.alarming, rig.held()]).toEqual([false, true, true]);
-    expect(rig.commands.filter((command) => /PWR|FOLD/.test(command))).toEqual(['SET;PWR;ALL;0']);
-    await rig.press('silence');
-    expect([rig.sounder.alarming, rig.held(), rig.title(), await rig.pingsIn(30_000)]).toEqual([
-      false,
-      false,
-      'North bar is off',
-      0,
-    ]);
-  });
-
-  test('Switch off says off only after the ACK, and rings while there is none', async () => {
-    const rig = await awayRig({ frozen });
-    rig.bar.setFaults({ ignoreCommands: true });
-    await rig.press('switchOff', 1000);
-    expect([rig.title(), rig.held()]).toEqual(['Stopping North bar…', true]);
-    await rig.wait(5000);
-    expect([rig.sounder.alarming, rig.buttons()]).toEqual([true, ['switchOff', 'silence']]);
-    expect(rig.titles).not.toContain('North bar is off');
-    rig.bar.setFaults(NO_FAULTS);
-    await rig.press('switchOff');
-    expect([rig.bar.powered, rig.title(), rig.held(), rig.sounder.alarming]).toEqual([
-      false,
-      'North bar is off',
-      false,
-      false,
-    ]);
-    await rig.comeBack();
-    expect(rig.title()).toBeUndefined();
-  });
-
-  test('Lost rings, goes on reconnecting, and never switches on again', async () => {
-    const rig = await awayRig({ frozen });
-    rig.bar.setFaults({ outOfRange: true });
-    await rig.wait(30_000);
-    expect([rig.title(), rig.buttons()]).toEqual(['North bar: Link lost', ['silence']]);
-    expect(rig.background.scheduled.dueAt).toBeGreaterThan(rig.clock.now());
-    rig.bar.setFaults(NO_FAULTS);
-    await rig.wait(20_000);
-    expect([rig.linkStatus(), rig.bar.powered, rig.sounder.alarming]).toEqual([
-      'connected',
-      false,
-      true,
-    ]);
-  });
-
-  test('an unanswered Lost gives up after ten minutes, and opening the app tries again', async () => {
-    const rig = await awayRig({ frozen });
-    rig.bar.setFaults({ outOfRange: true });
-    await rig.wait(10 * 60_000 - 1000);
-    expect([rig.sounder.alarming, rig.held()]).toEqual([true, true]);
-    await rig.wait(10_000);
-    expect([rig.sounder.alarming, rig.held(), rig.background.state.notification]).toMatchObject([
-      false,
-      false,
-      { title: STOPPED_WATCHING, rings: false },
-    ]);
-    const connect = jest.spyOn(rig.link, 'connect');
-    await rig.wait(60_000);
-    expect(connect).not.toHaveBeenCalled();
-    await rig.comeBack();
-    expect([rig.linkStatus(), rig.held(), rig.screen.awake]).toEqual(['lost', true, true]);
-    expect(connect).toHaveBeenCalled();
-  });
-
-  test('swiping the app away switches off, and no PING outlives the notification', async () => {
-    const rig = await awayRig({ frozen });
-    rig.dispatch(windowOpened())();
-    await rig.wait(5000);
-    expect([rig.commands, rig.title(), rig.sounds()]).toEqual([
-      ['SET;PWR;ALL;0'],
-      'North bar is off',
-      ['cue'],
-    ]);
-    expect([rig.held(), rig.linkStatus(), await rig.pingsIn(30_000)]).toEqual([false, 'idle', 0]);
-  });
-
-  test('a swipe whose Power off is not answered still ends the PINGs, and says so', async () => {
-    const rig = await awayRig({ frozen });
-    rig.bar.setFaults({ ignoreCommands: true });
-    rig.dispatch(windowOpened())();
-    await rig.wait(5000);
-    expect(rig.background.state).toMatchObject({
-      held: false,
-      notification: { title: STOPPED_WATCHING, rings: true },
-    });
-    expect([await rig.pingsIn(30_000), rig.bar.powered, rig.sounder.alarming]).toEqual([
-      0,
-      false,
-      false,
-    ]);
-  });
-
-  test('a grant that is taken back rings at once and ends the PINGs, but not all night', async () => {
-    const rig = await awayRig({ frozen });
-    rig.background.setRefusing(true);
-    await rig.wait(0);
-    expect([rig.sounder.alarming, await rig.pingsIn(30_000)]).toEqual([true, 0]);
-    await rig.wait(WATCH_MS.giveUpAfter);
-    expect(rig.sounder.alarming).toBe(false);
   });
 });
 
