@@ -10,3 +10,8 @@ const wiringOf = ({ modules, assignments }: BarConfig) =>
 /** Whether an edit changes which modules there are, their order or addresses, or their functions. */
 export const rewires = (before: BarConfig, after: BarConfig): boolean =>
   wiringOf(before) !== wiringOf(after);
+
+export const addressesDropped = (before: BarConfig, after: BarConfig): number[] =>
+  before.modules
+    .map(({ address }) => address)
+    .filter((old) => !after.modules.some(({ address }) => address === old));

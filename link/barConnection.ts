@@ -69,7 +69,6 @@ export class BarConnection {
     });
     this.folding = new Folding(queue, clock, emit);
     this.power = new Power(options.power, queue, clock, emit, () => this.folding.interrupt());
-    this.presence = new Presence(clock, emit, () => this.quiet.isPausing);
     this.quiet = new QuietWatch({
       clock,
       wire,
@@ -87,6 +86,7 @@ export class BarConnection {
       onKeepsComingChanged: options.onTrafficChanged,
     });
     const { quiet, settings, power } = this;
+    this.presence = new Presence(clock, emit, quiet);
     this.startUp = new StartUp({ clock, buffer: wire.buffer, quiet, settings, power });
     this.heartbeat = new Heartbeat({
       clock,

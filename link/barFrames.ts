@@ -14,7 +14,7 @@ export type BarFrame =
 
 const FRAME = /^(?:#\d+ +)?(ACK|NAC?K|STAT|FOLD|VOLT|PONG)(?:(?:\s*[;:,=]|\s|(?=#))([^]*))?$/i;
 /** A frame's word further on means that a line ending was lost, and perhaps digits with it. */
-const SECOND_FRAME = /(?<![a-z])(?:ACK|NAC?K|STAT|VOLT)\s*;|PONG|(?<!CMD;|CMD;UN)FOLD\s*;/i;
+const SECOND_FRAME = /(?:ACK|NAC?K|STAT|VOLT)\s*;|PONG|(?<!CMD;|CMD;UN)FOLD\s*;/i;
 const PRESENT = /^(0*1|true)$/i;
 const ABSENT = /^(0+|false)$/i;
 

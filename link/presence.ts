@@ -3,6 +3,7 @@ import { LINK_MS } from '@/domain/linkTimings';
 import { type Clock, Timer } from './clock';
 import { type Emit, type PresenceReport, UNKNOWN_PRESENCE } from './events';
 import type { ModuleReport } from './protocol';
+import type { QuietWatch } from './quietWatch';
 
 type Watch = { report: PresenceReport; heardAt: number; seenAt: number | null; deadline: Timer };
 
@@ -13,8 +14,7 @@ export class Presence {
   constructor(
     private readonly clock: Clock,
     private readonly emit: Emit,
-    /** While the whole bar is quiet, that says nothing of one module. */
-    private readonly isBarPausing: () => boolean,
+    private readonly quiet: QuietWatch,
   ) {}
 
   /** Expects reports from these addresses. Any other is watched only while it reports present. */
@@ -28,7 +28,7 @@ export class Presence {
     const watch = this.watches.get(address) ?? (present ? this.startWatching(address) : undefined);
     if (!watch) return;
     if (!present) return this.markMissing(address, watch);
-    watch.heardAt = this.clock.now();
+    watch.heardAt = this.quiet.now();
     watch.seenAt = this.clock.wallTime();
     // A running timer finds the later deadline when it fires, so a STAT costs no timer.
     if (!watch.deadline.running) this.checkDeadline(address, watch);
@@ -46,7 +46,7 @@ export class Presence {
   renewDeadlines(): void {
     for (const [address, watch] of this.watches) {
       if (watch.report.presence === 'missing') continue;
-      watch.heardAt = this.clock.now();
+      watch.heardAt = this.quiet.now();
       this.checkDeadline(address, watch);
     }
   }
@@ -59,7 +59,7 @@ export class Presence {
   private startWatching(address: number): Watch {
     const watch = {
       report: UNKNOWN_PRESENCE,
-      heardAt: this.clock.now(),
+      heardAt: this.quiet.now(),
       seenAt: null,
       deadline: new Timer(this.clock),
     };
@@ -75,9 +75,10 @@ export class Presence {
   }
 
   private checkDeadline(address: number, watch: Watch): void {
-    const left = Math.round(watch.heardAt + LINK_MS.moduleMissingAfter - this.clock.now());
+    const left = Math.round(watch.heardAt + LINK_MS.moduleMissingAfter - this.quiet.now());
     if (left > 0) return watch.deadline.start(left, () => this.checkDeadline(address, watch));
-    if (this.isBarPausing()) return;
+    // While the whole bar is quiet, that says nothing of one module.
+    if (this.quiet.isPausing) return;
     this.markMissing(address, watch);
     this.reportLastSeen([[address, watch]]);
   }

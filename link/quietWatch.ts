@@ -26,7 +26,6 @@ type Options = {
 export class QuietWatch {
   silent = false;
 
-  /** Runs like the clock, less the time in which the app itself was frozen. */
   private watchedMs = 0;
   private lookedAt = 0;
   private lastLineAt = 0;
@@ -49,6 +48,12 @@ export class QuietWatch {
   /** A pause is going on, or has not been judged yet. */
   get isUnsettled(): boolean {
     return this.isPausing || this.pause !== null;
+  }
+
+  /** Runs like the clock, less the time in which the app itself was frozen. */
+  now(): number {
+    this.catchUp();
+    return this.watchedMs;
   }
 
   start(): void {

@@ -28,8 +28,8 @@ export class SettingsSender {
 
   private readonly order = new SendingOrder(this.book);
   private readonly forks = new ForkPair(this.book);
-  /** Addresses that belong to no module, and so should be off. True if the operator has to be told. */
-  private readonly unlisted = new Map<number, boolean>();
+  /** Addresses that belong to no module, and so should be off. */
+  private readonly unlisted = new Set<number>();
   private acknowledgements = 0;
 
   constructor(
@@ -80,7 +80,7 @@ export class SettingsSender {
 
   switchOffUnlisted(address: number): void {
     if (this.phase !== 'working' || this.unlisted.has(address)) return;
-    this.unlisted.set(address, true);
+    this.unlisted.add(address);
     this.update(this.config);
   }
 
@@ -110,13 +110,10 @@ export class SettingsSender {
 
   /** Returns the keys whose value is new. */
   private want(config: BarConfig): string[] {
-    for (const { address } of this.config.modules) this.unlisted.set(address, false);
+    for (const { address } of this.config.modules) this.unlisted.add(address);
     for (const { address } of config.modules) this.unlisted.delete(address);
     this.config = config;
-    const settings = [
-      ...[...this.unlisted.keys()].map(unlistedModuleOff),
-      ...settingsOf(config).values(),
-    ];
+    const settings = [...[...this.unlisted].map(unlistedModuleOff), ...settingsOf(config).values()];
     const written = this.book.keysIn('sent');
     const changed = this.book.want(settings);
     for (const key of written) if (!this.book.get(key)) this.options.queue.cancel(key);
@@ -160,10 +157,8 @@ export class SettingsSender {
       });
     // What the bar does with its heights when it is given a mode is not known.
     if (key === MODE) this.forget(this.heightKeys());
-    if ('address' in setting && this.unlisted.get(setting.address)) {
-      this.unlisted.set(setting.address, false);
+    if ('address' in setting && this.unlisted.has(setting.address))
       this.options.emit({ type: 'unlistedSwitchedOff', address: setting.address });
-    }
     this.publish();
   }
 

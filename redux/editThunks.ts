@@ -1,11 +1,12 @@
 // Every edit takes the same way down: check it, show it as pending, store it, send it.
 import { putBack } from '@/domain/putBack';
-import { rewires } from '@/domain/rewiring';
+import { addressesDropped, rewires } from '@/domain/rewiring';
 import { type BarConfig, barConfigSchema, type Edit, firstProblem } from '@/domain/schemas';
 import { changedSettings, flagPending, type Setting, settingsOf } from '@/domain/settings';
 import type { SettingVerdict } from '@/link/events';
 
 import { barChanged, barRemoved, writeEnded } from './barsSlice';
+import { addressesRetired } from './liveSlice';
 import { isConfirmed, selectConfig, selectMayBeRunning, selectRemedy } from './selectors';
 import type { AppThunk } from './types';
 
@@ -64,6 +65,8 @@ const storeAndSend =
   (before: BarConfig, edited: BarConfig): AppThunk<Promise<EditResult>> =>
   async (dispatch, getState, { session }) => {
     const after = flagPending(before, edited, (key) => isConfirmed(getState(), edited, key));
+    const addresses = addressesDropped(before, after);
+    if (addresses.length > 0) dispatch(addressesRetired({ barId: after.bar.id, addresses }));
     const result = await dispatch(storeConfig(after));
     if (!result.saved) return result;
     const changed = changedSettings(settingsOf(before), settingsOf(after));

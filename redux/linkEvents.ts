@@ -7,7 +7,7 @@ import type { SessionEvent } from '@/link/events';
 import { flagsChanged } from './barsSlice';
 import { unpairOtherOwner } from './barThunks';
 import { editBar, followRevert, writeConfig } from './editThunks';
-import { barReported, liveChanged, moduleReported } from './liveSlice';
+import { barReported, liveChanged, moduleReported, unlistedSwitchedOff } from './liveSlice';
 import { isConfirmed, selectConfig, selectLinkedConfig } from './selectors';
 import type { AppThunk } from './types';
 
@@ -73,7 +73,7 @@ const reviewUnlisted = (): AppThunk => (dispatch, getState) => {
 export const applyLinkEvent =
   (event: SessionEvent): AppThunk =>
   (dispatch, getState) => {
-    const { barId, link, settings, unlisted } = getState().live;
+    const { barId, link, settings } = getState().live;
     switch (event.type) {
       case 'link':
         dispatch(liveChanged({ link: event.report }));
@@ -100,6 +100,6 @@ export const applyLinkEvent =
       case 'reverted':
         return barId === null ? undefined : dispatch(followRevert(barId, event.to));
       case 'unlistedSwitchedOff':
-        return void dispatch(liveChanged({ unlisted: [...new Set([...unlisted, event.address])] }));
+        return void dispatch(unlistedSwitchedOff(event.address));
     }
   };

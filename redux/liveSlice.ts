@@ -33,6 +33,8 @@ type LiveState = {
   volts: number | null;
   /** Addresses that were switched off for belonging to no module, until the notice is dismissed. */
   unlisted: number[];
+  /** By bar: the addresses that the operator has taken off it or has been told of. They get no notice. */
+  knownUnlisted: Record<string, number[]>;
 };
 
 const initialState: LiveState = {
@@ -46,6 +48,7 @@ const initialState: LiveState = {
   heard: [],
   volts: null,
   unlisted: [],
+  knownUnlisted: {},
 };
 
 type ModuleNews = { address: number; report: PresenceReport };
@@ -59,6 +62,22 @@ export const liveSlice = createSlice({
   initialState,
   reducers: {
     liveChanged: merge,
+    addressesRetired(
+      { knownUnlisted },
+      { payload }: PayloadAction<{ barId: string; addresses: number[] }>,
+    ) {
+      knownUnlisted[payload.barId] = [
+        ...new Set([...(knownUnlisted[payload.barId] ?? []), ...payload.addresses]),
+      ];
+    },
+    unlistedSwitchedOff(
+      { barId, unlisted, knownUnlisted },
+      { payload: address }: PayloadAction<number>,
+    ) {
+      if (barId === null || knownUnlisted[barId]?.includes(address)) return;
+      (knownUnlisted[barId] ??= []).push(address);
+      unlisted.push(address);
+    },
     // The bar sets the pace of these two, so the screen takes them in batches.
     barReported: { prepare: prepareAutoBatched<Partial<LiveState>>(), reducer: merge },
     moduleReported: {
@@ -75,4 +94,5 @@ export const liveSlice = createSlice({
   },
 });
 
-export const { liveChanged, barReported, moduleReported } = liveSlice.actions;
+export const { liveChanged, addressesRetired, unlistedSwitchedOff, barReported, moduleReported } =
+  liveSlice.actions;

@@ -28,15 +28,6 @@ export const selectLinkedBarId = ({ live }: RootState): string | null =>
 export const selectLinkedConfig = (state: RootState) =>
   selectConfig(state, selectLinkedBarId(state));
 
-const selectLastUsedBarId = createSelector([selectConfigs], (configs) => {
-  const usedAt = ({ bar }: BarConfig) => (bar.lastUsedAt ? Date.parse(bar.lastUsedAt) : 0);
-  return [...configs].sort((a, b) => usedAt(a) - usedAt(b)).at(-1)?.bar.id ?? null;
-});
-
-/** The connected bar, else the last used, else the newest. */
-export const selectCurrentBarId = (state: RootState) =>
-  selectLinkedBarId(state) ?? selectLastUsedBarId(state);
-
 export const selectOtherOwner = (state: RootState, deviceId: string | null, barId: string | null) =>
   selectConfigs(state).find(
     ({ bar }) => deviceId !== null && bar.deviceId === deviceId && bar.id !== barId,

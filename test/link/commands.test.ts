@@ -6,7 +6,7 @@ import {
   enableModule,
   nudgeForkHeight,
 } from '@/redux/controlThunks';
-import { saveEdit } from '@/redux/editThunks';
+import { saveEdit } from '@/redux/saveThunks';
 
 import { barWith, connectedRig, runningRig, upTo } from '../support/rig';
 
@@ -26,6 +26,7 @@ describe('an edit', () => {
     await rig.clock.advance(30);
     expect(rig.sent()).toEqual(['SET;EN;7;0']);
     expect(rig.isPending('enabled:7')).toBe(false);
+    await rig.clock.advance(300);
     expect((await rig.stored()).pending).toEqual([]);
   });
 
@@ -56,15 +57,20 @@ describe('an edit', () => {
     expect(rig.alerts()).toEqual([]);
   });
 
-  test('that is refused while storage fails ends as Sync incomplete, not in a loop', async () => {
+  test('that is refused while storage fails still goes back, and is stored by the next save', async () => {
     const rig = await connectedRig();
-    rig.bar.setFaults({ nakReason: 'no' });
+    rig.bar.setFaults({ nakReason: 'no', onlyCommands: 'H0' });
     await rig.act(setHeight(400), 0);
     rig.storage.failWrites();
     await rig.clock.advance(5000);
-    expect(rig.sent()).toHaveLength(2);
-    expect(rig.live().settings.failed).toEqual(['Module 1 height']);
-    expect(rig.shown()).toEqual(await rig.stored());
+    expect(rig.sent()).toEqual(['SET;H0;11;400']);
+    expect([rig.shown().modules[0].initialHeightTireMm, rig.isPending('initialHeight:11')]).toEqual(
+      [300, false],
+    );
+
+    rig.storage.beforeWrite = () => {};
+    await rig.act(raiseCut);
+    expect(await rig.stored()).toEqual(rig.shown());
   });
 
   test('that meets silence is retried with its number at 1.5 and 3 s, and goes back at 4.5 s', async () => {
@@ -129,15 +135,15 @@ describe('an edit', () => {
 });
 
 describe('a newer value', () => {
-  test('replaces a queued one, and one that is unanswered for 300 ms', async () => {
+  test('replaces a queued one, and one that the bar has passed over', async () => {
     const rig = await connectedRig();
     rig.bar.setFaults({ ignoreCommands: true });
     for (const mm of [305, 310, 315]) await rig.act(setHeight(mm), 50);
     await rig.clock.advance(1700);
     expect(rig.writes()).toMatchObject([
       { at: 2000, frame: '#23 SET;H0;11;305' },
-      { at: 2300, frame: '#24 SET;H0;11;315' },
-      { at: 3800, frame: '#24 SET;H0;11;315' },
+      { at: 2130, frame: '#24 SET;H0;11;315' },
+      { at: 3630, frame: '#24 SET;H0;11;315' },
     ]);
   });
 
@@ -193,7 +199,9 @@ describe('the bar’s buffer', () => {
   test('is freed by the first timeout, which puts the whole batch back', async () => {
     const rig = await connectedRig(barWith(upTo(8)));
     rig.bar.setFaults({ ignoreCommands: true });
-    expect(await rig.act(saveEdit(rig.barId, setAllInitialHeights('tire', 400)), 4500)).toBe(false);
+    expect(
+      await rig.act(saveEdit(rig.barId, setAllInitialHeights('tire', 400)), 4500),
+    ).toMatchObject({ setbacks: { length: 8 } });
     expect((await rig.stored()).modules.map((module) => module.initialHeightTireMm)).toEqual(
       Array(8).fill(300),
     );
@@ -201,13 +209,13 @@ describe('the bar’s buffer', () => {
   });
 });
 
-test('sequence numbers wrap from 999 to 1, and carry on across reconnects', async () => {
+test('sequence numbers wrap from 255 to 1, and carry on across reconnects', async () => {
   const rig = await connectedRig();
   const numbers: number[] = [];
-  while (numbers.length < 999) {
+  while (numbers.length < 600) {
     rig.link.drop();
     await rig.clock.advance(1000);
     numbers.push(...rig.writes().map(({ sequence }) => sequence));
   }
-  expect(numbers).toEqual(numbers.map((_, index) => ((22 + index) % 999) + 1));
+  expect(numbers).toEqual(numbers.map((_, index) => ((22 + index) % 255) + 1));
 });

@@ -2,7 +2,7 @@ import { NO_FAULTS } from '@/dev/bar/faults';
 import { setInitialHeight } from '@/domain/edits';
 import { dismissNotices } from '@/redux/alertThunks';
 import { enterForkHeight, resend, switchOff } from '@/redux/controlThunks';
-import { saveEdit } from '@/redux/editThunks';
+import { saveEdit } from '@/redux/saveThunks';
 import { selectRemedy } from '@/redux/selectors';
 
 import { runningRig } from '../support/rig';

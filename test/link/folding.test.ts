@@ -78,13 +78,16 @@ test('a report of where the wings were before the command does not hide that the
   expect([rig.bar.foldState, rig.live().fold.state]).toEqual(['unfolding', 'unfolding']);
 });
 
-test('such a report ends the retries, and an unanswered command still alerts', async () => {
+test('such a report does not end the retries, and an unanswered command still alerts', async () => {
   const rig = await runningRig();
   rig.bar.setFaults({ ignoreCommands: true });
   await rig.act(moveWings('unfold'));
   rig.hear('FOLD;folded');
   await rig.clock.advance(4000);
-  expect([rig.sent(), rig.feedback.toasts]).toEqual([['CMD;UNFOLD'], ['Bar did not respond']]);
+  expect([rig.sent(), rig.feedback.toasts]).toEqual([
+    Array(3).fill('CMD;UNFOLD'),
+    ['Bar did not respond'],
+  ]);
 });
 
 test('folding type Manual keeps the commands, and hints to move the wings by hand', async () => {

@@ -29,14 +29,35 @@ describe('cutting and tearing height', () => {
   });
 
   test.each([
-    ['FH;T', 1, { cutHeightMm: 1000, tearHeightMm: 1100 }],
-    ['FH;C', 2, { cutHeightMm: 1000, tearHeightMm: 1600 }],
-  ])('go back to the confirmed pair when %s is refused', async (onlyCommands, written, bar) => {
+    ['FH;T', ['SET;FH;T;1600']],
+    ['FH;C', ['SET;FH;T;1600', 'SET;FH;C;1500', 'SET;FH;T;1100']],
+  ])('both go back when %s is refused', async (onlyCommands, written) => {
     const rig = await runningRig();
     rig.bar.setFaults({ nakReason: 'no', onlyCommands });
     await rig.act(enterForkHeight('cutHeightMm', '1500', true));
-    expect(rig.sent()).toHaveLength(written);
-    expect(await rig.stored()).toMatchObject({ bar, pending: [] });
+    expect(rig.sent()).toEqual(written);
+    expect(await rig.stored()).toMatchObject({
+      bar: { cutHeightMm: 1000, tearHeightMm: 1100 },
+      pending: [],
+    });
+  });
+
+  test('come down cutting first while a higher cutting height may be on the bar', async () => {
+    const rig = await runningRig();
+    rig.bar.setFaults({ loseAcks: true, onlyCommands: 'FH;C;1500' });
+    await rig.act(enterForkHeight('cutHeightMm', '1500', true));
+    rig.sent();
+    await rig.act(enterForkHeight('cutHeightMm', '1200', true));
+    expect(rig.sent()).toEqual(['SET;FH;C;1200', 'SET;FH;T;1300']);
+  });
+
+  test('send tearing first when the cutting height would pass the confirmed one', async () => {
+    const rig = await runningRig();
+    rig.bar.setFaults({ nakReason: 'no', onlyCommands: 'FH;C;1500' });
+    await rig.act(enterForkHeight('cutHeightMm', '1500', true));
+    rig.sent();
+    await rig.act(enterForkHeight('cutHeightMm', '1200', true));
+    expect(rig.sent()).toEqual(['SET;FH;T;1300', 'SET;FH;C;1200']);
   });
 
   test.each([

@@ -4,6 +4,7 @@ import { serialize } from 'node:v8';
 import * as fc from 'fast-check';
 
 import { LineSplitter } from '@/link/lineSplitter';
+import { parseFrame } from '@/link/protocol';
 
 function split(...pieces: (string | Uint8Array)[]) {
   const splitter = new LineSplitter();
@@ -18,8 +19,8 @@ test('lines may be split and merged anywhere, and an unfinished one waits', () =
   ]);
 });
 
-test('only a CR just before the newline belongs to the line ending', () => {
-  expect(split('PONG\r', '\nACK;1\r2\n')).toEqual(['PONG', 'ACK;1\r2']);
+test('a line may end in CR, LF or both', () => {
+  expect(split('PONG\r', '\nACK;1\r2\n')).toEqual(['PONG', 'ACK;1', '2']);
 });
 
 test('blank lines are dropped', () => {
@@ -37,11 +38,15 @@ test('a broken character does not spoil the next line', () => {
 
 test.each(['\n', '\r\n'])('256 bytes and %j are a line, and 257 are not', (end) => {
   const longest = 'é'.repeat(128);
-  expect(split(longest, end, longest, 'x', end, 'PONG', end)).toEqual([longest, 'PONG']);
+  expect(split(longest, end, longest, 'x', end, 'PONG', end)).toEqual([
+    longest,
+    `(too long) ${longest}`,
+    'PONG',
+  ]);
 });
 
 test('no part of an overlong line is taken for a frame', () => {
-  expect(split('x'.repeat(256), '\r', 'ACK;1\nACK;2\n')).toEqual(['ACK;2']);
+  expect(split('ACK;3;', 'x'.repeat(250), 'ACK;1\n').map(parseFrame)).toEqual([null]);
 });
 
 describe('any bytes, cut anywhere', () => {
@@ -66,10 +71,13 @@ describe('any bytes, cut anywhere', () => {
     const linesOf = (bytes: Buffer) =>
       bytes
         .toString('latin1')
-        .split(/\r?\n/)
+        .split(/[\r\n]/)
         .slice(0, -1)
-        .filter((line) => line.length <= 256)
-        .map((line) => new TextDecoder().decode(Buffer.from(line, 'latin1')))
+        .map(
+          (line) =>
+            (line.length > 256 ? '(too long) ' : '') +
+            new TextDecoder().decode(Buffer.from(line.slice(0, 256), 'latin1')),
+        )
         .filter((line) => line.trim());
     fc.assert(
       fc.property(cutStream, (pieces) => {

@@ -73,15 +73,19 @@ test.each([
   },
 );
 
-test('a NAK ends the repeated Power off and keeps the warning', async () => {
+test('a refused Power off keeps the warning, and is repeated until its ACK', async () => {
   const rig = await connectedRig();
   rig.bar.setFaults({ loseAcks: true });
   await rig.act(switchOn(), 4400);
   rig.bar.setFaults({ nakReason: 'busy' });
   rig.sent();
   await rig.clock.advance(20_000);
-  expect(rig.sent()).toEqual([OFF]);
+  expect(rig.sent()).toEqual(Array(9).fill(OFF));
   expect(rig.status().title).toBe('The bar may be running');
+
+  rig.bar.setFaults(NO_FAULTS);
+  await rig.clock.advance(5100);
+  expect([rig.bar.powered, rig.live().power.inDoubt]).toEqual([false, false]);
 });
 
 test('a refused Power on leaves the bar plainly off', async () => {
