@@ -39,7 +39,7 @@ export class BarBuffer {
 
   constructor(
     private readonly clock: Clock,
-    private readonly onLoss: (ofPing: boolean) => void,
+    private readonly onLoss: (write: Write) => void,
   ) {}
 
   get queued(): Write[] {
@@ -90,12 +90,16 @@ export class BarBuffer {
     return write;
   }
 
-  answered({ type, sequence }: Answer): void {
+  /** Returns the write that was answered, unless it had been given up as lost. */
+  answered({ type, sequence }: Answer): Write | undefined {
     const copies = this.writes.filter((write) => write.sequence === sequence);
     const write = copies.find(({ state }) => state === 'queued') ?? copies[0];
     if (!write) return;
     // A busy bar refuses at once, ahead of the command that it is working on.
-    if (type === 'nak' && write !== this.queued[0]) return this.remove([write], 'answered');
+    if (type === 'nak' && write !== this.queued[0]) {
+      this.remove([write], 'answered');
+      return write;
+    }
     const now = this.clock.now();
     if (write.state === 'passed') this.answersInOrder = false;
     // With several copies on their way, nobody knows which of them took how long.
@@ -103,6 +107,7 @@ export class BarBuffer {
     this.lastCommandAnswer = { at: now, kind: write.kind };
     this.lose(this.aheadOf(write));
     this.finish(write);
+    return write;
   }
 
   ponged(): void {
@@ -177,7 +182,7 @@ export class BarBuffer {
     this.lastLossAt = this.clock.now();
     if (writes.some((write) => isCommand(write) && write.ahead === 'command'))
       this.pace.overlapFailed();
-    this.onLoss(!writes.every(isCommand));
+    writes.forEach((write) => this.onLoss(write));
   }
 
   private remove(writes: Write[], state: 'answered' | 'lost'): void {

@@ -57,7 +57,10 @@ export class BarConnection {
       clock,
       isPowerOff: () => this.power.isOff,
       onFree: () => this.queue.advance(),
-      onLoss: (ofPing) => (ofPing ? this.noteSignOfRestart() : this.startUp.noteSign()),
+      onLoss: ({ frame, writtenAt }) => {
+        this.startUp.noteSign(writtenAt);
+        if (frame === PING) this.power.stopRepeatingOn();
+      },
     }));
     const nextSetting = () => this.settings.nextCommand();
     const queue = (this.queue = new CommandQueue({ wire, clock, numbering, nextSetting }));
@@ -82,7 +85,10 @@ export class BarConnection {
     });
     this.strayText = new StrayText({
       clock,
-      onUnusual: () => this.noteSignOfRestart(),
+      onUnusual: () => {
+        this.startUp.noteSign();
+        this.power.stopRepeatingOn();
+      },
       onKeepsComingChanged: options.onTrafficChanged,
     });
     const { quiet, settings, power } = this;
@@ -224,11 +230,6 @@ export class BarConnection {
     const outcome = await this.power.ensureOff();
     if (outcome && outcome.type !== 'acknowledged' && !this.power.isOff)
       this.settings.abandonSync(outcome);
-  }
-
-  private noteSignOfRestart(): void {
-    this.startUp.noteSign();
-    this.power.stopRepeatingOn();
   }
 
   private assumeRestart(): void {

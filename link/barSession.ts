@@ -178,7 +178,7 @@ export class BarSession {
   private barFellSilent(): void {
     const failure = this.connection?.strayText.count ? 'unknownWords' : 'noAnswer';
     if (this.status === 'connecting') return this.close(failure);
-    if (this.attempt) this.failure = failure;
+    if (this.attempt || this.connection?.strayText.keepsComing) this.failure = failure;
     this.attempt = null;
     this.declareLost();
     // A bar that still hears us is kept running by our PINGs. The screen warns if this fails too.

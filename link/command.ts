@@ -14,7 +14,7 @@ export type Command = {
   /** A slot has one command under way; a newer one replaces it. */
   slot: string;
   text: string;
-  /** Repeated as soon as its answer is overdue, and believed at its first ACK. */
+  /** Repeated as soon as its answer is overdue. */
   urgent?: boolean;
   /** Asked before each repeat. */
   mayRepeat?(): boolean;
@@ -97,9 +97,9 @@ export class CommandInFlight {
   }
 
   /** Like `refused` and `review`, returns the outcome if there is one now. */
-  acknowledged(): Outcome | null {
-    const { ahead, follower } = this.write;
-    if (this.command.urgent || ahead !== 'command' || !follower) return { type: 'acknowledged' };
+  acknowledged(write = this.write): Outcome | null {
+    if (write.ahead !== 'command' || !write.follower) return { type: 'acknowledged' };
+    this.write = write;
     this.step = 'awaitingProof';
     return this.review(false);
   }

@@ -30,11 +30,9 @@ export class CommandQueue {
     this.nextLook = new Timer(options.clock);
   }
 
-  /** For Power off, whose room is always kept free. A second one waits if the first has taken it. */
+  /** For Power off, which waits for neither the queue nor the radio. */
   sendNow(command: Command): void {
-    const { wire } = this.options;
-    const isOnItsWay = wire.buffer.queued.some(({ frame }) => frame.endsWith(command.text));
-    if (isOnItsWay && !wire.fits(this.frameFor(command))) return this.enqueue(command);
+    if (!this.options.wire.hasRoomForPowerOff) return this.enqueue(command);
     this.start(command);
     this.advance();
   }
@@ -85,14 +83,14 @@ export class CommandQueue {
     const written = this.written.get(answer.sequence);
     if (!written || written.unanswered === 0) return;
     written.unanswered -= 1;
-    this.options.wire.buffer.answered(answer);
+    const write = this.options.wire.buffer.answered(answer);
 
     const { command } = written;
     const flight = this.inFlight.get(command.slot);
     if (flight?.command === command) {
       this.end(
         flight,
-        answer.type === 'ack' ? flight.acknowledged() : flight.refused(answer.reason),
+        answer.type === 'ack' ? flight.acknowledged(write) : flight.refused(answer.reason),
       );
     } else {
       // The answer to a replaced command settles nothing, but shows that the bar is not silent.
@@ -165,6 +163,7 @@ export class CommandQueue {
     const awaited = [...this.inFlight.values()].filter(
       ({ step, write }) => step === 'awaitingAnswer' && !isStale(write),
     );
+    if (!(next instanceof CommandInFlight) && next.urgent) return wire.hasRoomForPowerOff;
     const oneGoesAlone = awaited.some(({ refusal }) => refusal !== null);
     if (!(next instanceof CommandInFlight))
       return !oneGoesAlone && wire.hasRoomFor(this.frameFor(next));

@@ -52,21 +52,21 @@ export class Pace {
     this.overlappedInARow = 0;
   }
 
+  /** Whether the bar, and not the radio, sets the pace. It is taken so until it has answered a command. */
   isSlow(kind: string): boolean {
-    return this.expectedMs(kind) > LINK_MS.quickRoundTrip;
-  }
-
-  allowsOverlap(kind: string): boolean {
     const backsUp =
       this.spacings.length === SAMPLES_KEPT && Math.min(...this.spacings) > LINK_MS.quickSpacing;
     const worksLong = Math.min(...this.recent) - this.pongMs > LINK_MS.quickWork;
-    return !(
+    return (
       this.refusesWhileBusy ||
-      this.cautiousFor > 0 ||
       backsUp ||
       worksLong ||
-      this.isSlow(kind)
+      this.expectedMs(kind) > LINK_MS.quickRoundTrip
     );
+  }
+
+  allowsOverlap(kind: string): boolean {
+    return this.cautiousFor === 0 && !this.isSlow(kind);
   }
 
   /** After this long, the answer is later than this bar's own pace explains. */

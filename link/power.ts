@@ -151,11 +151,11 @@ export class Power {
       text: POWER_OFF,
       urgent: true,
       onOutcome: (outcome) => this.offEnded(outcome),
-      onLateAck: () => this.barMayHaveRestarted(),
+      onLateAck: () => {
+        if (isPowerSurely(this.report, 'on')) this.barMayHaveRestarted();
+      },
     };
-    // No room is kept for it while the bar is off.
-    if (this.isOff) this.queue.enqueue(command);
-    else this.queue.sendNow(command);
+    this.queue.sendNow(command);
   }
 
   private repeatOff(): void {

@@ -3,13 +3,6 @@
 import type { FoldDirection, Mode } from '@/domain/choices';
 import type { BarSettingName, ModuleSettingName, Setting } from '@/domain/settings';
 
-/** The Nordic UART Service. `write` and `notify` may be the same characteristic. */
-export const BAR_UUIDS = {
-  service: '6e400001-b5a3-f393-e0a9-e50e24dcca9e',
-  write: '6e400002-b5a3-f393-e0a9-e50e24dcca9e',
-  notify: '6e400003-b5a3-f393-e0a9-e50e24dcca9e',
-};
-
 export const BAR_BUFFER_BYTES = 64;
 export const MAX_LINE_BYTES = 256;
 /** A firmware may keep the number in one byte. */

@@ -92,7 +92,13 @@ export class QuietWatch {
 
   private look(): void {
     this.nextLook.start(LOOK_EVERY_MS, () => this.look());
-    const silent = this.isPausing && this.quietMs >= LINK_MS.silentAfter;
+    const {
+      commands: [inWork],
+      queued: [oldest],
+      isStale,
+    } = this.options.wire.buffer;
+    const mayBeWorking = inWork !== undefined && inWork === oldest && !isStale(inWork);
+    const silent = this.isPausing && this.quietMs >= LINK_MS.silentAfter && !mayBeWorking;
     if (this.quietMs >= this.usualGapMs + LOOK_EVERY_MS) this.options.wire.pingQuietBar();
     this.judgePause();
     if (silent || !this.pause) this.setSilent(silent);

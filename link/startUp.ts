@@ -33,24 +33,24 @@ type Attempt = {
 /** Lets Power on reach only a bar that cannot have restarted since its settings were confirmed. */
 export class StartUp {
   private attempt: Attempt | null = null;
-  /** There has been a sign of a restart since the latest full sync began. */
-  private signSeen = false;
+  private lastSignAt = -Infinity;
+  private syncBeganAt = -Infinity;
   /** The bar's working time when the full sync that is under way began. */
-  private syncBeganAt: number | null = null;
+  private workBeforeSync: number | null = null;
   private quickestSyncMs = Infinity;
   private sinceSync = () => Infinity;
 
   constructor(private readonly options: Options) {}
 
   /** A lost frame, a missed PONG or stray text. */
-  noteSign(): void {
-    this.signSeen = true;
+  noteSign(at = this.options.clock.now()): void {
+    this.lastSignAt = Math.max(this.lastSignAt, at);
   }
 
   /** Call when every setting is about to be sent. */
   fullSyncBegins(): void {
-    this.signSeen = false;
-    this.syncBeganAt = this.options.buffer.workMs;
+    this.syncBeganAt = this.options.clock.now();
+    this.workBeforeSync = this.options.buffer.workMs;
   }
 
   switchOn(anyway: boolean, editsStored: Promise<unknown>): Promise<StartResult> {
@@ -75,9 +75,9 @@ export class StartUp {
   /** Call after each change of the settings, with the number that are still on their way. */
   follow(open: number): void {
     const { clock, buffer, power } = this.options;
-    if (open === 0 && this.syncBeganAt !== null) {
-      this.quickestSyncMs = Math.min(this.quickestSyncMs, buffer.workMs - this.syncBeganAt);
-      this.syncBeganAt = null;
+    if (open === 0 && this.workBeforeSync !== null) {
+      this.quickestSyncMs = Math.min(this.quickestSyncMs, buffer.workMs - this.workBeforeSync);
+      this.workBeforeSync = null;
       this.sinceSync = stopwatch(clock);
     }
     const { attempt } = this;
@@ -106,7 +106,7 @@ export class StartUp {
   private get needsResend(): boolean {
     const isQuick = this.quickestSyncMs <= LINK_MS.slowSync;
     return (
-      this.signSeen ||
+      this.lastSignAt >= this.syncBeganAt ||
       this.mayBeRestarting ||
       (isQuick && this.sinceSync() > LINK_MS.syncStaysFresh)
     );

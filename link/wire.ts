@@ -12,7 +12,8 @@ import {
 } from './protocol';
 
 const PING_BYTES = bytesOnWire(PING);
-const POWER_OFF_BYTES = bytesOnWire(numbered(MAX_SEQUENCE, POWER_OFF));
+const LONGEST_POWER_OFF = numbered(MAX_SEQUENCE, POWER_OFF);
+const POWER_OFF_BYTES = bytesOnWire(LONGEST_POWER_OFF);
 const MOST_PINGS_BEHIND_A_COMMAND = 2;
 const MOST_PINGS_TO_A_QUIET_BAR = 4;
 
@@ -23,7 +24,7 @@ type Options = {
   /** The radio has taken a write, and can take the next. */
   onFree(): void;
   /** A frame went unanswered while the bar answered a later one. */
-  onLoss(ofPing: boolean): void;
+  onLoss(write: Write): void;
 };
 
 /** Writes frames, and says when the bar has room for one more. */
@@ -75,6 +76,15 @@ export class Wire {
     const inTurn =
       inWork.length === 0 || [kindOf(frame), ...inWork].every((kind) => pace.allowsOverlap(kind));
     return inTurn && (!pace.refusesWhileBusy || pings.every(isOverdue)) && this.fits(frame);
+  }
+
+  /** A slow bar would start on it no sooner, and its buffer may hold only one command. */
+  get hasRoomForPowerOff(): boolean {
+    const { commands, pace, isOverdue } = this.buffer;
+    const isOnItsWay = commands.some(({ frame }) => frame.endsWith(POWER_OFF));
+    const inTurn = commands.every((write) => isOverdue(write) || !pace.isSlow(write.kind));
+    const isRoomKept = !isOnItsWay && !this.options.isPowerOff();
+    return inTurn && (isRoomKept || this.fits(LONGEST_POWER_OFF));
   }
 
   requestPing(): void {

@@ -1,6 +1,7 @@
 import { NO_FAULTS } from '@/dev/bar/faults';
 import { SIMULATED_DEVICE } from '@/dev/bar/simulatedLink';
-import { connectBar, disconnect, reconnect, scanForBars } from '@/redux/connectThunks';
+import { connectBar, disconnect, reconnect } from '@/redux/connectThunks';
+import { scanForBars } from '@/redux/scanThunks';
 import { enableModule } from '@/redux/controlThunks';
 
 import { connectedRig, createRig, runningRig } from '../support/rig';

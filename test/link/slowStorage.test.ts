@@ -38,7 +38,7 @@ test('a value that was changed and changed back is pending while the bar may hol
   slowDown(rig, 20);
   rig.bar.setFaults({ loseAcks: true });
   await rig.act(setHeight(400), 10);
-  await rig.act(setHeight(300), 300);
+  await rig.act(setHeight(300), 100);
   rig.bar.setFaults({ outOfRange: true });
   await rig.clock.advance(1000);
   expect([rig.bar.held['H0;11'], rig.isPending('initialHeight:11')]).toEqual(['400', true]);

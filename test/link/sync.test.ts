@@ -103,7 +103,7 @@ test.each([
   async (ignoredKeys, failed, held) => {
     const rig = await createRig(barWith(upTo(12)));
     rig.bar.setTraits({ ignoredKeys, bufferBytes: 64 });
-    await rig.connect(6500);
+    await rig.connect(8000);
     expect(rig.bar.held).toMatchObject(held);
     await rig.clock.advance(10_000);
     expect(rig.live().settings).toMatchObject({ syncing: false, failed: { length: failed } });
