@@ -1,6 +1,6 @@
 import { shallowEqual } from 'react-redux';
 
-import { addressesInWords } from '@/components/ModuleEditorScreen/questions';
+import { addressesInWords } from '@/components/ModuleEditorScreen/addressWords';
 import type { BarProps } from '@/components/shell/RouteParams';
 import { RowCard } from '@/components/ui/Card';
 import type { IconName } from '@/components/ui/Icon';
@@ -28,7 +28,7 @@ export function BarSections({ config: { bar, modules, timings } }: BarProps) {
       path: '/modules',
       icon: 'view-column-outline',
       title: 'Modules',
-      detail: `${countOf(modules.length, 'module')} · ${addressesInWords(rising, 3)}`,
+      detail: `${countOf(modules.length, 'module')} · ${addressesInWords(rising)}`,
       settingKeys: addresses.flatMap(moduleSettingKeys),
     },
     {

@@ -11,9 +11,12 @@ import { usePowerOffFirst } from '@/hooks/usePowerOffFirst';
 import { saveFoundModules } from '@/redux/barThunks';
 import { selectAllJudged, selectFoundAddresses } from '@/redux/foundModules';
 
-import { addressesInWords, foundModulesQuestion } from './questions';
+import { addressesInWords } from './addressWords';
+import { foundModulesQuestion } from './questions';
 
 const MOST_MODULES = LIMITS.moduleCount.max;
+/** The most characters that fit on one line of the narrowest phone. */
+const LONGEST_CAPTION = 32;
 
 /**
  * Compares a connected bar's list with the modules that it reports. It keeps one height throughout,
@@ -39,16 +42,11 @@ export function FoundModules({ config }: BarProps) {
     );
   }
 
-  const foundInWords = `Found ${addressesInWords(found, 3)}`;
+  const inFull = `Found ${addressesInWords(found)}`;
+  const foundInWords = inFull.length > LONGEST_CAPTION ? `Found ${found.length} addresses` : inFull;
   if (found.length === modules.length && modules.every(({ address }) => found.includes(address))) {
     return (
-      <Note
-        tone="go"
-        icon="check-circle"
-        title="The modules match the bar"
-        text={foundInWords}
-        style={styles.note}
-      />
+      <Note tone="go" title="The modules match the bar" text={foundInWords} style={styles.note} />
     );
   }
 

@@ -7,17 +7,15 @@ import type { BarModule } from '@/domain/schemas';
 import { moduleSettingKey } from '@/domain/settings';
 import { useAppSelector } from '@/hooks/store';
 import { usePending } from '@/hooks/usePending';
-import { selectLinkedBarId, selectPresence } from '@/redux/selectors';
+import { selectPresence } from '@/redux/selectors';
 
 const ABSENCES = { missing: 'Missing', unknown: 'Unknown' };
 
-/** A module's presence and the height that it reports. It shows only while its bar is linked. */
+/** A module's presence and the height that it reports. */
 export function LiveReading({ barId, module }: { barId: string; module: BarModule }) {
-  const linked = useAppSelector(selectLinkedBarId) === barId;
   const report = useAppSelector((state) => selectPresence(state, barId, module.address));
   // A module counts as off only once the bar has confirmed it.
   const mayBeOn = usePending(barId, moduleSettingKey('enabled', module.address)) || module.enabled;
-  if (!linked) return null;
   return (
     <View style={styles.reading}>
       <PresenceDot presence={report.presence} enabled={mayBeOn} />

@@ -2,7 +2,6 @@ import { useState } from 'react';
 
 import { removalQuestion } from '@/components/BarEditorScreen/questions';
 import { EditorScreen } from '@/components/forms/EditorScreen';
-import { Note } from '@/components/forms/Note';
 import { NumberField } from '@/components/forms/NumberField';
 import { TextField } from '@/components/forms/TextField';
 import type { BarProps, ModuleProps } from '@/components/shell/RouteParams';
@@ -58,21 +57,20 @@ export function ModuleEditorScreen({ config, module: given }: BarProps & Partial
       title={given ? `Edit module ${given.position}` : 'New module'}
       subtitle={bar.name}
       editor={editor}
+      note={
+        typedHolder && {
+          tone: 'pending',
+          icon: 'swap-horizontal',
+          title: `${labelledModuleName(typedHolder)} already has address ${typedHolder.address}`,
+          text: 'Save offers to swap the two.',
+        }
+      }
       onSave={save}
     >
       <Card>
         <TextField {...editor.input('label')} placeholder="Optional, such as Left inner" />
         <NumberField {...editor.input('position')} hint="Counted from the driver’s left." stepper />
         <NumberField {...editor.input('address')} hint="The number that the bar knows it by." />
-        {typedHolder && (
-          <Note
-            role="status"
-            tone="pending"
-            icon="swap-horizontal"
-            title={`${labelledModuleName(typedHolder)} already has address ${typedHolder.address}`}
-            text="Save offers to swap the two addresses."
-          />
-        )}
       </Card>
       <Card>
         {MODES.map((mode) => (

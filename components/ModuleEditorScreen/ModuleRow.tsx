@@ -5,11 +5,12 @@ import { IconKey } from '@/components/ui/IconKey';
 import { Row } from '@/components/ui/Row';
 import { labelledModuleName } from '@/domain/modules';
 import { moduleSettingKeys } from '@/domain/settings';
-import { useAppDispatch } from '@/hooks/store';
+import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { usePendingKeys } from '@/hooks/usePending';
 import { usePowerOffFirst } from '@/hooks/usePowerOffFirst';
 import { useWindowShape } from '@/hooks/useWindowShape';
 import { saveModule } from '@/redux/barThunks';
+import { selectLinkedBarId } from '@/redux/selectors';
 import { open } from '@/utils/navigation';
 
 import { LiveReading } from './LiveReading';
@@ -17,7 +18,8 @@ import { LiveReading } from './LiveReading';
 export function ModuleRow({ config: { bar }, module }: ModuleProps) {
   const dispatch = useAppDispatch();
   const powerOffFirst = usePowerOffFirst();
-  const { narrow } = useWindowShape();
+  const linked = useAppSelector(selectLinkedBarId) === bar.id;
+  const { narrow, wide } = useWindowShape();
   const pendingCount = usePendingKeys(bar.id, moduleSettingKeys(module.address)).length;
   const { position } = module;
 
@@ -29,7 +31,8 @@ export function ModuleRow({ config: { bar }, module }: ModuleProps) {
   return (
     <View style={styles.row}>
       <Row
-        badge={position}
+        // The title gives the position too, so the badge makes room for the live reading.
+        badge={linked && !wide ? undefined : position}
         title={labelledModuleName(module)}
         details={[
           `Address ${module.address}`,
@@ -39,7 +42,7 @@ export function ModuleRow({ config: { bar }, module }: ModuleProps) {
         style={styles.details}
         onPress={() => open('/edit-module', { barId: bar.id, moduleId: module.id })}
       >
-        <LiveReading barId={bar.id} module={module} />
+        {linked && <LiveReading barId={bar.id} module={module} />}
       </Row>
       <View style={!narrow && styles.sideBySide}>
         <IconKey

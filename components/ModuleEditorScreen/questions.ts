@@ -4,24 +4,9 @@ import { planFoundModules } from '@/domain/foundModules';
 import { labelledModuleName } from '@/domain/modules';
 import type { BarConfig, BarModule } from '@/domain/schemas';
 import type { Question } from '@/hooks/useConfirm';
-import { countOf, listOf } from '@/utils/words';
+import { countOf } from '@/utils/words';
 
-/** "1–4, 7 and 9": runs of three or more are shortened. */
-export function runsOf(numbers: readonly number[], most?: number): string {
-  const runs: number[][] = [];
-  for (const number of numbers) {
-    const run = runs.at(-1);
-    if (run?.at(-1) === number - 1) run.push(number);
-    else runs.push([number]);
-  }
-  const words = runs.flatMap((run) =>
-    run.length > 2 ? `${run[0]}–${run.at(-1)}` : run.map(String),
-  );
-  return listOf(words, most);
-}
-
-export const addressesInWords = (addresses: readonly number[], most?: number): string =>
-  `${addresses.length > 1 ? 'addresses' : 'address'} ${runsOf(addresses, most)}`;
+import { addressesInWords, runsOf } from './addressWords';
 
 /** "Module 3 keeps…" or "Modules 1–4 keep…". Empty if there is no module to speak of. */
 function sentenceOn(modules: BarModule[], singular: string, plural: string): string {

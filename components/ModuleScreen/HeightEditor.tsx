@@ -6,7 +6,7 @@ import { FieldError } from '@/components/ui/Field';
 import { NumberInput } from '@/components/ui/NumberInput';
 import { Pill } from '@/components/ui/Pill';
 import { Stepper } from '@/components/ui/Stepper';
-import { colors, GAP } from '@/components/ui/theme';
+import { colors, GAP, typography } from '@/components/ui/theme';
 import { HEIGHT_FIELDS, type Mode, MODE_LABELS } from '@/domain/choices';
 import type { NumberFormField } from '@/domain/formFields';
 import type { BarModule } from '@/domain/schemas';
@@ -98,6 +98,7 @@ const styles = StyleSheet.create({
   entry: { gap: GAP },
   line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: GAP },
   label: { flex: 1 },
-  state: { minHeight: 22 },
+  // It has room for a message of two lines, which then does not move the slider.
+  state: { minHeight: 2 * typography.tag.lineHeight, marginVertical: -4 },
   slider: { flex: 1, height: SLIDER_HEIGHT },
 });

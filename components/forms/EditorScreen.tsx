@@ -1,18 +1,30 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Screen, type ScreenProps } from '@/components/shell/Screen';
+import { Card } from '@/components/ui/Card';
 import { Key } from '@/components/ui/Key';
 import { Page } from '@/components/ui/Page';
-import { readableColumn, tints } from '@/components/ui/theme';
-import type { SaveSummary } from '@/hooks/saveReport';
+import { GAP, readableColumn } from '@/components/ui/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { Editor } from '@/hooks/useEditor';
 
-import { Note } from './Note';
+import { Note, type NoteText } from './Note';
 
-type Props = ScreenProps & { editor: Pick<Editor, 'saving' | 'summary'>; onSave(): void };
+type Props = ScreenProps & {
+  editor: Pick<Editor, 'saving' | 'summary'>;
+  /** Something to know before saving. It takes the place of the last save's summary. */
+  note?: NoteText;
+  onSave(): void;
+};
 
-export function EditorScreen({ editor: { saving, summary }, onSave, children, ...screen }: Props) {
+export function EditorScreen({
+  editor: { saving, summary },
+  note,
+  onSave,
+  children,
+  ...screen
+}: Props) {
+  const footNote = note ?? summary;
   const saveButton = (
     <Key
       tone="primary"
@@ -26,24 +38,24 @@ export function EditorScreen({ editor: { saving, summary }, onSave, children, ..
   return (
     <Screen dock={saveButton} {...screen}>
       <Page>{children}</Page>
-      {summary && <Summary {...summary} />}
+      {footNote && <FootNote {...footNote} />}
     </Screen>
   );
 }
 
-/** Stands under the form, where it is always in view and moves no control. */
-function Summary(summary: SaveSummary) {
-  useAnnouncement(`${summary.title}. ${summary.text}`);
+/** Sits under the form, where it is always in view and moves no control. */
+function FootNote(note: NoteText) {
+  useAnnouncement(`${note.title}. ${note.text}`);
   return (
-    <View testID="save-summary" style={{ backgroundColor: tints[summary.tone].ground }}>
-      <Note
-        {...summary}
-        role="status"
-        icon={summary.tone === 'alarm' ? 'alert-circle' : 'clock-outline'}
-        style={readableColumn}
-      />
+    <View testID="save-summary" style={styles.foot}>
+      <Card unpadded>
+        <Note {...note} role="status" />
+      </Card>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ save: { flex: 1 } });
+const styles = StyleSheet.create({
+  save: { flex: 1 },
+  foot: { ...readableColumn, padding: GAP, paddingTop: 4 },
+});

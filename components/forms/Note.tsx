@@ -4,14 +4,16 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { GAP, radii, tints } from '@/components/ui/theme';
 
-type Props = ViewProps & { tone: keyof typeof tints; icon: IconName; title: string; text: string };
+export type NoteText = { tone: keyof typeof tints; icon?: IconName; title: string; text: string };
+
+const ICONS = { go: 'check-circle', pending: 'clock-outline', alarm: 'alert-circle' } as const;
 
 /** A tinted strip that says how things stand. */
-export function Note({ tone, icon, title, text, style, ...rest }: Props) {
+export function Note({ tone, icon, title, text, style, ...rest }: NoteText & ViewProps) {
   const { ground, ink } = tints[tone];
   return (
     <View style={[styles.note, { backgroundColor: ground }, style]} {...rest}>
-      <Icon name={icon} color={ink} />
+      <Icon name={icon ?? ICONS[tone]} color={ink} />
       <View style={styles.words}>
         <AppText variant="label" color={ink}>
           {title}
@@ -31,7 +33,7 @@ const styles = StyleSheet.create({
     gap: GAP,
     paddingHorizontal: 10,
     paddingVertical: 6,
-    borderRadius: radii.button,
+    borderRadius: radii.card,
   },
   words: { flex: 1 },
 });
