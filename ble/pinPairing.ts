@@ -29,11 +29,13 @@ export class PinPairing {
     private readonly lifetime: Lifetime,
   ) {}
 
-  /** The PIN dialog makes an iOS app inactive, and puts an Android app in the background. */
   watchForDialog(): void {
+    const underDialog = isAndroid(this.phone) ? 'background' : 'inactive';
     this.lifetime.listen(() =>
       this.phone.appState.addEventListener('change', (state) => {
-        if (state !== 'active') this.dialog = 'open';
+        if (state === underDialog) this.dialog = 'open';
+        // An iOS app is also inactive on its way to the background.
+        else if (state === 'background') this.dialog = 'notSeen';
         else if (this.dialog === 'open') this.dialog = 'closed';
       }),
     );
@@ -78,8 +80,9 @@ export class PinPairing {
   }
 
   private async isUnderWay(port: SerialPort): Promise<boolean> {
-    const stillRefused = this.clock.now() - this.refusedAt < LOOK_AGAIN_MS + AT_ONCE_MS;
-    if (this.dialog === 'open' || stillRefused) return true;
-    return !isAndroid(this.phone) && !(await port.isSubscribed());
+    if (this.clock.now() - this.refusedAt < LOOK_AGAIN_MS + AT_ONCE_MS) return true;
+    // Android's dialog looks like any other app in front, and the session waits those out itself.
+    if (isAndroid(this.phone)) return false;
+    return this.dialog === 'open' || !(await port.isSubscribed());
   }
 }

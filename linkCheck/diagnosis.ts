@@ -59,7 +59,7 @@ const EXPLANATIONS: [AlertCode, (notice: Notice) => string][] = [
     'noModuleReported',
     () => 'The controller answers, but tells of no module. See that the modules have power.',
   ],
-  ['moduleMissing', ({ advice }) => `The link works. ${advice}.`],
+  ['moduleMissing', ({ advice }) => `${advice}. The link itself works.`],
   ['notConfirmed', ({ advice }) => `${advice}.`],
   ['syncing', ({ advice }) => `${advice}.`],
 ];
@@ -119,7 +119,7 @@ function withNoAnswer(evidence: Evidence): Diagnosis {
 }
 
 function withNoAlert({ recording }: Evidence): Verdict {
-  const { signal, retries, commands, unreadCount } = recording;
+  const { signal, retries, commands, unreadCount, kindsHeard } = recording;
   const troubles = [
     signal && strengthOf(signal.dbm) === 'Weak' && 'the signal is weak',
     retries > commands * MANY_RETRIES && 'many commands had to be sent again',
@@ -128,10 +128,9 @@ function withNoAlert({ recording }: Evidence): Verdict {
     const text = `The bar answers, but ${listOf(troubles)}. Move the phone nearer to the bar, and away from metal.`;
     return { tone: 'pending', title: 'The link is poor', text };
   }
-  const text =
-    unreadCount > 0
-      ? `The bar answers, though the app could not read ${countOf(unreadCount, 'line')} from it.`
-      : 'The bar answers, and the app can read all that it sends.';
+  const text = kindsHeard.includes('unread')
+    ? `The bar answers, though the app could not read ${countOf(unreadCount, 'line')} from it.`
+    : 'The bar answers, and the app can read all that it sends.';
   return { tone: 'go', title: 'The link works', text };
 }
 

@@ -21,6 +21,9 @@ import { Attempt } from './Attempt';
 import { DeviceList } from './DeviceList';
 import { ScanMessage } from './ScanMessage';
 
+/** A low window of this width has the list beside the message, not under it. */
+const SIDE_BY_SIDE_FROM = 720;
+
 export function ConnectScreen({ config }: BarProps) {
   const { id: barId, name, deviceId, deviceName } = config.bar;
   const [device, setDevice] = useState<Device | null>(
@@ -32,8 +35,8 @@ export function ConnectScreen({ config }: BarProps) {
     (state) => state.radio.scan.devices.length > 0 && !selectRadioProblem(state),
   );
   const listsAll = useAppSelector(({ radio }) => radio.scan.all);
-  const { short, wide } = useWindowShape();
-  const sideBySide = short && wide;
+  const { short, width } = useWindowShape();
+  const sideBySide = short && width >= SIDE_BY_SIDE_FROM;
   const mayPair = usePairingConsent(barId);
   const disconnect = useDisconnect();
 
@@ -73,7 +76,7 @@ export function ConnectScreen({ config }: BarProps) {
           </Page>
         </View>
         {found && !device && (
-          <View style={sideBySide ? styles.besideMessage : styles.underMessage}>
+          <View style={sideBySide ? styles.besideMessage : { height: short ? '66%' : '48%' }}>
             <Sheet title={listsAll ? 'Devices nearby' : 'Bars nearby'} height="100%">
               <DeviceList
                 action="Connect"
@@ -91,6 +94,5 @@ export function ConnectScreen({ config }: BarProps) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   sideBySide: { flexDirection: 'row' },
-  underMessage: { height: '48%' },
-  besideMessage: { width: '55%', marginTop: GAP, marginRight: GAP },
+  besideMessage: { width: '50%', marginTop: GAP, marginRight: GAP },
 });

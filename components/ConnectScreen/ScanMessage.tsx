@@ -25,6 +25,8 @@ export function ScanMessage({ bare }: { bare?: boolean }) {
   const secondsLeft = useSecondsLeft(endsAt) ?? SCAN_SECONDS;
 
   const noun = all ? 'device' : 'bar';
+  // It is there during the scan too, so that the list below does not move when the scan ends.
+  const showAll = !all && <Key label="Show all devices" onPress={() => setAll(true)} />;
   // A sheet would stay open over the next screen.
   const linkCheck = !bare && <LinkCheckButton />;
 
@@ -51,6 +53,7 @@ export function ScanMessage({ bare }: { bare?: boolean }) {
             caption={`${secondsLeft} s left`}
           />
         </View>
+        {showAll}
       </Message>
     );
   }
@@ -69,7 +72,7 @@ export function ScanMessage({ bare }: { bare?: boolean }) {
         label="Scan again"
         onPress={scanAgain}
       />
-      {!all && <Key label="Show all devices" onPress={() => setAll(true)} />}
+      {showAll}
       {!found && linkCheck}
     </Message>
   );

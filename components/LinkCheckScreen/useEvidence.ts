@@ -1,8 +1,9 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 
-import { useAppDispatch } from '@/hooks/store';
+import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { gatherEvidence, measureSignal } from '@/redux/linkCheckThunks';
+import { selectNotices } from '@/redux/notices';
 
 const READ_EVERY_MS = 1000;
 
@@ -10,6 +11,14 @@ const READ_EVERY_MS = 1000;
 export function useEvidence() {
   const dispatch = useAppDispatch();
   const [evidence, setEvidence] = useState(() => dispatch(gatherEvidence()));
+  // An alert is read at once, so that "The link works" never stands under a red banner.
+  const notices = useAppSelector(selectNotices);
+  const [noticesRead, setNoticesRead] = useState(notices);
+  if (notices !== noticesRead) {
+    setNoticesRead(notices);
+    setEvidence(dispatch(gatherEvidence()));
+  }
+
   useFocusEffect(
     useCallback(() => {
       const read = () => {

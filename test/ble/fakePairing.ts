@@ -9,6 +9,8 @@ type Request = 'discover' | 'subscribe' | 'write' | 'writeWithoutResponse';
 export type Pin = {
   /** What makes the bridge ask: the connection itself, or the use of a guarded attribute. */
   askedOn: 'connect' | 'subscribe' | 'write';
+  /** How long after the connection it asks, if that is what makes it ask. */
+  askedAfterMs?: number;
   /** How long the user takes to answer the dialog. */
   typingMs: number;
   wrong?: boolean;
@@ -48,7 +50,8 @@ export class FakePairing {
   }
 
   radioConnected() {
-    if (this.pin?.askedOn === 'connect') this.opening.start(DIALOG_AFTER_MS, () => this.prompt());
+    if (this.pin?.askedOn === 'connect')
+      this.opening.start(this.pin.askedAfterMs ?? DIALOG_AFTER_MS, () => this.prompt());
   }
 
   radioDisconnected() {
