@@ -7,6 +7,7 @@ import { colors, GAP, PADDING } from '@/components/ui/theme';
 import { Toggle } from '@/components/ui/Toggle';
 import { MODE_LABELS } from '@/domain/choices';
 import { formatAmount } from '@/domain/limits';
+import { patternName } from '@/domain/pattern';
 import type { PortableBar } from '@/domain/portableBar';
 import { countOf } from '@/utils/words';
 
@@ -23,7 +24,7 @@ export function BackupBarCard({ bar, newName, onToggle }: Props) {
     countOf(bar.moduleCount, 'module'),
     offCount > 0 && `${offCount} off`,
     MODE_LABELS[bar.mode],
-    bar.pattern?.blocks.join(':'),
+    bar.pattern && patternName(bar.pattern.blocks),
   ];
   return (
     <Card unpadded>

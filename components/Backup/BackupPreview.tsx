@@ -52,7 +52,7 @@ export function BackupPreview({ step: { backup, choice }, mendingId }: Props) {
               key={damaged.id}
               badge="backup-restore"
               title={title}
-              details={[isReplaced ? 'The damaged bar is deleted.' : 'The damaged bar is kept.']}
+              details={[`It will be ${isReplaced ? 'deleted' : 'kept'}.`]}
             >
               <Toggle
                 label={title}

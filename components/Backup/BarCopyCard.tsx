@@ -1,3 +1,5 @@
+import { useRef } from 'react';
+
 import { RowCard } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { useAppDispatch } from '@/hooks/store';
@@ -13,9 +15,14 @@ type Props = {
 /** The Bar editor's two ways to copy its bar. Both copy what is saved. */
 export function BarCopyCard({ barId, beforeCopy, onDuplicated }: Props) {
   const dispatch = useAppDispatch();
+  const isDuplicating = useRef(false);
 
   async function duplicate() {
-    const copyId = (await beforeCopy()) && (await dispatch(duplicateBar(barId)));
+    // A second tap while the first copy is being stored would make two of one name.
+    if (!(await beforeCopy()) || isDuplicating.current) return;
+    isDuplicating.current = true;
+    const copyId = await dispatch(duplicateBar(barId));
+    isDuplicating.current = false;
     if (copyId) onDuplicated(copyId);
   }
 

@@ -1,7 +1,11 @@
+import { StyleSheet, View } from 'react-native';
+
 import { ImportButton } from '@/components/Backup/ImportButton';
 import { BarPreview } from '@/components/BarDrawing/BarPreview';
 import { Key, type KeyProps } from '@/components/ui/Key';
 import { Message } from '@/components/ui/Message';
+import { GAP } from '@/components/ui/theme';
+import { useWindowShape } from '@/hooks/useWindowShape';
 import { open } from '@/utils/navigation';
 
 export function AddBarKey(look: Pick<KeyProps, 'tone' | 'style'>) {
@@ -9,14 +13,23 @@ export function AddBarKey(look: Pick<KeyProps, 'tone' | 'style'>) {
 }
 
 export function NoBarYet() {
+  const { short } = useWindowShape();
   return (
     <Message
       picture={<BarPreview moduleCount={6} foldingType="threeSection" />}
       title="No bar yet"
       text="Add your detasseling bar, then pair it over Bluetooth."
     >
-      <AddBarKey tone="primary" />
-      <ImportButton />
+      <View style={[styles.buttons, short && styles.sideBySide]}>
+        <AddBarKey tone="primary" style={styles.button} />
+        <ImportButton style={styles.button} />
+      </View>
     </Message>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { gap: GAP },
+  sideBySide: { flexDirection: 'row', flexWrap: 'wrap' },
+  button: { flexGrow: 1 },
+});

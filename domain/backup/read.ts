@@ -8,6 +8,11 @@ import { barConfigSchema } from '../schemas';
 import { BACKUP_APP, BACKUP_FORMAT, BACKUP_MAX_BARS } from './format';
 import * as refusals from './refusals';
 
+const lookalikeSchema = z.union([
+  z.object({ app: z.literal(BACKUP_APP) }),
+  z.object({ savedAt: z.string(), bars: z.array(z.unknown()) }),
+]);
+
 const fileSchema = z.object({
   app: z.literal(BACKUP_APP),
   format: z.int().positive(),
@@ -16,11 +21,24 @@ const fileSchema = z.object({
   bars: z.array(z.unknown()).catch([]),
 });
 
+type Refuse = (issue: z.core.$ZodIssue) => refusals.BackupRefusal;
+
+function check<Valid>(schema: z.ZodType<Valid>, data: unknown, refuse: Refuse): Valid {
+  const result = schema.safeParse(data, { error: refusals.plainRule });
+  if (result.success) return result.data;
+  const [firstIssue] = result.error.issues;
+  throw firstIssue ? refuse(firstIssue) : result.error;
+}
+
+/** A name or label is one line of plain text, as it would be if it were typed. */
+const asTyped = (_field: string, value: unknown) =>
+  typeof value === 'string' ? value.replace(/[\p{Cc}\u00a0]+/gu, ' ') : value;
+
 function parseJson(text: string): unknown {
   // Trimming also drops a byte-order mark, and the no-break spaces that mail indents with.
   const lines = text.split(/[\r\n]+/).map((line) => line.trim());
   try {
-    return JSON.parse(lines.join('\n'));
+    return JSON.parse(lines.join('\n'), asTyped);
   } catch {
     throw refusals.unparsable(text);
   }
@@ -28,8 +46,9 @@ function parseJson(text: string): unknown {
 
 /** The file's date, and its bars, which `readBackupBar` has yet to check. */
 export function openBackup(text: string): { savedAt: string | null; bars: unknown[] } {
-  const file = fileSchema.safeParse(parseJson(text)).data;
-  if (!file) throw refusals.notABackup();
+  const json = parseJson(text);
+  if (!lookalikeSchema.safeParse(json).success) throw refusals.notABackup();
+  const file = check(fileSchema, json, (issue) => refusals.wrongHeading(json, issue));
   if (file.format > BACKUP_FORMAT) throw refusals.newerFormat(file.format);
   if (file.bars.length === 0) throw refusals.noBars();
   if (file.bars.length > BACKUP_MAX_BARS) throw refusals.tooManyBars(file.bars.length);
@@ -47,20 +66,11 @@ const entrySchema = z
   .pipe(portableBarSchema);
 
 export function readBackupBar(entry: unknown, index: number): PortableBar {
-  function check<Valid>(schema: z.ZodType<Valid>, data: unknown): Valid {
-    const result = schema.safeParse(data, { error: refusals.plainRule });
-    if (result.success) return result.data;
-    const { path = [], message = '' } = result.error.issues[0] ?? {};
-    // The fields of the stored `bar` record stand at the top of a file's entry.
-    throw refusals.wrongValue(entry, index, path[0] === 'bar' ? path.slice(1) : path, message);
-  }
-
-  const bar = check(entrySchema, entry);
+  const refuse: Refuse = (issue) => refusals.wrongBar(entry, index, issue);
+  const bar = check(entrySchema, entry, refuse);
   // The rules between fields belong to a stored bar, so they are checked on a trial one.
   let lastId = 0;
-  check(
-    barConfigSchema,
-    fromPortableBar(bar, () => `${++lastId}`, new Date(0).toISOString()),
-  );
+  const trial = fromPortableBar(bar, () => `${++lastId}`, new Date(0).toISOString());
+  check(barConfigSchema, trial, refuse);
   return bar;
 }

@@ -105,20 +105,29 @@ export const plainRule: z.core.$ZodErrorMap = (issue) => {
 const valueAt = (data: unknown, path: PropertyKey[]): unknown =>
   path.reduce((value, step) => (value as Record<PropertyKey, unknown> | null)?.[step], data);
 
-/** For the bar at `index` of the file, whose field at `path` breaks `rule`. */
-export function wrongValue(bar: unknown, index: number, path: PropertyKey[], rule: string) {
-  const [group, moduleIndex, ...inModule] = path;
-  const isInModule = group === 'modules' && typeof moduleIndex === 'number';
-  const place =
-    barLabel(index, valueAt(bar, ['name'])) + (isInModule ? `, module ${moduleIndex + 1}` : '');
-  const names = (isInModule ? inModule : path).filter((step) => typeof step === 'string');
-  const field = names.length > 0 ? `“${names.join('.')}”` : 'the entry';
+function describe(value: unknown): string {
+  if (typeof value === 'string') return `the text “${shorten(value)}”`;
+  return typeof value === 'object' && value !== null ? 'wrong' : String(value);
+}
 
+function wrongValue(place: string, path: PropertyKey[], value: unknown, rule: string) {
+  const names = path.filter((step) => typeof step === 'string');
+  const field = names.length > 0 ? `“${names.join('.')}”` : 'the entry';
+  const finding = value === undefined ? 'missing' : `${describe(value)}. ${rule}`;
+  return new BackupRefusal('The backup has a wrong value', `${place}, ${field} is ${finding}.`);
+}
+
+export const wrongHeading = (file: unknown, { path, message }: z.core.$ZodIssue) =>
+  wrongValue('At the top of the file', path, valueAt(file, path), message);
+
+/** For the bar at `index` of the file. */
+export function wrongBar(bar: unknown, index: number, issue: z.core.$ZodIssue) {
+  // The fields of the stored `bar` record stand at the top of a file's entry.
+  const path = issue.path[0] === 'bar' ? issue.path.slice(1) : issue.path;
+  const place = `In ${barLabel(index, valueAt(bar, ['name']))}`;
   const value = valueAt(bar, path);
-  const isGroup = typeof value === 'object' && value !== null;
-  const finding =
-    value === undefined
-      ? 'is missing'
-      : `is ${typeof value === 'string' ? `the text “${shorten(value)}”` : isGroup ? 'wrong' : value}. ${rule}`;
-  return new BackupRefusal('The backup has a wrong value', `In ${place}, ${field} ${finding}.`);
+  const [group, moduleIndex, ...inModule] = path;
+  return group === 'modules' && typeof moduleIndex === 'number'
+    ? wrongValue(`${place}, module ${moduleIndex + 1}`, inModule, value, issue.message)
+    : wrongValue(place, path, value, issue.message);
 }

@@ -1,6 +1,7 @@
 import { SIMULATED_DEVICE } from '@/dev/bar/simulatedLink';
 import { BarDatabase } from '@/db/barDatabase';
-import { changeBar, changeModule, inTurn } from '@/domain/edits';
+import { changeBar } from '@/domain/edits';
+import { choosePattern, nextPass } from '@/domain/pattern';
 import type { BarConfig } from '@/domain/schemas';
 import { connectBar } from '@/redux/connectThunks';
 import { chooseMode, chooseResponsiveness, operate } from '@/redux/controlThunks';
@@ -35,19 +36,17 @@ test.each([
   ['a height', cutAt(1440)],
   ['a mode', chooseMode('tire')],
   ['a responsiveness', chooseResponsiveness('slow')],
-  [
-    'a pattern with its rows',
-    operate(
-      inTurn(
-        changeBar({ pattern: { blocks: [1, 1], shift: 0, mirrored: false } }),
-        changeModule('middle', { enabled: false }),
-      ),
-    ),
-  ],
+  ['a pattern', operate(choosePattern([1, 1]))],
 ])('one write stands between %s and its frame', async (_name, gesture) => {
   const { storage, msToFrame } = await connectedOnSlowStorage();
   expect(await msToFrame(gesture)).toBe(WRITE_MS);
   expect([...storage.values.keys()]).toEqual(Object.keys(format1));
+});
+
+test('one write stands between Next pass and its first frame', async () => {
+  const { msToFrame } = await connectedOnSlowStorage();
+  await msToFrame(operate(choosePattern([1, 1])));
+  expect(await msToFrame(operate(nextPass('left')))).toBe(WRITE_MS);
 });
 
 test('the first save of a bar in format 1 is one write', async () => {
