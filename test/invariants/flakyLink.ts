@@ -1,13 +1,18 @@
 import type { SimulatedLink } from '@/dev/bar/simulatedLink';
 import type { BarLink, BarLinkState } from '@/link/barLink';
 import type { Clock } from '@/link/clock';
+import { Listeners } from '@/link/listeners';
 
 import type { Phone } from './phone';
 
 export const CLEAR_AIR = { loss: 0, duplicates: 0, delayMs: 0, writeMs: 0 };
 
 export type Air = typeof CLEAR_AIR & { random(): number };
-export type Tap = { wrote(frame: string): void; heard(frame: string): void; connected(): void };
+export type Tap = {
+  wrote(frame: string): void;
+  heard(frame: string): void;
+  radioChanged(connected: boolean): void;
+};
 
 /** Delays what it carries, and keeps its order as a radio does. */
 function lane(clock: Clock) {
@@ -65,21 +70,21 @@ export function flakyLink(
       });
     });
 
+  const frames = new Listeners<string>();
+  const states = new Listeners<BarLinkState>();
+  frames.add((frame) => tap.heard(frame));
+  states.add((state) => tap.radioChanged(state === 'connected'));
+  link.onFrame(
+    (frame) => phone.alive && carry('down', () => phone.wake('events', () => frames.emit(frame))),
+  );
+  link.onState((state) => phone.wake('events', () => states.emit(state)));
+
   return {
     scan: (timeoutMs) => link.scan(timeoutMs),
     connect: (deviceId) => native(() => link.connect(deviceId)),
     disconnect: () => native(() => link.disconnect()),
     send: (frame) => native(() => write(frame)),
-    onFrame: (callback) =>
-      link.onFrame((frame) =>
-        carry('down', () => phone.wake('events', () => (tap.heard(frame), callback(frame)))),
-      ),
-    onState: (callback: (state: BarLinkState) => void) =>
-      link.onState((state) =>
-        phone.wake('events', () => {
-          if (state === 'connected') tap.connected();
-          callback(state);
-        }),
-      ),
+    onFrame: (callback) => frames.add(callback),
+    onState: (callback) => states.add(callback),
   };
 }

@@ -7,7 +7,12 @@ export type Source = 'timers' | 'events';
 /** One launch of the app. Its timers and native events can be frozen, and end when it is killed. */
 export class Phone implements Clock {
   alive = true;
+  /** When events last came in a heap after a freeze, so that the app could not tell their times. */
+  eventsThawedAt = -Infinity;
+
   private sleptMs = 0;
+  private lastRanAt = 0;
+  private readonly standstills: { endedAt: number; ms: number }[] = [];
   private readonly held = new Map<Source, (() => void)[]>();
 
   constructor(
@@ -28,6 +33,18 @@ export class Phone implements Clock {
     };
   };
 
+  /** The app is held to its deadlines up to this moment. With frozen timers, only frames run it. */
+  get answerableUntil(): number {
+    return this.held.size > 0 ? this.lastRanAt : this.world.now();
+  }
+
+  longestStandstillSince(at: number): number {
+    return Math.max(
+      0,
+      ...this.standstills.filter(({ endedAt }) => endedAt >= at).map(({ ms }) => ms),
+    );
+  }
+
   wake(source: Source, run: () => unknown) {
     if (!this.alive) return;
     if (this.held.has(source)) return void this.held.get(source)!.push(run);
@@ -35,7 +52,12 @@ export class Phone implements Clock {
     run();
   }
 
+  frameArrived() {
+    if (this.held.has('timers') && !this.held.has('events')) this.endStandstill();
+  }
+
   freeze(source: Source) {
+    this.lastRanAt = this.world.now();
     this.held.set(source, []);
   }
 
@@ -45,9 +67,18 @@ export class Phone implements Clock {
   }
 
   async thaw(source: Source) {
-    const held = this.held.get(source) ?? [];
+    const held = this.held.get(source);
+    if (!held) return;
+    if (source === 'events') this.eventsThawedAt = this.world.now();
+    this.endStandstill();
+    for (const run of held) run();
     this.held.delete(source);
-    for (const run of held) this.wake(source, run);
     await this.world.advance();
+  }
+
+  private endStandstill() {
+    const endedAt = this.world.now();
+    this.standstills.push({ endedAt, ms: endedAt - this.lastRanAt });
+    this.lastRanAt = endedAt;
   }
 }

@@ -1,23 +1,26 @@
-import { BarDatabase } from '@/db/barDatabase';
 import { NO_FAULTS } from '@/dev/bar/faults';
 import { SimulatedBar } from '@/dev/bar/simulatedBar';
 import { SIMULATED_DEVICE, SimulatedLink } from '@/dev/bar/simulatedLink';
 import { createSimulatedRadio } from '@/dev/bar/simulatedRadio';
-import { isMoving } from '@/domain/choices';
+import type { Traits } from '@/dev/bar/traits';
+import { isPowerSurely } from '@/link/events';
 import { loadBars } from '@/redux/barThunks';
 import { connectBar } from '@/redux/connectThunks';
-import { selectConfig, selectSyncIncomplete } from '@/redux/selectors';
+import { selectConfig, selectControlsReady } from '@/redux/selectors';
 import { type AppStore, createAppStore } from '@/redux/store';
 
 import { FakeClock } from '../support/fakeClock';
-import { MemoryStorage } from '../support/memoryStorage';
+import { storageWith } from '../support/launch';
+import type { MemoryStorage } from '../support/memoryStorage';
 import { seededRandom } from '../support/random';
-import { barWith } from '../support/rig';
+import { recordedFeedback } from '../support/recordedFeedback';
+import { barWith } from '../support/sampleConfigs';
 import { standInPhone } from '../support/standInPhone';
 import { type Air, CLEAR_AIR, flakyLink } from './flakyLink';
+import { fieldsOf } from './frames';
+import { appointJudges, type Judges } from './judges';
+import type { Judge } from './judges/judge';
 import { Phone } from './phone';
-import { ScreenJudge } from './screenJudge';
-import { WireJudge } from './wireJudge';
 
 export const BAR_ID = 'north';
 /** Unlike their positions, and such that a position sent as an address hits the wrong module. */
@@ -29,36 +32,39 @@ export class World {
   readonly violations: string[] = [];
   readonly reached = new Set<string>();
   readonly log: string[] = [];
-  readonly violate = (invariant: string, what: string) => {
-    this.note('violation');
-    this.violations.push(`Invariant ${invariant}: ${what}`);
-  };
 
   readonly clock = new FakeClock();
-  readonly storage = new MemoryStorage();
-  readonly bar = new SimulatedBar(this.clock, [...ADDRESSES]);
-  readonly link = new SimulatedLink(this.clock, this.bar);
-  readonly screen = new ScreenJudge(this.bar, this.clock, this.violate);
+  readonly bar: SimulatedBar;
+  readonly link: SimulatedLink;
   readonly disk = { ...SOUND_DISK };
   readonly air: Air;
-  wire!: WireJudge;
-  phone!: Phone;
-  store!: AppStore;
-  /** Saves and presses of this launch whose promise has not settled. */
-  unsettled = new Set<unknown>();
-  /** The operator has dismissed the latest alarm, and so has seen it. */
-  dismissed = false;
-  /** Both on the current connection. */
-  longestPongGapMs = 0;
-  private lastPongAt: number | null = null;
+  storage!: MemoryStorage;
+  /** Nothing has happened yet that is a cause for an alert. */
+  faultFree: boolean;
+  /** When the latest storage write ended. Infinity while one is under way. */
+  storingUntil = 0;
 
-  constructor(seed: number) {
+  // These belong to one launch of the app.
+  phone!: Phone;
+  services!: ReturnType<typeof standInPhone>;
+  store!: AppStore;
+  judges!: Judges;
+  /** Saves and presses whose promise has not settled. */
+  unsettled = new Set<unknown>();
+
+  private lastCommandAt = 0;
+  private inspectedAt = 0;
+
+  constructor(seed: number, firmware: Partial<Traits>) {
     this.air = { ...CLEAR_AIR, random: seededRandom(seed) };
-    const receive = this.bar.receive.bind(this.bar);
-    this.bar.receive = (frame) => {
-      receive(frame);
-      if (frame !== 'PING') this.screen.barChanged(this.state);
-    };
+    this.bar = new SimulatedBar(this.clock, [...ADDRESSES], firmware);
+    this.link = new SimulatedLink(this.clock, this.bar);
+    this.faultFree = !firmware.ignoredKeys;
+    this.bar.carriedOut.add((command) => this.tell('barCarriedOut', command));
+  }
+
+  get now() {
+    return this.clock.now();
   }
 
   get state() {
@@ -70,8 +76,10 @@ export class World {
   }
 
   async start() {
-    await new BarDatabase(this.storage).save([barWith(ADDRESSES, BAR_ID)]);
+    this.storage = await storageWith(barWith(ADDRESSES, BAR_ID));
     await this.launch();
+    this.connect();
+    await this.waitUntil(() => selectControlsReady(this.state), 120_000);
   }
 
   /** Kills the app if it runs, and opens it on what is stored. */
@@ -80,12 +88,13 @@ export class World {
     this.link.drop();
     const phone = (this.phone = new Phone(this.clock, () => this.inspect()));
     const radio = createSimulatedRadio(this.bar);
-    this.wire = new WireJudge(this.violate);
+    this.services = standInPhone(this.clock);
     this.unsettled = new Set();
-    this.screen.storingUntil = 0;
+    this.storingUntil = 0;
     this.storage.beforeWrite = () => this.writeToDisk(phone);
+    this.judges = appointJudges(this);
     this.store = createAppStore({
-      ...standInPhone(phone),
+      ...this.services,
       link: flakyLink(this.link, this.clock, phone, this.air, this),
       radio: {
         ...radio,
@@ -94,16 +103,45 @@ export class World {
       },
       storage: this.storage,
       clock: phone,
-      feedback: { toast: (_tone, text) => this.toasted(text), vibrateAlarm() {} },
+      feedback: recordedFeedback(),
     });
-    this.store.subscribe(() => [this.wire, this.screen].forEach((judge) => judge.show(this.shown)));
     await this.store.dispatch(loadBars());
     if (!this.shown) throw new Error('Invariant J: the bar did not survive a restart');
+    this.store.subscribe(() => phone.alive && this.tell('stateChanged'));
+    this.tell('stateChanged');
+  }
+
+  tell<Name extends keyof Judge>(name: Name, ...args: Parameters<NonNullable<Judge[Name]>>) {
+    if (this.violations.length > 0) return;
+    for (const judge of Object.values(this.judges)) judge[name]?.(...args);
+  }
+
+  violate(invariant: string, what: string, detail: unknown = '') {
+    this.note('violation');
+    this.violations.push(`Invariant ${invariant}: ${what}${detail === '' ? '' : ` (${detail})`}`);
+  }
+
+  /** Only the first look in each instant finds the app at rest, with its promises settled. */
+  private inspect() {
+    if (this.inspectedAt === this.now) return;
+    this.tell('inspect', this.inspectedAt);
+    this.inspectedAt = this.now;
+  }
+
+  /** Call before anything is done to the app from outside. */
+  announce(line: string) {
+    this.inspect();
+    this.note(line);
+  }
+
+  note(line: string, at = this.now) {
+    if (this.violations.length === 0) this.log.push(`${Math.round(at)} ${line}`);
   }
 
   dispatch(thunk) {
-    const { unsettled } = this;
+    const { unsettled, shown } = this;
     const result = this.store.dispatch(thunk);
+    if (this.shown !== shown) this.tell('edited', shown);
     unsettled.add(result);
     void Promise.resolve(result).then(() => unsettled.delete(result));
   }
@@ -112,71 +150,67 @@ export class World {
     this.dispatch(connectBar(BAR_ID, SIMULATED_DEVICE, new AbortController().signal));
   }
 
+  /** The driver reaches for Power off whenever there is a connection and the bar is not plainly off. */
+  pressOff(press: () => void) {
+    const { link, power } = this.state.live;
+    if (!['connected', 'checking'].includes(link.status) || isPowerSurely(power, 'off')) return;
+    this.tell('pressesOff');
+    press();
+    this.tell('pressedOff');
+  }
+
+  async waitUntil(isReached: () => boolean, limitMs: number) {
+    const limit = this.now + limitMs;
+    do await this.clock.advance(100);
+    while (!isReached() && this.now < limit && this.violations.length === 0);
+  }
+
+  /** Waits until the controls work, and no command has been written for longer than a retry waits. */
+  settle(limitMs: number) {
+    const since = this.now;
+    const isQuiet = () => this.now - Math.max(since, this.lastCommandAt) > 2000;
+    const isAwaited = () => this.unsettled.size > 0 || this.state.live.fold.requested;
+    return this.waitUntil(
+      () => selectControlsReady(this.state) && isQuiet() && !isAwaited(),
+      limitMs,
+    );
+  }
+
   endFaults() {
     Object.assign(this.air, CLEAR_AIR);
     Object.assign(this.disk, SOUND_DISK);
     this.bar.setFaults(NO_FAULTS);
+    this.bar.setTraits({ ignoredKeys: [] });
   }
 
-  note(line: string) {
-    if (this.violations.length === 0) this.log.push(`${this.clock.now()} ${line}`);
-  }
-
-  connected() {
-    this.note('connected');
-    this.wire.connected();
-    this.screen.connected();
-    this.longestPongGapMs = 0;
-    this.lastPongAt = null;
+  radioChanged(connected: boolean) {
+    this.note(connected ? 'radio up' : 'radio down');
+    this.tell(connected ? 'radioUp' : 'radioDown');
   }
 
   wrote(frame: string) {
-    if (frame !== 'PING') this.note(`> ${frame}`);
-    this.wire.wrote(frame);
+    this.note(`> ${frame}`);
+    if (frame !== 'PING') this.lastCommandAt = this.now;
+    this.tell('wrote', frame);
   }
 
-  heard(frame: string) {
-    this.screen.heard(frame, this.state);
-    if (/^(ACK|NAK|FOLD)/.test(frame)) this.note(`< ${frame}`);
-    if (frame !== 'PONG') return;
-    const now = this.clock.now();
-    this.longestPongGapMs = Math.max(this.longestPongGapMs, now - (this.lastPongAt ?? now));
-    this.lastPongAt = now;
-  }
-
-  private toasted(text: string) {
-    this.note(`toast: ${text}`);
-    this.reached.add(text.split('.')[0]!);
-    if (text.startsWith('Bar ')) {
-      this.dismissed = false;
-      this.wire.revertedUnseen = this.clock.now() <= this.screen.storingUntil;
-    }
-    if (text.startsWith('Tearing height')) this.violate('G', 'an invalid pair was to be stored');
+  heard(line: string) {
+    const fields = fieldsOf(line);
+    if (!/^(STAT|VOLT|PING|\d)/.test(fields[0]!)) this.note(`< ${line}`);
+    this.phone.frameArrived();
+    this.tell('heard', fields, line);
   }
 
   private writeToDisk(phone: Phone) {
     return new Promise<void>((resolve, reject) => {
       const fails = this.air.random() < this.disk.failures;
       const end = () => {
-        this.screen.storingUntil = this.clock.now();
+        this.storingUntil = this.now;
         return fails ? reject(new Error('disk full')) : resolve();
       };
-      this.screen.storingUntil = Infinity;
+      this.storingUntil = Infinity;
       if (this.disk.writeMs === 0) end();
       else this.clock.after(this.disk.writeMs, () => phone.wake('events', end));
     });
-  }
-
-  private inspect() {
-    const { state, reached } = this;
-    this.screen.judge(state);
-    if (this.clock.now() > this.screen.storingUntil) this.wire.revertedUnseen = false;
-    reached.add(state.live.link.status);
-    if (this.bar.powered) reached.add('powered');
-    if (this.bar.powered && this.shown?.pending.length) reached.add('pending while powered');
-    if (isMoving(state.live.fold.state)) reached.add('folding');
-    if (state.live.power.inDoubt) reached.add('power in doubt');
-    if (this.bar.powered && selectSyncIncomplete(state)) reached.add('incomplete while powered');
-    if (state.alerts.events[0]?.moduleId) reached.add('module missing');
   }
 }

@@ -1,5 +1,5 @@
-import { checkSchedules } from '../invariants/schedules';
+import { checkSchedules } from '../invariants/check';
 
 const [seed, schedules] = process.argv.slice(2).map(Number);
 
-void checkSchedules(seed!, schedules!).then((reached) => console.log(JSON.stringify(reached)));
+void checkSchedules(seed!, schedules!).then((findings) => console.log(JSON.stringify(findings)));

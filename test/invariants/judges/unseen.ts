@@ -1,0 +1,109 @@
+import { commandIn, settingIn } from '../frames';
+import type { World } from '../world';
+import type { Judge } from './judge';
+
+const PING_EVERY_MS = 2000;
+
+/** A change on the bar that the app did not ask for. `signAt` is when the app could first tell. */
+export type Upset = { at: number; signAt: number | null };
+
+/**
+ * Keeps what has happened to the bar without the app being told, which is all that the other judges
+ * excuse: a reboot, and an old command that the bar has carried out after a newer one.
+ */
+export class Unseen implements Judge {
+  lastReboot: Upset | null = null;
+  /** A reboot stopped the wings, and nothing has told of them since. */
+  hidesWings = false;
+
+  /** By target, until the bar is given that setting again. */
+  private readonly forgotten = new Map<string, Upset>();
+  /** By target, until the app hears the ACK of the old command. */
+  private readonly overtaken = new Map<string, Upset & { command: string }>();
+  /** The commands written on this connection, by number and in order. */
+  private readonly written = new Map<number, string>();
+  private readonly lastWritten = new Map<string, string>();
+  private lastLineAt: number | null = null;
+  private longestUsualGapMs = 0;
+  /** Until a module has reported twice, nobody knows the pace of the bar's STATs. */
+  private reporters: string[] | 'repeating' = [];
+  private unsigned: (Upset & { endsAt: number })[] = [];
+
+  constructor(private readonly world: World) {}
+
+  hides = (target: string) => this.upsetOf(target) !== undefined;
+
+  upsetOf(target: string): Upset | undefined {
+    return this.forgotten.get(target) ?? this.overtaken.get(target);
+  }
+
+  barReboots(ms: number) {
+    const { bar, now } = this.world;
+    const reboot = { at: now, endsAt: now + ms, signAt: null };
+    this.lastReboot = reboot;
+    this.unsigned.push(reboot);
+    this.hidesWings = true;
+    for (const target of Object.keys(bar.held)) {
+      if (target !== 'PWR;ALL') this.forgotten.set(target, reboot);
+    }
+  }
+
+  /** The app confirms everything anew on each connection, so nothing older is an excuse. */
+  radioUp() {
+    [this.forgotten, this.overtaken, this.written].forEach((each) => each.clear());
+    this.unsigned = [];
+    this.reporters = [];
+    this.lastLineAt = null;
+    this.longestUsualGapMs = 0;
+  }
+
+  wrote(frame: string) {
+    const parsed = commandIn(frame);
+    if (parsed) this.written.set(parsed.sequence, parsed.command);
+    if (parsed?.target) this.lastWritten.set(parsed.target, parsed.command);
+  }
+
+  barCarriedOut(command: string) {
+    const { bar, now } = this.world;
+    const { target } = settingIn(command);
+    if (!target) return;
+    this.forgotten.delete(target);
+    this.overtaken.delete(target);
+    if (bar.traits.finishLateMs.length > 0 && this.lastWritten.get(target) !== command)
+      this.overtaken.set(target, { at: now, signAt: null, command });
+  }
+
+  heard([type, field]: string[], line: string) {
+    const acknowledged = type === 'ACK' && this.written.get(Number(field));
+    for (const [target, { command }] of this.overtaken) {
+      if (command === acknowledged) this.overtaken.delete(target);
+    }
+    this.watchForSigns(line);
+    if (type === 'STAT' && this.reporters !== 'repeating')
+      this.reporters = this.reporters.includes(field!) ? 'repeating' : [...this.reporters, field!];
+  }
+
+  /** A sign is the boot text, or a pause of twice the bar's longest usual one and half a second more. */
+  private watchForSigns(line: string) {
+    const { bar, now, phone } = this.world;
+    const { statEveryMs, statsInBurst, reportsWaitFor, commandMs, bootText } = bar.traits;
+    const statGapMs = statsInBurst ? statEveryMs : statEveryMs / bar.addresses.length;
+    const ownGapMs =
+      Math.min(this.reporters === 'repeating' ? statGapMs : Infinity, PING_EVERY_MS) +
+      (reportsWaitFor === 'nothing' ? 0 : commandMs);
+    const since = this.lastLineAt ?? now;
+    const gapMs = now - since;
+    const isPause = gapMs > 2 * Math.max(ownGapMs, this.longestUsualGapMs) + 500;
+    const spanned = this.unsigned.filter(({ endsAt }) => since < endsAt && endsAt <= now);
+    // An app that was frozen cannot tell the bar's pause from its own.
+    const couldTell = phone.eventsThawedAt < since;
+
+    const signed =
+      line === bootText ? this.unsigned.slice(0, 1) : isPause && couldTell ? spanned : [];
+    for (const reboot of signed) reboot.signAt = now;
+    if (signed.length > 0) this.world.note('  a sign of the reboot');
+    this.unsigned = this.unsigned.filter(({ signAt }) => signAt === null);
+    if (signed.length === 0) this.longestUsualGapMs = Math.max(this.longestUsualGapMs, gapMs);
+    this.lastLineAt = now;
+  }
+}
