@@ -170,8 +170,9 @@ export class CommandQueue {
 
     const { command, step, write } = next;
     if (step === 'aloneDue') {
-      const isIdle = queued.every(isOverdue) && (awaited.length === 0 || command.urgent === true);
-      return isIdle && wire.hasRoomFor(this.frameFor(command));
+      // A bar that refuses while busy may still be working on a command that a PONG has passed.
+      const mayBeBusy = next.refusal !== null && awaited.length > 0 && !command.urgent;
+      return !mayBeBusy && queued.every(isOverdue) && wire.hasRoomFor(this.frameFor(command));
     }
     return command.urgent ? wire.fits(write.frame) : !oneGoesAlone && wire.hasRoomFor(write.frame);
   }
