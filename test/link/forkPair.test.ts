@@ -1,3 +1,5 @@
+import { changeBar } from '@/domain/edits';
+import { editBar } from '@/redux/editThunks';
 import { enterForkHeight, nudgeForkHeight } from '@/redux/controlThunks';
 
 import { connectedRig, runningRig } from '../support/rig';
@@ -74,3 +76,15 @@ describe('cutting and tearing height', () => {
     },
   );
 });
+
+test.each([
+  [1019, false, []],
+  [1020, true, ['SET;FH;T;1020']],
+])(
+  'any edit that puts tearing at %i mm over cutting at 1,000 is saved: %p',
+  async (tearHeightMm, saved, sent) => {
+    const rig = await connectedRig();
+    expect(await rig.act(editBar('north', changeBar({ tearHeightMm })))).toMatchObject({ saved });
+    expect(rig.sent()).toEqual(sent);
+  },
+);

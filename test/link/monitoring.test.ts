@@ -2,7 +2,7 @@ import { NO_FAULTS } from '@/dev/bar/faults';
 import { SIMULATED_DEVICE } from '@/dev/bar/simulatedLink';
 import { connectBar, disconnect, reconnect } from '@/redux/connectThunks';
 import { scanForBars } from '@/redux/scanThunks';
-import { enableModule } from '@/redux/controlThunks';
+import { enableModule, switchOn } from '@/redux/controlThunks';
 
 import { connectedRig, createRig, runningRig } from '../support/rig';
 
@@ -37,6 +37,25 @@ describe('the heartbeat', () => {
     rig.bar.setFaults(NO_FAULTS);
     await rig.clock.advance(10_000);
     expect(rig.store.getState().alerts.events).toEqual([]);
+  });
+
+  test('that the app’s frozen timers stop for 9 s ends with the bar shown as switched off', async () => {
+    let thawsAt = 0;
+    const rig = await createRig(undefined, (clock) => ({
+      now: clock.now,
+      wallTime: clock.wallTime,
+      after: (ms, run) => clock.after(ms, () => clock.after(thawsAt - clock.now(), run)),
+    }));
+    await rig.connect();
+    await rig.act(switchOn());
+    thawsAt = rig.clock.now() + 9000;
+    const { emit } = rig.link.frames;
+    rig.link.frames.emit = () => {};
+    await rig.clock.advance(9000);
+    rig.link.frames.emit = emit;
+    expect(rig.bar.powered).toBe(false);
+    await rig.clock.advance(1000);
+    expect(rig.live().power).toMatchObject({ confirmed: 'off', stoppedByApp: true });
   });
 
   test('does not move when the phone’s clock is set', async () => {

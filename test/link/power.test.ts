@@ -1,6 +1,8 @@
 import { NO_FAULTS } from '@/dev/bar/faults';
 import { dismissNotices } from '@/redux/alertThunks';
 import { chooseMode, moveWings, switchOff, switchOn } from '@/redux/controlThunks';
+import { appLeftScreen } from '@/redux/connectThunks';
+import { selectCanSwitchOff } from '@/redux/selectors';
 
 import { barWith, connectedRig, runningRig, upTo } from '../support/rig';
 
@@ -124,4 +126,15 @@ test('a Power on that the link cut short is never replayed', async () => {
   await rig.clock.advance(10_000);
   expect(rig.live().link.status).toBe('connected');
   expect(rig.sent()).not.toContain(ON);
+});
+
+test('Switch off is offered, and works, while the link is being checked', async () => {
+  const rig = await runningRig();
+  rig.background.setRefusing(true);
+  await rig.act(appLeftScreen());
+  expect([rig.live().link.status, selectCanSwitchOff(rig.store.getState())]).toEqual([
+    'checking',
+    true,
+  ]);
+  expect([await rig.act(switchOff()), rig.bar.powered]).toEqual([true, false]);
 });

@@ -17,11 +17,14 @@ export const readStored = (storage: MemoryStorage) =>
   new BarDatabase(new MemoryStorage(new Map(storage.values))).loadAll();
 
 /** The real store and link layer, with a simulated bar whose addresses are unlike its positions. */
-export async function createRig(config = barWith([11, 7, 23])) {
+export async function createRig(
+  config = barWith([11, 7, 23]),
+  appClock?: Parameters<typeof launch>[2],
+) {
   const barId = config.bar.id;
   const storage = await storageWith(config);
   const addresses = config.modules.map(({ address }) => address);
-  const app = await launch(storage, addresses);
+  const app = await launch(storage, addresses, appClock);
   const { clock, link, store } = app;
 
   let unreadFrom = 0;
