@@ -9,7 +9,6 @@ import { PaperProvider } from 'react-native-paper';
 import { iconFont } from '@/components/ui/Icon';
 import { fontFiles, paperTheme } from '@/components/ui/theme';
 import { useAppSelector } from '@/hooks/store';
-import { useAppLifecycle } from '@/hooks/useAppLifecycle';
 
 import { Stage } from './Stage';
 
@@ -17,7 +16,6 @@ export function AppProviders({ children }: { children: ReactNode }) {
   const [fontsLoaded, fontError] = useFonts({ ...fontFiles, ...iconFont });
   const loading = useAppSelector(({ bars }) => bars.phase === 'loading');
   const ready = !loading && (fontsLoaded || fontError !== null);
-  useAppLifecycle();
   useEffect(() => {
     if (ready) hideSplash();
   }, [ready]);

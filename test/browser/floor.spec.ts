@@ -13,7 +13,8 @@ const SEED = Number(process.env.SWEEP_SEED ?? 1);
 const PICTURES = process.env.SWEEP_PICTURES;
 const RULES = {
   mayBeCut: MAY_BE_CUT,
-  inView: /^(Power|Switch off|Bar is off|Save|Back|Close|Silence)$|^Alert history\./,
+  inView:
+    /^(Power|Switch off|Bar is off|Save|Back|Close|Silence)$|^(Alert history|Show module \d+)\./,
 };
 
 // Sheets then reach their place at once.

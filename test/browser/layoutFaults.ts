@@ -60,7 +60,9 @@ function findFaults({ mayBeCut, inView }: Options) {
 
   for (const element of shown('[dir=auto]:not([aria-hidden])')) {
     const text = element.textContent.trim();
-    if (!text || mayBeCut?.test(text)) continue;
+    // The status row's advice may be shortened, since a tap shows it whole.
+    const isAdvice = element.matches('[data-testid=status] > :not(:first-child)');
+    if (!text || isAdvice || mayBeCut?.test(text)) continue;
     const range = document.createRange();
     range.selectNodeContents(element);
     const box = range.getBoundingClientRect();
