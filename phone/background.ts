@@ -44,8 +44,8 @@ export class PhoneBackground implements Background {
       notifee.onForegroundEvent((event) => this.receive(event));
       await notifee.createChannels(Object.values(CHANNELS));
       await notifee.setNotificationCategories(CATEGORIES);
-      // iOS keeps "North bar is running" after the app has been killed.
-      await notifee.cancelDisplayedNotification(LASTING_ID);
+      // What an earlier launch said about the bar's power may no longer be true.
+      await notifee.cancelDisplayedNotifications([LASTING_ID, PARTING_ID]);
     });
   }
 

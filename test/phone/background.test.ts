@@ -19,8 +19,7 @@ const ALARM = note('North bar: Module 2 is missing', {
 });
 
 /** The real adapter and the library's real JavaScript, loaded afresh on a fake phone. */
-async function launchOn(os: 'android' | 'ios') {
-  const phone = new FakeNotifications(os);
+async function launchOn(os: 'android' | 'ios', phone = new FakeNotifications(os)) {
   jest.resetModules();
   jest.doMock('react-native', () => phone.reactNative());
   const { PhoneBackground } = jest.requireActual('@/phone/background');
@@ -91,6 +90,15 @@ describe.each(['android', 'ios'] as const)('on %s', (os) => {
     background.show(note('North bar is off', { buttons: [] }));
     await wait();
     expect([phone.titles, phone.buttons, phone.service]).toEqual([['North bar is off'], [], null]);
+  });
+
+  test('a launch removes what the last one said about the bar', async () => {
+    const { phone, background, wait } = await launchOn(os);
+    background.show(note('North bar is off', { buttons: [] }));
+    await wait();
+    expect(phone.titles).toEqual(['North bar is off']);
+    await launchOn(os, phone);
+    expect(phone.titles).toEqual([]);
   });
 
   test('it prompts only when it must, once a launch, and never at a start', async () => {

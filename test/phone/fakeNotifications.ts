@@ -66,6 +66,7 @@ export class FakeNotifications {
     },
     getDisplayedNotifications: async () => this.shown.map((notification) => ({ notification })),
     cancelDisplayedNotification: async (id) => this.cancel(id),
+    cancelDisplayedNotificationsWithIds: async (ids) => ids.forEach((id) => this.cancel(id)),
     cancelAllNotificationsWithIds: async (ids) => ids.forEach((id) => this.cancel(id)),
     cancelAllNotifications: async () => {
       [...this.displayed.keys()].forEach((id) => this.cancel(id));
