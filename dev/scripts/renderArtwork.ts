@@ -23,7 +23,7 @@ type Picture = {
 const ANDROID_SAFE_SHARE = 60 / 108;
 
 const PICTURES: Picture[] = [
-  { file: 'icon.png', source: 'mark', size: 1024, share: 0.78, background: colors.well },
+  { file: 'icon.png', source: 'mark', size: 1024, share: 0.78, background: colors.surfaceVariant },
   { file: 'adaptive-icon.png', source: 'mark', size: 1024, share: ANDROID_SAFE_SHARE },
   {
     file: 'monochrome-icon.png',
@@ -35,7 +35,7 @@ const PICTURES: Picture[] = [
   { file: 'notification-icon.png', source: 'mark', size: 96, share: 0.92, silhouette: 'white' },
   // Android masks the splash to a circle slightly narrower than the image.
   { file: 'splash.png', source: 'mark', size: 1024, share: 0.88 },
-  { file: 'favicon.png', source: 'mark', size: 48, share: 0.92, background: colors.well },
+  { file: 'favicon.png', source: 'mark', size: 48, share: 0.92, background: colors.surfaceVariant },
   { file: 'mark.png', source: 'mark', size: 144 },
   { file: 'backdrop.jpg', source: 'backdrop', size: 600 },
 ];
