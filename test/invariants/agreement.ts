@@ -77,7 +77,7 @@ export async function judgeAgreement(world: World) {
   const isOff = (target) => bar.held[target] === '0' || world.judges.unseen.hides(target);
   demandAgreement(false, 'Resend left a value out');
   demand(!selectSyncIncomplete(world.state), 'Resend left the sync incomplete');
-  demand(world.shown.pending.length === 0 && (await isStored()), 'an edit stayed pending');
+  demand(plain(world.shown).pending.length === 0 && (await isStored()), 'an edit stayed pending');
   demand(
     bar.addresses.every((address) => isListed(address) || isOff(`EN;${address}`)),
     'an unlisted module is still on',

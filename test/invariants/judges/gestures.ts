@@ -11,6 +11,8 @@ import type { Judge } from './judge';
 
 /** The first write and its two retries. */
 const WRITES_OF_A_NUMBER = 3;
+/** One command of the slowest bar, and the time to see that its answer is late. */
+const OFF_WRITTEN_WITHIN_MS = 2000;
 
 type Permit = { sequence?: number; writes: number; answered: boolean; endedBy?: string };
 
@@ -18,13 +20,19 @@ type Permit = { sequence?: number; writes: number; answered: boolean; endedBy?: 
 export class GestureJudge implements Judge {
   private readonly permits = new Map<string, Permit>();
   private offIsOwed: 'B' | 'C' | null = null;
-  private readonly unansweredOffs = new Set<number>();
+  private offPressedAt = 0;
+  /** By number. */
+  private readonly unanswered = new Map<number, string>();
 
   constructor(private readonly world: World) {}
 
   radioUp() {
     this.permits.clear();
-    this.unansweredOffs.clear();
+    this.unanswered.clear();
+    this.offIsOwed = 'B';
+  }
+
+  radioDown() {
     this.offIsOwed = 'B';
   }
 
@@ -44,12 +52,14 @@ export class GestureJudge implements Judge {
 
   pressesOff() {
     this.endPermits('C');
-    if (this.world.bar.powered) this.offIsOwed ??= 'C';
+    if (!this.world.bar.powered || this.offIsOwed) return;
+    this.offIsOwed = 'C';
+    this.offPressedAt = this.world.now;
   }
 
-  /** Only an earlier Power off that is still in the bar's buffer may hold this one up. */
+  /** It may wait for a frame that the bar is still working on, and for nothing else. */
   pressedOff() {
-    if (this.offIsOwed === 'C' && this.unansweredOffs.size === 0)
+    if (this.offIsOwed === 'C' && this.unanswered.size === 0)
       this.world.violate('C', 'Power off was not written at its press');
   }
 
@@ -58,7 +68,15 @@ export class GestureJudge implements Judge {
   }
 
   inspect() {
-    const { state, bar, judges } = this.world;
+    const { state, bar, judges, phone } = this.world;
+    const dueAt =
+      this.offPressedAt + OFF_WRITTEN_WITHIN_MS + phone.longestStandstillSince(this.offPressedAt);
+    if (
+      this.offIsOwed === 'C' &&
+      phone.answerableUntil > dueAt &&
+      ![...this.unanswered.values()].includes(OFF)
+    )
+      this.world.violate('C', 'Power off was held back for more than 2 s');
     const isReachable = ['connected', 'checking'].includes(state.live.link.status);
     if (bar.powered && isReachable && !selectCanSwitchOff(state) && !judges.unseen.hides('PWR;ALL'))
       this.world.violate('C', 'a running bar cannot be switched off', state.live.link.status);
@@ -66,7 +84,8 @@ export class GestureJudge implements Judge {
 
   heard([type, field]: string[]) {
     if (type !== 'ACK' && type !== 'NAK') return;
-    if (this.unansweredOffs.delete(Number(field)) && type === 'ACK') this.offIsOwed = null;
+    if (this.unanswered.get(Number(field)) === OFF && type === 'ACK') this.offIsOwed = null;
+    this.unanswered.delete(Number(field));
     for (const permit of this.permits.values())
       permit.answered ||= permit.sequence === Number(field);
   }
@@ -77,7 +96,7 @@ export class GestureJudge implements Judge {
     if (this.offIsOwed && command !== OFF)
       this.world.violate(this.offIsOwed, 'a command came before Power off', frame);
     this.offIsOwed = null;
-    if (command === OFF) this.unansweredOffs.add(sequence);
+    this.unanswered.set(sequence, command);
     if (command === ON || !target) this.usePermit(command, sequence, frame);
   }
 

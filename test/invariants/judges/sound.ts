@@ -63,11 +63,16 @@ export class SoundJudge implements Judge {
     else this.offs.delete(sequence);
   }
 
-  heard([type, field, present]: string[]) {
+  heard([type, field, present]: string[], line: string) {
     const { now, shown, bar, judges } = this.world;
     const { lastReboot } = judges.unseen;
-    if (lastReboot?.signAt === now && lastReboot.at >= this.runningSince!)
-      this.oweAlarm('the bar gave a sign of a reboot');
+    // Stray text can be anything. It is worth a resend, but not an alarm.
+    if (
+      line !== bar.traits.bootText &&
+      lastReboot?.signAt === now &&
+      lastReboot.at >= this.runningSince!
+    )
+      this.oweAlarm('the pause of a reboot');
     if (type === 'ACK' && this.offs.delete(Number(field)))
       this.oweAlarm('the app switched the bar off');
     if (type === 'PONG') {

@@ -67,6 +67,11 @@ export class Unseen implements Judge {
     const { bar, now } = this.world;
     const { target } = settingIn(command);
     if (!target) return;
+    // A mode that the bar had forgotten is a change of mode to it, which may cost it its heights.
+    const lostMode = target === 'MODE;ALL' && this.upsetOf(target);
+    if (lostMode && bar.traits.modeForgetsHeights)
+      for (const { address } of this.world.shown.modules)
+        this.forgotten.set(`H0;${address}`, lostMode);
     this.forgotten.delete(target);
     this.overtaken.delete(target);
     if (bar.traits.finishLateMs.length > 0 && this.lastWritten.get(target) !== command)
