@@ -27,7 +27,7 @@ const SIGNAL_ICONS = {
   Weak: 'signal-cellular-1',
 } as const;
 
-type Props = { barId?: string | null; action: string; onChoose(device: Device): void };
+type Props = { action: string; onChoose(device: Device): void };
 
 export function DeviceList(props: Props) {
   // Each row reads its own device, so that a new signal reading redraws only that row.
