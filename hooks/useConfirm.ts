@@ -5,7 +5,7 @@ export type Question = {
   text: string;
   confirmLabel: string;
   cancelLabel?: string;
-  /** Something is lost by going on. */
+  /** Makes the confirming button red, for when going on loses something. */
   danger?: boolean;
   /** Asks in a dialog instead of a sheet: for a question that interrupts what the user set out to do. */
   interrupts?: boolean;

@@ -3,18 +3,19 @@
 const BOUNCE_MS = 500;
 const BOUNCE_RADIUS = 32;
 
-let meant = { pageX: 0, pageY: 0, at: -Infinity };
+let lastRealTouch = { pageX: 0, pageY: 0, at: -Infinity };
 let bouncedAt = -Infinity;
 
 export function noteTouch({ pageX, pageY }: { pageX: number; pageY: number }): void {
   const at = performance.now();
-  const samePlace = Math.hypot(pageX - meant.pageX, pageY - meant.pageY) < BOUNCE_RADIUS;
-  const bounced = samePlace && at - meant.at < BOUNCE_MS;
+  const samePlace =
+    Math.hypot(pageX - lastRealTouch.pageX, pageY - lastRealTouch.pageY) < BOUNCE_RADIUS;
+  const bounced = samePlace && at - lastRealTouch.at < BOUNCE_MS;
   bouncedAt = bounced ? at : -Infinity;
-  if (!bounced) meant = { pageX, pageY, at };
+  if (!bounced) lastRealTouch = { pageX, pageY, at };
 }
 
-/** For a press handler: does nothing if the touch that is ending was a bounce. */
+/** Wraps a press handler, so that it does nothing if the touch that is ending was a bounce. */
 export const unlessBounced = (act: () => void) => (): void => {
   if (performance.now() - bouncedAt >= BOUNCE_MS) act();
 };

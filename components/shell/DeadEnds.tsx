@@ -1,4 +1,4 @@
-// The screens that stand in for one that cannot be shown. Each has a way on.
+// Shown in place of a screen that cannot be shown. Each has a button that leads on.
 import type { ErrorBoundaryProps } from 'expo-router';
 
 import { Key } from '@/components/ui/Key';
@@ -11,14 +11,14 @@ import { goHome } from '@/utils/navigation';
 import { AppProviders } from './AppProviders';
 import { Screen } from './Screen';
 
-type Props = MessageText & { subtitle: string; wayOn: string; onPress(): void };
+type Props = MessageText & { subtitle: string; buttonLabel: string; onPress(): void };
 
-function DeadEnd({ subtitle, wayOn, onPress, ...message }: Props) {
+function DeadEnd({ subtitle, buttonLabel, onPress, ...message }: Props) {
   return (
     <Screen root title="Tasselhand" subtitle={subtitle}>
       <Page centered>
         <Message {...message}>
-          <Key tone="primary" label={wayOn} onPress={onPress} />
+          <Key tone="primary" label={buttonLabel} onPress={onPress} />
         </Message>
       </Page>
     </Screen>
@@ -36,7 +36,7 @@ export function NotFoundScreen({ what }: { what: keyof typeof GONE }) {
     <DeadEnd
       subtitle="Not found"
       icon="sign-direction"
-      wayOn="Go to your bars"
+      buttonLabel="Go to your bars"
       onPress={goHome}
       {...GONE[what]}
     />
@@ -52,7 +52,7 @@ export function UnreadableScreen() {
       tone="alarm"
       title="Could not read your bars"
       text="The phone’s storage did not answer. Nothing has been changed or deleted."
-      wayOn="Try again"
+      buttonLabel="Try again"
       onPress={() => void dispatch(loadBars())}
     />
   );
@@ -67,7 +67,7 @@ export function CrashScreen({ retry }: ErrorBoundaryProps) {
         tone="alarm"
         title="Something went wrong"
         text="This screen could not be shown. Your saved settings are kept. If in doubt, use the machine’s own stop."
-        wayOn="Start again"
+        buttonLabel="Start again"
         onPress={() => void retry()}
       />
     </AppProviders>

@@ -8,15 +8,13 @@ type Props = TextProps & {
   centered?: boolean;
   /** Stays on one line, since wrapping would move a control. */
   singleLine?: boolean;
-  snug?: boolean;
 };
 
 export function AppText({
   variant = 'body',
   color = colors.onSurface,
   centered,
-  snug,
-  singleLine = snug,
+  singleLine,
   style,
   ...rest
 }: Props) {

@@ -4,14 +4,14 @@ import { Divider, Surface } from 'react-native-paper';
 
 import { PADDING, radii } from './theme';
 
-type Props = ViewProps & { flush?: boolean; unpadded?: boolean };
+type Props = ViewProps & { unpadded?: boolean };
 
 /**
  * The surface of Paper's card. Its `Card` would add a view and give every child new props, which
  * redraws them all. On iOS a surface is two views, and the inner fills the outer only with `flex`
  * or `height`, so size a card by those.
  */
-export function Card({ style, flush, unpadded = flush, children, ...rest }: Props) {
+export function Card({ style, unpadded, children, ...rest }: Props) {
   return (
     <Surface style={[styles.card, !unpadded && styles.padded, style]} {...rest}>
       {children}

@@ -1,8 +1,7 @@
 import { Picker } from '@react-native-picker/picker';
 import { StyleSheet, View } from 'react-native';
 
-import { inputLook } from './Field';
-import { colors, fonts, typography } from './theme';
+import { colors, fonts, radii, targets, typography } from './theme';
 
 export type ChoiceOption = { value: string; label: string };
 
@@ -13,9 +12,10 @@ type Props = {
   onChange(value: string): void;
 };
 
+/** The phone's own picker, in a box that matches Paper's text field. */
 export function Choice({ label, options, value, onChange }: Props) {
   return (
-    <View style={[inputLook.box, styles.box]}>
+    <View style={styles.box}>
       <Picker
         aria-label={label}
         accessibilityLabel={label}
@@ -23,7 +23,7 @@ export function Choice({ label, options, value, onChange }: Props) {
         selectedValue={value}
         onValueChange={(chosen) => onChange(chosen)}
         dropdownIconColor={colors.onSurface}
-        style={[inputLook.text, styles.picker]}
+        style={styles.picker}
         itemStyle={styles.wheel}
       >
         {options.map((option) => (
@@ -35,8 +35,23 @@ export function Choice({ label, options, value, onChange }: Props) {
 }
 
 const styles = StyleSheet.create({
-  box: { overflow: 'hidden', paddingRight: 8 },
-  picker: { borderWidth: 0, backgroundColor: colors.surfaceVariant },
+  box: {
+    overflow: 'hidden',
+    paddingRight: 8,
+    borderWidth: 1,
+    borderRadius: radii.button,
+    borderColor: colors.outline,
+    backgroundColor: colors.surfaceVariant,
+  },
+  picker: {
+    minHeight: targets.glove - 2,
+    paddingHorizontal: 12,
+    color: colors.onSurface,
+    fontFamily: fonts.semibold,
+    fontSize: typography.button.fontSize,
+    borderWidth: 0,
+    backgroundColor: colors.surfaceVariant,
+  },
   // iOS draws a wheel in place: this shows three of its rows.
   wheel: {
     height: 120,

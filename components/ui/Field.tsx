@@ -5,7 +5,7 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { AppText } from './AppText';
 import { PendingMark, Pill } from './Pill';
-import { colors, fonts, GAP, radii, targets, typography } from './theme';
+import { colors, GAP, targets } from './theme';
 
 type Props = {
   ref?: Ref<View>;
@@ -22,7 +22,7 @@ type Props = {
   children: ReactNode;
 };
 
-/** The words around an input. */
+/** Shows an input with its label, range, hint and error. */
 export function Field({
   ref,
   label,
@@ -75,29 +75,6 @@ export function FieldError({ message }: { message: string | undefined }) {
     </AppText>
   );
 }
-
-export const inputLook = StyleSheet.create({
-  box: {
-    borderWidth: 1.5,
-    borderStyle: 'solid',
-    borderRadius: radii.button,
-    borderColor: colors.outline,
-    backgroundColor: colors.surfaceVariant,
-  },
-  text: {
-    minHeight: targets.glove - 3,
-    paddingHorizontal: 12,
-    paddingVertical: 0,
-    color: colors.onSurface,
-    fontFamily: fonts.semibold,
-    fontSize: typography.button.fontSize,
-  },
-  invalid: {
-    borderStyle: 'solid',
-    borderColor: colors.error,
-    backgroundColor: colors.errorContainer,
-  },
-});
 
 const styles = StyleSheet.create({
   stack: { gap: 4 },

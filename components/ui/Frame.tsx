@@ -2,6 +2,8 @@ import { createContext, type ReactNode, useState } from 'react';
 import { Image, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { isTyping } from './typing';
+
 const CRAMPED_BELOW = 320;
 
 /** True while the keyboard leaves room only for the field being typed in, and the dock. */
@@ -18,7 +20,7 @@ export function ClearArea({ children }: { children: ReactNode }) {
         style={[styles.area, { paddingLeft: left, paddingRight: right }]}
         // A screen under another one may measure as nothing.
         onLayout={({ nativeEvent: { layout } }) =>
-          setCramped(layout.height > 0 && layout.height < CRAMPED_BELOW)
+          setCramped(isTyping() && layout.height > 0 && layout.height < CRAMPED_BELOW)
         }
       >
         <CrampedContext value={cramped}>{children}</CrampedContext>

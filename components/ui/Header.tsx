@@ -10,9 +10,8 @@ import { CrampedContext } from './Frame';
 import { IconKey } from './IconKey';
 import { fonts, targets } from './theme';
 
-export const HEADER_HEIGHT = 58;
 /** Without the top inset. */
-export const headerHeight = (short: boolean) => (short ? targets.least : HEADER_HEIGHT);
+export const headerHeight = (short: boolean) => (short ? targets.least : 58);
 
 const SIDE_PADDING = 4;
 

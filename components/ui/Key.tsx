@@ -9,7 +9,20 @@ import { CabButton, type CabButtonProps } from './CabButton';
 import { Icon } from './Icon';
 import { BORDER_WIDTH, colors, SINGLE_LINE_TEXT_SCALE, targets, typography } from './theme';
 
-export type KeyProps = CabButtonProps & { iconAfter?: boolean };
+export type KeyProps = Pick<
+  CabButtonProps,
+  | 'label'
+  | 'caption'
+  | 'icon'
+  | 'tone'
+  | 'disabled'
+  | 'takesEveryTap'
+  | 'style'
+  | 'aria-label'
+  | 'accessibilityHint'
+  | 'onPress'
+  | 'onTouchEnd'
+> & { iconAfter?: boolean };
 
 /** Paper's button, sized for a glove. Paper's has one line, so a caption takes our own. */
 export function Key({ iconAfter, ...props }: KeyProps) {

@@ -14,13 +14,14 @@ import {
   targets,
   typography,
 } from './theme';
+import { notingFocus } from './typing';
 
 type Props = Omit<TextInputProps, 'style' | 'selectionColor' | 'cursorColor'> & {
   ref?: Ref<TextInput>;
   label: string;
   unit: string;
   /** Without it, this is a text field. With it, it is a large figure between a stepper's buttons. */
-  look?: 'well' | 'readout' | 'hero';
+  look?: 'readout' | 'hero';
   pending?: boolean;
   invalid?: boolean;
   disabled?: boolean;
@@ -30,7 +31,7 @@ const NUMERIC = { inputMode: 'numeric', selectTextOnFocus: true } as const;
 
 /** Every number in the app is typed here. It holds text, which `typedNumber` reads. */
 export function NumberInput({ look, unit, ...input }: Props) {
-  if (look && look !== 'well') return <Readout large={look === 'hero'} unit={unit} {...input} />;
+  if (look) return <Readout large={look === 'hero'} unit={unit} {...input} />;
   return (
     <TextBox
       {...NUMERIC}
@@ -73,6 +74,7 @@ function Readout({
           disabled && styles.disabled,
         ]}
         {...input}
+        {...notingFocus(input)}
       />
       {unit !== '' && (
         <AppText
@@ -91,7 +93,7 @@ function Readout({
 const styles = StyleSheet.create({
   figures: { fontFamily: fonts.bold, fontVariant: ['tabular-nums'] },
   field: { fontSize: typography.title.fontSize, textAlign: 'right' },
-  beforeAffix: { paddingLeft: 4 },
+  beforeAffix: { paddingLeft: 4, paddingRight: 38 },
   affix: typography.caption,
   box: {
     flexDirection: 'row',

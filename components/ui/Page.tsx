@@ -4,8 +4,6 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeepInView, useScrollToFocus } from './keepInView';
 import { GAP, readableColumn } from './theme';
 
-export { useKeptInView } from './keepInView';
-
 type Props = { centered?: boolean; children: ReactNode };
 
 /** A scrolling column of cards that keeps the field being typed in above the keyboard. */

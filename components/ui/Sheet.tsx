@@ -43,6 +43,8 @@ export function Sheet({ title, height, onClose, children }: SheetProps) {
             enablePanDownToClose={onClose !== undefined}
             // A shaky finger on a button would drag the sheet instead of pressing the button.
             enableContentPanningGesture={false}
+            // The spare room for overdragging would let a browser scroll the title out of view.
+            overDragResistanceFactor={0}
             activeOffsetY={DRAG_FROM}
             handleComponent={TitleBar}
             backgroundComponent={Background}

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { TextInput } from 'react-native-paper';
 
 import { colors, MAX_TEXT_SCALE, pendingLook, radii, targets, typography } from './theme';
+import { notingFocus } from './typing';
 
 type Props = Omit<ComponentProps<typeof TextInput>, 'label' | 'error'> & {
   /** The accessible name. `Field` shows the label, in type larger than Paper's floating one. */
@@ -29,6 +30,7 @@ export function TextBox({ label, invalid, pending, style, ...input }: Props) {
       outlineStyle={[styles.outline, invalid ? styles.invalid : pending && pendingLook]}
       style={[styles.box, style]}
       {...input}
+      {...notingFocus(input)}
     />
   );
 }

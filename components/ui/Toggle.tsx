@@ -66,7 +66,14 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.button,
   },
-  rim: { padding: 1.5, borderWidth: BORDER_WIDTH, borderStyle: 'solid', borderRadius: radii.round },
+  rim: {
+    padding: 1.5,
+    borderWidth: BORDER_WIDTH,
+    borderStyle: 'solid',
+    borderRadius: radii.round,
+    // Since iOS 26, the switch is wider than the narrowest tile.
+    ...Platform.select({ ios: { marginHorizontal: -8, transform: [{ scale: 0.82 }] } }),
+  },
   // A phone's switch has a size of its own.
   switch: { height: Platform.select({ web: 24 }) },
   disabled: { opacity: DISABLED_OPACITY, pointerEvents: 'none' },

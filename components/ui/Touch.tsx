@@ -1,9 +1,8 @@
-import type { ReactNode, Ref } from 'react';
+import type { ReactNode } from 'react';
 import {
   type PressableProps,
   type StyleProp,
   StyleSheet,
-  type View,
   type ViewProps,
   type ViewStyle,
 } from 'react-native';
@@ -19,7 +18,6 @@ type AccessibilityProps = Pick<
   | 'role'
   | 'aria-label'
   | 'aria-checked'
-  | 'aria-selected'
   | 'aria-busy'
   | 'accessibilityHint'
   | 'accessibilityActions'
@@ -28,12 +26,10 @@ type AccessibilityProps = Pick<
 >;
 
 export type TouchProps = AccessibilityProps & {
-  ref?: Ref<View>;
   children?: ReactNode;
   disabled?: boolean;
   /** Also takes a tap that looks like a bounce. */
   takesEveryTap?: boolean;
-  eager?: boolean;
   style?: StyleProp<ViewStyle>;
   onPress?(): void;
   onTouchEnd?: ViewProps['onTouchEnd'];
@@ -46,8 +42,7 @@ const SLIDE_ALLOWANCE = 32;
 export function Touch({
   children,
   style,
-  eager,
-  takesEveryTap = eager,
+  takesEveryTap,
   onPress,
   role = 'button',
   ...rest

@@ -1,6 +1,6 @@
 // The theme's colours by role. There is a light theme only, since the screen is read in full sun.
 // Text keeps a contrast of 4.5:1 with its ground, and readouts 7:1.
-const roles = {
+export const colors = {
   // Material's roles, which Paper's components read.
   primary: '#38620F',
   onPrimary: '#FFFFFF',
@@ -44,28 +44,4 @@ const roles = {
   leaf: '#6A9F35',
   tassel: '#E0A21B',
   idle: '#9AA394',
-} as const;
-
-export const colors = {
-  ...roles,
-  // Earlier names, until their last users have moved.
-  ink: roles.onSurface,
-  soft: roles.onSurfaceVariant,
-  go: roles.primary,
-  goTint: roles.primaryContainer,
-  goFill: roles.secondaryContainer,
-  goDeep: roles.inverseSurface,
-  pendingTint: roles.pendingContainer,
-  pendingLine: roles.pendingOutline,
-  alarm: roles.error,
-  alarmTint: roles.errorContainer,
-  card: roles.surface,
-  chrome: roles.surface,
-  well: roles.surfaceVariant,
-  resting: roles.surfaceDisabled,
-  key: roles.surfaceDisabled,
-  line: roles.outlineVariant,
-  scrim: roles.backdrop,
-  pressed: roles.ripple,
-  field: roles.background,
 } as const;

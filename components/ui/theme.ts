@@ -22,18 +22,16 @@ export const typography = {
   body: { fontFamily: fonts.medium, fontSize: 17, lineHeight: 22 },
   row: { fontFamily: fonts.semibold, fontSize: 17, lineHeight: 21 },
   button: { fontFamily: fonts.bold, fontSize: 18, lineHeight: 22 },
-  key: { fontFamily: fonts.bold, fontSize: 18, lineHeight: 22 },
   title: { fontFamily: fonts.bold, fontSize: 21, lineHeight: 25 },
   readout: { fontFamily: fonts.bold, fontSize: 28, lineHeight: 34 },
   hero: { fontFamily: fonts.bold, fontSize: 52, lineHeight: 62 },
 } as const;
 
-/** The type is large already, and Control has to fit one screen. */
+/** The most that a label grows with the phone's text size. The type is large already. */
 export const MAX_TEXT_SCALE = 1.3;
-/** For a line whose room is fixed. */
+/** The most that text grows if it must stay on one line. */
 export const SINGLE_LINE_TEXT_SCALE = 1.1;
-export const SNUG_TEXT_SCALE = SINGLE_LINE_TEXT_SCALE;
-export const radii = { card: 10, button: 8, key: 8, toast: 12, sheet: 20, round: 999 } as const;
+export const radii = { card: 10, button: 8, toast: 12, sheet: 20, round: 999 } as const;
 export const BORDER_WIDTH = 1.5;
 export const GAP = 8;
 export const PADDING = 14;

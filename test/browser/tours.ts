@@ -109,6 +109,9 @@ export const TOURS: Record<string, (app: Operator, see: See) => Promise<void>> =
       stored.delete('tasselhand:timings:old'),
     );
     await see('damaged', 'Damaged');
+    await pickFile(app, 'Replace from backup', SAMPLE_BACKUP);
+    await see('replace-damaged', 'South bar');
+    await app.tap('Back');
     await app.fault({ permissionDenied: true });
     await app.tap(/^River field/);
     await see('permission', 'Allow Bluetooth');

@@ -59,7 +59,7 @@ export class Operator {
     for (const name of names) await this.button(name).click();
   }
 
-  /** Taps a key of the open sheet or dialog. */
+  /** Taps a button of the open sheet or dialog. */
   async answer(name: string) {
     await this.page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
   }
