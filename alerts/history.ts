@@ -67,11 +67,15 @@ export const earlierStageOf = (events: AlertEvent[], { code }: Alert): AlertEven
   events.find((event) => !event.cleared && CATALOGUE[code].growsFrom?.includes(event.code));
 
 /** Clears each row whose faults have all ended. Returns the same list if no fault has. */
-export function withFaultsEnded(events: AlertEvent[], hasEnded: (faultId: string) => boolean) {
-  if (!events.some(({ faultIds }) => faultIds.some(hasEnded))) return events;
+export function withFaultsEnded(
+  events: AlertEvent[],
+  hasEnded: (faultId: string, code: AlertCode) => boolean,
+) {
+  const changes = ({ faultIds, code }: AlertEvent) => faultIds.some((id) => hasEnded(id, code));
+  if (!events.some(changes)) return events;
   return events.map((event) => {
-    if (!event.faultIds.some(hasEnded)) return event;
-    const faultIds = event.faultIds.filter((id) => !hasEnded(id));
+    if (!changes(event)) return event;
+    const faultIds = event.faultIds.filter((id) => !hasEnded(id, event.code));
     return { ...event, faultIds, cleared: faultIds.length === 0 };
   });
 }

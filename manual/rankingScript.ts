@@ -28,8 +28,8 @@ export const rankingScript = String.raw`
   // An alert is the same whatever module numbers it holds.
   const nameOf = (text) => termsOf(text).filter((term) => !isNumber(term) && !FILLERS.has(term));
 
-  // A word may still be half typed, but 20 is not the start of 2000.
-  const fits = (typed, term) => (isNumber(typed) ? term === typed : term.startsWith(typed));
+  // A word may still be half typed, but 20 is not the start of 2000, nor the unit s of stop.
+  const fits = (typed, term) => (isNumber(typed) || typed.length === 1 ? term === typed : term.startsWith(typed));
 
   // A section is { titles, advice, passages }, each a list of texts. Its heading is its first title.
   const indexSection = ({ titles, advice, passages }) => ({

@@ -1,7 +1,14 @@
 // Watches the open alerts, and turns each new fault into a row of history, a toast and a cue.
 import type { Dispatch, Middleware, MiddlewareAPI } from '@reduxjs/toolkit';
 
-import { type Alert, ALERT_CODES, CATALOGUE, isAlert, noticesOf } from '@/alerts/catalogue';
+import {
+  type Alert,
+  ALERT_CODES,
+  type AlertCode,
+  CATALOGUE,
+  isAlert,
+  noticesOf,
+} from '@/alerts/catalogue';
 import { SYNC_FAULT_PREFIX } from '@/alerts/entries/settings';
 import { type Fault, MISSING_FAULT_PREFIX, missingFaultId } from '@/alerts/entry';
 import { afterEdits } from '@/alerts/failedCommands';
@@ -26,7 +33,6 @@ type Services = { clock: Clock; feedback: { toast: ShowToast } };
 
 /** Faults of one alert that came together. They share a row, a toast and a cue. */
 type Group = {
-  alert: Alert;
   faultIds: string[];
   rowId: number;
   /** The group takes in further faults while this runs. */
@@ -51,7 +57,7 @@ function isUndecided(state: RootState, faultId: string): boolean {
 
 class AlertAnnouncer {
   /** The open faults at the last review, by id. */
-  private open = new Map<string, Fault>();
+  private open = new Map<string, Fault & { code: AlertCode }>();
   private groups: Group[] = [];
   private toasts: { faultIds: string[]; end: AbortController }[] = [];
   private lastRowId = 0;
@@ -68,20 +74,27 @@ class AlertAnnouncer {
     this.dropPointlessFailures();
     const alerts = selectOpenAlerts(this.state);
     const before = this.open;
-    this.open = new Map(alerts.flatMap(({ faults }) => faults).map((fault) => [fault.id, fault]));
-    for (const id of before.keys()) if (!this.open.has(id)) this.faultEnded(id);
+    this.open = new Map(
+      alerts.flatMap(({ code, faults }) => faults.map((fault) => [fault.id, { ...fault, code }])),
+    );
+    for (const [id, { code }] of before) {
+      if (this.open.get(id)?.code !== code) this.endToastsOn(id);
+      if (!this.open.has(id)) this.faultEnded(id);
+    }
 
     const announced = alerts.filter((alert) => {
+      // A fault that has failed again, or has another diagnosis, is news too.
       const fresh = alert.faults
-        .filter(({ id, attempt }) => !before.has(id) || before.get(id)?.attempt !== attempt)
+        .filter(
+          ({ id, attempt }) =>
+            before.get(id)?.code !== alert.code || before.get(id)?.attempt !== attempt,
+        )
         .map(({ id }) => id);
       return fresh.length > 0 && this.faultsBegan(alert, fresh);
     });
     if (announced.length > 0) this.cue();
 
-    this.setHistory(
-      withFaultsEnded(this.history, (id) => !this.open.has(id) && !isUndecided(this.state, id)),
-    );
+    this.setHistory(withFaultsEnded(this.history, (id, code) => this.hasEnded(id, code)));
     if (selectLinkedBarId(this.state) === null) this.forgetFlickering();
   }
 
@@ -91,6 +104,12 @@ class AlertAnnouncer {
 
   private get history(): AlertEvent[] {
     return this.state.alerts.events;
+  }
+
+  private hasEnded(faultId: string, rowCode: AlertCode): boolean {
+    const fault = this.open.get(faultId);
+    if (!fault) return !isUndecided(this.state, faultId);
+    return isMissingModule(faultId) && fault.code !== rowCode;
   }
 
   private dropPointlessFailures(): void {
@@ -105,17 +124,21 @@ class AlertAnnouncer {
     const again = faultIds.filter((id) => this.flicker.isFlickering(id));
     for (const id of again) this.flicker.wentAgain(id, () => this.stayedAway(id));
     // A module that was never seen to return is still the fault that the history has.
-    const recurred = again.filter((id) => !this.history.some((row) => row.faultIds.includes(id)));
+    const recurred = again.filter(
+      (id) => !this.history.some((row) => row.code === alert.code && row.faultIds.includes(id)),
+    );
     if (recurred.length > 0) this.gather(alert, recurred, true);
 
     const fresh = faultIds.filter((id) => !again.includes(id));
     return fresh.length > 0 && this.gather(alert, fresh, false);
   }
 
-  private faultEnded(id: string): void {
+  private endToastsOn(id: string): void {
     for (const { faultIds, end } of this.toasts) if (faultIds.includes(id)) end.abort();
     this.toasts = this.toasts.filter(({ end }) => !end.signal.aborted);
+  }
 
+  private faultEnded(id: string): void {
     const unmute = () => void this.store.dispatch(faultUnmuted(id));
     if (!moduleOfFault(this.state, id)?.enabled) return unmute();
     const untold = this.groups.some(({ faultIds }) => faultIds.includes(id));
@@ -133,15 +156,11 @@ class AlertAnnouncer {
   /** Adds the faults to the group that they came with, or starts one. Returns whether it started one. */
   private gather(alert: Alert, faultIds: string[], flickering: boolean): boolean {
     const onModules = isOnMissingModules(alert);
-    const joined = this.groups.find((group) =>
-      onModules
-        ? isOnMissingModules(group.alert) &&
-          group.flickering === flickering &&
-          !faultIds.some((id) => group.faultIds.includes(id))
-        : alert.faults.some(({ id }) => group.faultIds.includes(id) && !faultIds.includes(id)),
+    const joined = this.groups.find(
+      (group) => group.flickering === flickering && this.belongsTo(group, alert, faultIds),
     );
     const gathering = joined?.gathering ?? new Timer(this.services.clock);
-    const group = joined ?? { alert, faultIds: [], rowId: 0, gathering, flickering };
+    const group: Group = joined ?? { faultIds: [], rowId: 0, gathering, flickering };
     group.faultIds.push(...faultIds);
     this.record(group, (onModules && this.missingAlertOn(group.faultIds)) || alert);
 
@@ -156,6 +175,18 @@ class AlertAnnouncer {
     this.groups.push(group);
     if (!onModules) this.toast(alert);
     return true;
+  }
+
+  private belongsTo(group: Group, alert: Alert, faultIds: string[]): boolean {
+    const inGroup = (id: string) => group.faultIds.includes(id);
+    // Another try of a command, or another flicker, is counted by itself.
+    const isRepeat = faultIds.some(inGroup) && (group.flickering || !isOnMissingModules(alert));
+    const stillOpen = group.faultIds.filter((id) => this.open.has(id));
+    return (
+      !isRepeat &&
+      stillOpen.length > 0 &&
+      stillOpen.every((id) => alert.faults.some((fault) => fault.id === id))
+    );
   }
 
   private record(group: Group, alert: Alert): void {

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type AlertCode, CATALOGUE, type Notice } from '@/alerts/catalogue';
@@ -68,11 +69,28 @@ function HistoryRow({ event, onHelp }: { event: AlertEvent; onHelp(): void }) {
   );
 }
 
+/** Once shown, it keeps its place, so that no other button moves under the thumb. */
+function SilenceButton() {
+  const dispatch = useAppDispatch();
+  const sounding = useAppSelector(selectAlarmSounding);
+  const [hasSounded, setHasSounded] = useState(sounding);
+  if (sounding && !hasSounded) setHasSounded(true);
+  return (
+    hasSounded && (
+      <Key
+        label={sounding ? 'Silence' : 'Silenced'}
+        icon="bell-off"
+        disabled={!sounding}
+        onPress={() => dispatch(silence())}
+      />
+    )
+  );
+}
+
 /** The whole text of what is wrong now, what can be done about it, and the last alerts. */
 export function AlertHistory({ onClose }: { onClose(): void }) {
   const dispatch = useAppDispatch();
   const notices = useAppSelector(selectNotices);
-  const sounding = useAppSelector(selectAlarmSounding);
   const events = useAppSelector((state) => state.alerts.events);
   const dismiss = () => {
     dispatch(dismissNotices());
@@ -84,14 +102,14 @@ export function AlertHistory({ onClose }: { onClose(): void }) {
   };
   return (
     <ModalSheet title="Alert history" height="72%" onClose={onClose}>
+      <SilenceButton />
+      <RemedyKey />
       {notices.map((notice) => (
         <OpenNotice key={notice.id} notice={notice} onHelp={helpOn(notice.code)} />
       ))}
-      <RemedyKey />
       {notices.some(({ code }) => CATALOGUE[code].dismissible) && (
         <Key label="Dismiss" icon="check" onPress={dismiss} />
       )}
-      {sounding && <Key label="Silence" icon="bell-off" onPress={() => dispatch(silence())} />}
       {events.length === 0 && (
         <Row
           badge="check"

@@ -1,5 +1,6 @@
 import { Pill, type PillProps } from '@/components/ui/Pill';
 import { useAppSelector } from '@/hooks/store';
+import { useWindowShape } from '@/hooks/useWindowShape';
 import type { LinkStatus } from '@/redux/liveSlice';
 
 const BADGES: Partial<Record<LinkStatus, PillProps>> = {
@@ -13,5 +14,7 @@ export function LinkBadge({ barId }: { barId: string }) {
   const badge = useAppSelector(({ live }) =>
     live.barId === barId ? BADGES[live.link.status] : undefined,
   );
-  return badge && <Pill {...badge} />;
+  // In a narrow window, the title needs the icon's room.
+  const { narrow } = useWindowShape();
+  return badge && <Pill {...badge} icon={narrow ? undefined : badge.icon} />;
 }

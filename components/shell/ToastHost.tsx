@@ -45,7 +45,7 @@ type Place = { area: ViewStyle; pill: ViewStyle; text: ComponentProps<typeof App
  * A toast covers no control and never the link badge. On Control it stands on the drawing if that is
  * free, else on the bar's name. Elsewhere it takes the header's second line, under the title.
  */
-function usePlace(): Place {
+function usePlace(sheetOpen: boolean): Place {
   const insets = useSafeAreaInsets();
   const header = headerHeight(useWindowShape().short);
   const onControl = usePathname() === '/control';
@@ -53,7 +53,7 @@ function usePlace(): Place {
   const drawingFree = useAppSelector(selectDrawingFree);
   const badgeWidth = useAppSelector(({ live }) => BADGE_WIDTHS[live.link.status] ?? WIDEST_BADGE);
 
-  if (onControl && drawing && drawingFree) {
+  if (onControl && drawing && drawingFree && !sheetOpen) {
     const { left, top, width, height } = drawing;
     const offsets = { marginLeft: insets.left + left, marginTop: insets.top + header + top };
     return {
@@ -78,8 +78,13 @@ function usePlace(): Place {
   };
 }
 
-function ToastPill({ type, text1 }: ToastConfigParams<unknown>) {
-  const { area, pill, text } = usePlace();
+type Props = {
+  /** A sheet or dialog may stand where the drawing is. */
+  sheetOpen?: boolean;
+};
+
+function ToastPill({ type, text1, sheetOpen = false }: ToastConfigParams<unknown> & Props) {
+  const { area, pill, text } = usePlace(sheetOpen);
   return (
     <View style={[styles.area, area]}>
       <View testID="toast" style={[styles.pill, pill, type === 'alarm' && styles.alarm]}>
@@ -96,12 +101,10 @@ function ToastPill({ type, text1 }: ToastConfigParams<unknown>) {
   );
 }
 
-const renderPill = (params: ToastConfigParams<unknown>) =>
-  params.isVisible && <ToastPill {...params} />;
-const PILLS = { info: renderPill, alarm: renderPill };
-
-export function ToastHost() {
-  return <Toast config={PILLS} type="info" topOffset={0} swipeable={false} />;
+export function ToastHost({ sheetOpen }: Props) {
+  const pill = (params: ToastConfigParams<unknown>) =>
+    params.isVisible && <ToastPill {...params} sheetOpen={sheetOpen} />;
+  return <Toast config={{ info: pill, alarm: pill }} type="info" topOffset={0} swipeable={false} />;
 }
 
 const styles = StyleSheet.create({

@@ -239,6 +239,18 @@ describe('in place of cable advice', () => {
     expect(rig.status().advice).not.toContain('cable');
   });
 
+  test('a new diagnosis of the same module gets a row of its own', async () => {
+    const rig = await createRig();
+    rig.bar.setFaults({ silentAddresses: [11, 7, 23] });
+    await rig.connect(6000);
+    await fault(rig, { silentAddresses: [7] }, 6000);
+    expect(rows(rig)).toEqual([
+      expect.stringMatching(/^Modules? .*2.* missing$/),
+      'No module has reported yet (cleared)',
+    ]);
+    expect(rig.feedback.toasts).toEqual(['No module has reported yet', 'Module 2 is missing']);
+  });
+
   test('The bar answers in words that the app does not know', async () => {
     const rig = await createRig();
     rig.bar.setFaults({ silentAddresses: [11, 7, 23] });

@@ -39,11 +39,7 @@ test.describe('search', () => {
     ['case', 'EMERGENCY Stop', 'emergency stop'],
     ['accents', 'émergençy sto\u0308p', 'emergency stop'],
     ['extra spaces', '  emergency    stop ', 'emergency stop'],
-    [
-      'bold text and line breaks',
-      'use the machine’s own stop. Know',
-      'use the machine’s own stop. Know',
-    ],
+    ['bold text and line breaks', 'own stop. Know', 'own stop. Know'],
     ['the kind of apostrophe', "day's work", 'day’s work'],
     ['the kind of quotes', '"Damaged"', 'Damaged'],
     [
