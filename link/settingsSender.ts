@@ -5,6 +5,7 @@ import { type Setting, settingsOf, unlistedModuleOff } from '@/domain/settings';
 import type { Command, Failure } from './command';
 import type { CommandQueue } from './commandQueue';
 import { type Emit, NOTHING_CONFIRMED } from './events';
+import { fallbackOf } from './fallback';
 import { ForkPair, isForkHeight, withPartners } from './forkPair';
 import { settingCommand } from './protocol';
 import { MODE, SendingOrder } from './sendingOrder';
@@ -31,6 +32,7 @@ export class SettingsSender {
   /** Addresses that belong to no module, and so should be off. */
   private readonly unlisted = new Set<number>();
   private acknowledgements = 0;
+  private takesModes = false;
 
   constructor(
     public config: BarConfig,
@@ -157,6 +159,7 @@ export class SettingsSender {
       });
     // What the bar does with its heights when it is given a mode is not known.
     if (key === MODE) this.forget(this.heightKeys());
+    this.takesModes ||= key === MODE;
     if ('address' in setting && this.unlisted.has(setting.address))
       this.options.emit({ type: 'unlistedSwitchedOff', address: setting.address });
     this.publish();
@@ -174,23 +177,33 @@ export class SettingsSender {
   /** Puts a failed edit back, and gives up on what has nothing to go back to. */
   private fail(culprit: Setting, failure: Failure, barIsDeaf: boolean): void {
     const { book } = this;
-    const { queue, emit } = this.options;
+    const { queue, emit, onPutBack } = this.options;
     const keys = this.failingWith(culprit.key, barIsDeaf);
-    const before = keys.flatMap((key) => book.get(key) ?? []);
+    const before = keys.flatMap((key) => book.get(key) ?? []).filter(isOpen);
     book.apply(culprit.key, { type: 'dropped', mayHaveApplied: failure.mayHaveApplied });
 
     // A bar that takes other values, but not the one that it had confirmed, leaves no way back.
-    const refusesFallback = !barIsDeaf && book.get(culprit.key)?.fallback?.value === culprit.value;
-    const fallbacks = refusesFallback ? [] : keys.flatMap((key) => this.fallbackOf(key) ?? []);
-    const goingBack = new Set([
+    const noWayBack = !barIsDeaf && book.get(culprit.key)?.fallback?.value === culprit.value;
+    const fallbacks = noWayBack
+      ? []
+      : keys.flatMap((key) => fallbackOf(book, this.config, key) ?? []);
+    const goingBack = [
       ...fallbacks.map(({ key }) => key),
       ...this.want(putBack(fallbacks)(this.config)),
-    ]);
+    ];
+    // The heights belong to the mode and share its fate, unless this firmware takes no mode at all.
+    if (culprit.key === MODE && this.takesModes) {
+      const heights = this.heightKeys();
+      if (failure.mayHaveApplied) this.forget(heights);
+      (goingBack.includes(MODE) ? goingBack : keys).push(...heights);
+    }
+
+    const ended = new Set([...keys, ...goingBack]);
     if (keys.some(isForkHeight)) this.forks.abandonPair();
-    for (const key of [...keys, ...goingBack]) queue.cancel(slotOf(key));
-    for (const key of new Set([...keys, ...goingBack])) {
+    for (const key of ended) queue.cancel(slotOf(key));
+    for (const key of ended) {
       const record = book.get(key);
-      if (record && goingBack.has(key))
+      if (record && goingBack.includes(key))
         book.apply(key, { type: 'putBack', to: record.wanted, failure });
       else if (record && isOpen(record))
         book.apply(key, { type: 'givenUp', failure: key === culprit.key ? failure : null });
@@ -198,40 +211,27 @@ export class SettingsSender {
 
     if (fallbacks.length > 0) {
       emit({ type: 'reverted', to: fallbacks });
-      this.options.onPutBack(failure);
+      onPutBack(failure);
     }
     this.publish();
-    for (const { wanted, fallback } of before.filter(isOpen)) {
-      const asked =
-        wanted.key === culprit.key && wanted.value === fallback?.value ? culprit : wanted;
+    for (const { wanted, fallback, sent } of before) {
       const command = { kind: 'setting', setting: wanted } as const;
       const { state } = book.get(wanted.key) ?? {};
-      const gotItsWay = state === 'confirmed' && wanted.value === fallback?.value;
+      // A value that was changed and changed back has failed only if the bar may hold the other.
+      const mayHoldOther = state !== 'confirmed' && sent !== null && sent !== wanted.value;
       if (state === 'failed') emit({ type: 'syncFailed', command, failure });
-      else if (asked.value !== fallback?.value && !gotItsWay)
+      else if (wanted.value !== fallback?.value || mayHoldOther)
         emit({ type: 'commandFailed', command, failure });
     }
   }
 
   /** A deaf bar ends the whole edit. Otherwise one setting's failure holds back no other. */
   private failingWith(key: string, barIsDeaf: boolean): string[] {
-    const canGoBack = this.fallbackOf(key) !== undefined;
+    const canGoBack = fallbackOf(this.book, this.config, key) !== undefined;
     if (!canGoBack && this.forks.isUnknown) return [key];
     const mates = barIsDeaf && canGoBack ? this.order.matesOf(key) : [];
-    // The heights go back with their mode, and not one by one.
-    const modeChanges =
-      key === MODE && this.book.get(MODE)?.fallback?.value !== this.config.bar.mode;
-    const following = modeChanges ? this.heightKeys() : [];
+    const following = key === MODE ? this.heightKeys() : [];
     return withPartners([key, ...mates.filter((mate) => !following.includes(mate))]);
-  }
-
-  /** A fallback that would not bring its value back belongs to a module that has left that address. */
-  private fallbackOf(key: string): Setting | undefined {
-    const keys = withPartners([key]);
-    const fallbacks = keys.flatMap((each) => this.book.get(each)?.fallback ?? []);
-    if (fallbacks.length < keys.length) return;
-    const restored = settingsOf(putBack(fallbacks)(this.config)).get(key);
-    return fallbacks.find((each) => each.key === key && each.value === restored?.value);
   }
 
   private forget(keys: string[]): void {

@@ -94,28 +94,3 @@ export const restoreStored =
     }
     dispatch(writeEnded(false));
   };
-
-function saveMessage(result: EditResult): string | null {
-  if (!result.saved) return null;
-  if (result.resending) return 'Saved. Resending what the bar has not confirmed.';
-  const verdicts = result.settings.map(({ verdict }) => verdict);
-  if (verdicts.length === 0) return 'Saved.';
-  if (verdicts.includes('pending')) return 'Saved. It will be sent on the next connection.';
-  return verdicts.every((each) => each === 'confirmed') ? 'Saved. The bar has confirmed it.' : null;
-}
-
-/** Says how far a save got, unless an alert already does. Resolves with whether it was kept. */
-export const announceSave =
-  (saving: Promise<EditResult>): AppThunk<Promise<boolean>> =>
-  async (_dispatch, _getState, { feedback }) => {
-    const result = await saving;
-    const message = saveMessage(result);
-    if (message) feedback.toast('info', message);
-    return result.saved && result.settings.every(({ verdict }) => verdict !== 'reverted');
-  };
-
-/** An editor's Save. */
-export const saveEdit =
-  (barId: string, edit: Edit): AppThunk<Promise<boolean>> =>
-  (dispatch) =>
-    dispatch(announceSave(dispatch(editOrResend(barId, edit))));

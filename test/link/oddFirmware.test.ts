@@ -106,3 +106,24 @@ test('a bar whose Power off never got through may be running, also once the link
     advice: expect.stringContaining('may still be running'),
   });
 });
+
+test('a mode whose ACKs are lost leaves the heights in doubt too, until the next ACK', async () => {
+  const rig = await connectedRig();
+  rig.bar.setTraits({ modeForgetsHeights: true });
+  rig.bar.setFaults({ loseAcks: true });
+  await rig.act(chooseMode('knife'), 5000);
+  expect([rig.shown().bar.mode, rig.isPending('initialHeight:11')]).toEqual(['tire', true]);
+  rig.bar.setFaults(NO_FAULTS);
+  await rig.act(enableModule('north-m1', false));
+  expect(rig.bar.held).toMatchObject({ 'MODE;ALL': 'T', 'H0;11': '300' });
+});
+
+test('a restarted bar that refuses the mode is not given that mode’s heights', async () => {
+  const rig = await connectedRig();
+  await rig.act(chooseMode('knife'));
+  rig.bar.setFaults({ nakReason: 'not homed', onlyCommands: 'MODE' });
+  rig.bar.reboot(1500);
+  await rig.clock.advance(6000);
+  expect([rig.bar.held['EN;11'], rig.bar.held['H0;11']]).toEqual(['1', undefined]);
+  expect(rig.live().settings.failed).toHaveLength(4);
+});
