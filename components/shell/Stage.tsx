@@ -35,7 +35,7 @@ export function Stage({ children }: { children: ReactNode }) {
             </ConfirmProvider>
           </Portal.Host>
         </CoverCountContext>
-        <ToastHost />
+        <ToastHost sheetOpen={coverCount > 0} />
       </WindowSizeContext>
     </View>
   );
