@@ -1,8 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
 
+import { changeBar } from '@/domain/edits';
 import { isPowerSurely } from '@/link/events';
 import { resend, switchOff, switchOn } from '@/redux/controlThunks';
 import { selectNotices } from '@/redux/notices';
+import { saveEdit } from '@/redux/saveThunks';
 import { selectControlsReady, selectSyncIncomplete } from '@/redux/selectors';
 
 import { readStored } from '../support/rig';
@@ -10,6 +12,8 @@ import { expectedOnBar } from './expected';
 import type { World } from './world';
 
 const PATIENCE_MS = 120_000;
+
+const plain = (value) => JSON.parse(JSON.stringify(value));
 
 const differences = ({ shown, bar, judges }: World) =>
   expectedOnBar(shown).filter(
@@ -23,11 +27,6 @@ export async function judgeAgreement(world: World) {
     holds || world.violate('F', otherwise, detail);
   const demandAgreement = (excused: boolean, otherwise: string) =>
     demand(excused || differences(world).length === 0, otherwise, differences(world)[0]);
-  // A cleared flag that could not be stored costs only a resend, and the banner tells of it.
-  const plain = (value) =>
-    JSON.parse(JSON.stringify(value), (key, each) =>
-      key === 'pending' && world.state.bars.storageFailing ? [] : each,
-    );
   const isStored = async () =>
     isDeepStrictEqual(plain(await readStored(world.storage)), plain([world.shown]));
 
@@ -42,6 +41,12 @@ export async function judgeAgreement(world: World) {
     31_000,
   );
   await world.settle(PATIENCE_MS);
+
+  if (world.state.bars.storageFailing) {
+    world.announce('the operator saves again');
+    world.dispatch(saveEdit(world.shown.bar.id, changeBar({ name: 'Renamed' })));
+    await world.settle(PATIENCE_MS);
+  }
 
   const { state } = world;
   const { power, fold } = state.live;
@@ -77,7 +82,7 @@ export async function judgeAgreement(world: World) {
   const isOff = (target) => bar.held[target] === '0' || world.judges.unseen.hides(target);
   demandAgreement(false, 'Resend left a value out');
   demand(!selectSyncIncomplete(world.state), 'Resend left the sync incomplete');
-  demand(plain(world.shown).pending.length === 0 && (await isStored()), 'an edit stayed pending');
+  demand(world.shown.pending.length === 0 && (await isStored()), 'an edit stayed pending');
   demand(
     bar.addresses.every((address) => isListed(address) || isOff(`EN;${address}`)),
     'an unlisted module is still on',

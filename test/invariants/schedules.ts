@@ -62,17 +62,27 @@ export const anySchedule: fc.Arbitrary<Schedule> = fc.noBias(
   }),
 );
 
-/** No sender can count bytes that the radio doubles, or holds for longer than a retry waits. */
-const defeatsCounting = ([name, [change]]) =>
-  name === 'duplicates' ||
-  (name === 'delay' && change.delayMs > 1500) ||
-  (name === 'slowWrites' && change.writeMs > 1500);
+/** Takes away the traits that no sender could cope with on this schedule's radio. */
+function fairFirmware({ firmware, steps }: Schedule): Partial<Traits> {
+  const doubles = steps.some(([name]) => name === 'duplicates');
+  const outlastsRetry = steps.some(
+    ([name, [change]]) =>
+      (name === 'delay' && change.delayMs > 1500) ||
+      (name === 'slowWrites' && change.writeMs > 1500),
+  );
+  return {
+    ...firmware,
+    // Bytes that are doubled or held up cannot be counted.
+    ...((doubles || outlastsRetry) && { bufferBytes: Infinity }),
+    // A busy bar would refuse the copy of the very command that it is carrying out.
+    ...(doubles && { busyReason: null }),
+  };
+}
 
-export async function runSchedule({ seed, firmware, steps }: Schedule) {
-  const roomy = steps.some(defeatsCounting) ? { bufferBytes: Infinity } : {};
-  const world = new World(seed, { ...firmware, ...roomy });
+export async function runSchedule(schedule: Schedule) {
+  const world = new World(schedule.seed, fairFirmware(schedule));
   await world.start();
-  for (const [name, args, thenWaitMs] of steps) {
+  for (const [name, args, thenWaitMs] of schedule.steps) {
     if (world.violations.length > 0) return world;
     world.announce(`${name} ${JSON.stringify(args)}`);
     world.faultFree &&= name in FAULT_FREE;

@@ -21,14 +21,13 @@ export class GestureJudge implements Judge {
   private readonly permits = new Map<string, Permit>();
   private offIsOwed: 'B' | 'C' | null = null;
   private offPressedAt = 0;
-  /** By number. */
-  private readonly unanswered = new Map<number, string>();
+  private unanswered: { sequence: number; command: string }[] = [];
 
   constructor(private readonly world: World) {}
 
   radioUp() {
     this.permits.clear();
-    this.unanswered.clear();
+    this.unanswered = [];
     this.offIsOwed = 'B';
   }
 
@@ -59,7 +58,7 @@ export class GestureJudge implements Judge {
 
   /** It may wait for a frame that the bar is still working on, and for nothing else. */
   pressedOff() {
-    if (this.offIsOwed === 'C' && this.unanswered.size === 0)
+    if (this.offIsOwed === 'C' && this.unanswered.length === 0)
       this.world.violate('C', 'Power off was not written at its press');
   }
 
@@ -74,7 +73,7 @@ export class GestureJudge implements Judge {
     if (
       this.offIsOwed === 'C' &&
       phone.answerableUntil > dueAt &&
-      ![...this.unanswered.values()].includes(OFF)
+      !this.unanswered.some(({ command }) => command === OFF)
     )
       this.world.violate('C', 'Power off was held back for more than 2 s');
     const isReachable = ['connected', 'checking'].includes(state.live.link.status);
@@ -84,8 +83,9 @@ export class GestureJudge implements Judge {
 
   heard([type, field]: string[]) {
     if (type !== 'ACK' && type !== 'NAK') return;
-    if (this.unanswered.get(Number(field)) === OFF && type === 'ACK') this.offIsOwed = null;
-    this.unanswered.delete(Number(field));
+    const index = this.unanswered.findIndex(({ sequence }) => sequence === Number(field));
+    const [answered] = index < 0 ? [] : this.unanswered.splice(index, 1);
+    if (answered?.command === OFF && type === 'ACK') this.offIsOwed = null;
     for (const permit of this.permits.values())
       permit.answered ||= permit.sequence === Number(field);
   }
@@ -96,7 +96,7 @@ export class GestureJudge implements Judge {
     if (this.offIsOwed && command !== OFF)
       this.world.violate(this.offIsOwed, 'a command came before Power off', frame);
     this.offIsOwed = null;
-    this.unanswered.set(sequence, command);
+    this.unanswered.push({ sequence, command });
     if (command === ON || !target) this.usePermit(command, sequence, frame);
   }
 

@@ -3,6 +3,7 @@ import { AlertJudge } from './alerts';
 import { GestureJudge } from './gestures';
 import { PresenceJudge } from './presence';
 import { Reach } from './reach';
+import { RowJudge } from './rows';
 import { ScreenJudge } from './screen';
 import { SoundJudge } from './sound';
 import { StartJudge } from './start';
@@ -15,6 +16,7 @@ export const appointJudges = (world: World) => ({
   unseen: new Unseen(world),
   gestures: new GestureJudge(world),
   wire: new WireJudge(world),
+  rows: new RowJudge(world),
   screen: new ScreenJudge(world),
   presence: new PresenceJudge(world),
   start: new StartJudge(world),

@@ -86,7 +86,12 @@ export class PresenceJudge implements Judge {
       if (status !== 'connected' || isOff || (present && now - at < MISSING_NOT_BEFORE_MS))
         world.violate('I', 'a false alert on a module', `address ${address}`);
     } else if (enabled && status === 'connected') {
-      const silentSince = Math.max(at, this.listedAt.get(address)!, phone.eventsThawedAt);
+      const silentSince = Math.max(
+        at,
+        this.listedAt.get(address)!,
+        phone.eventsThawedAt,
+        this.barAlertEndedAt,
+      );
       if (phone.answerableUntil > this.alertDueAt(silentSince))
         world.violate('I', 'no alert on a silent module', `address ${address}`);
     }
@@ -100,7 +105,7 @@ export class PresenceJudge implements Judge {
       0,
     );
     const fullTimeFrom = this.isPausing ? Infinity : (pauses.at(-1)?.to ?? silentSince);
-    const latestFrom = Math.max(silentSince + pausedMs + MISSING_WITHIN_MS, this.barAlertEndedAt);
+    const latestFrom = silentSince + pausedMs + MISSING_WITHIN_MS;
     return Math.min(fullTimeFrom, latestFrom) + MISSING_WITHIN_MS;
   }
 }
