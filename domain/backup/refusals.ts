@@ -96,7 +96,7 @@ const KINDS: Record<string, string> = {
 
 /** Words for the rules that have none of their own, since no editor can break them. */
 export const plainRule: z.core.$ZodErrorMap = (issue) => {
-  if (issue.code === 'invalid_value') return `It must be one of ${issue.values.join(', ')}`;
+  if (issue.code === 'invalid_value') return `It must be ${issue.values.join(' or ')}`;
   if (issue.code === 'unrecognized_keys') return `“${shorten(issue.keys.join())}” is not known`;
   if (issue.code !== 'invalid_type') return 'That is out of range';
   return `It must be ${KINDS[issue.expected] ?? 'a group of fields in braces'}`;

@@ -80,7 +80,7 @@ test.each([
     south((bar) => (bar.modules[0].enabled = 'false')),
   ],
   [
-    `${IN_SOUTH} “mode” is the text “saw”. It must be one of tire, knife.`,
+    `${IN_SOUTH} “mode” is the text “saw”. It must be tire or knife.`,
     south((bar) => (bar.mode = 'saw')),
   ],
   [`${IN_SOUTH} “timings.foldStepMs” is missing.`, south((bar) => delete bar.timings.foldStepMs)],
