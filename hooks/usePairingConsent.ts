@@ -6,8 +6,8 @@ import { useAppStore } from './store';
 import { useConfirm } from './useConfirm';
 import { useDisconnect } from './usePowerOffFirst';
 
-/** Resolves with whether the device may be paired: asks if another bar holds it. */
-export function usePairingConsent(barId: string | null) {
+/** Resolves with whether the device may be paired. It asks first if another bar holds it. */
+export function usePairingConsent(barId: string) {
   const store = useAppStore();
   const confirm = useConfirm();
   const disconnect = useDisconnect();

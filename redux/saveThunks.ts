@@ -17,10 +17,9 @@ export type SaveResult =
   Extract<EditResult, { saved: false }> | { saved: true; setbacks: Setback[] };
 
 function setbackOf(config: BarConfig, { key, verdict, failure }: SettingVerdict): Setback[] {
-  if (verdict !== 'reverted' && verdict !== 'failed') return [];
   const setting = settingsOf(config).get(key);
-  const label = setting ? settingLabel(config, setting) : 'An address that is no longer used';
-  return [{ key, failure, label, kept: verdict === 'failed' }];
+  if (!setting || (verdict !== 'reverted' && verdict !== 'failed')) return [];
+  return [{ key, failure, label: settingLabel(config, setting), kept: verdict === 'failed' }];
 }
 
 function successMessage({ settings, resending }: Extract<EditResult, { saved: true }>): string {
