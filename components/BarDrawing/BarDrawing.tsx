@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, startTransition, useMemo, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
@@ -32,7 +32,9 @@ export function BarDrawing({ pattern = null, dimmed, style, renderModule, ...sha
     <View
       aria-hidden
       style={style}
-      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setSize(layout)}
+      onLayout={({ nativeEvent: { layout } }) =>
+        layout.height > 0 && startTransition(() => setSize(layout))
+      }
     >
       {bar && <Crop bar={bar} pattern={pattern} dimmed={dimmed} />}
       {bar && (

@@ -1,3 +1,4 @@
+import { memo, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
@@ -10,12 +11,26 @@ import type { ControlLayout } from './controlLayout';
 import { ModuleSwitch } from './ModuleSwitch';
 import { TileReadout } from './TileReadout';
 
-type Props = { barId: string; index: number; layout: ControlLayout };
+type Props = { barId: string; layout: ControlLayout };
 
-/** A plain view, not Paper's card: 24 tiles mount at once, and each card is several views. */
-export function ModuleTile({ barId, index, layout: { tiles, gap } }: Props) {
-  const module = useAppSelector((state) => selectModuleView(state, barId, index), shallowEqual);
-  if (!module) return null;
+/** Its changes are deferred, so that a tapped control is drawn first. */
+export function ModuleTile({ index, ...props }: Props & { index: number }) {
+  const latest = useAppSelector(
+    (state) => selectModuleView(state, props.barId, index),
+    shallowEqual,
+  );
+  const deferred = useDeferredValue(latest);
+  // The list recycles tiles, and one must never show the module that it held before.
+  const module = deferred?.id === latest?.id ? deferred : latest;
+  return module && <Tile module={module} {...props} />;
+}
+
+// A plain view, not Paper's card: up to 24 mount at once, and each card is an animated view.
+const Tile = memo(function Tile({
+  barId,
+  module,
+  layout: { tiles, gap },
+}: Props & { module: ModuleView }) {
   return (
     <View
       testID={`tile-${module.position}`}
@@ -35,7 +50,7 @@ export function ModuleTile({ barId, index, layout: { tiles, gap } }: Props) {
       {(module.male || module.keptOff) && <RowTag module={module} />}
     </View>
   );
-}
+});
 
 /** Says why a pattern keeps this module off. */
 function RowTag({ module: { male, keptOff, enabled } }: { module: ModuleView }) {

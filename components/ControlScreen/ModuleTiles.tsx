@@ -33,7 +33,7 @@ export function ModuleTiles({ ref, barId, layout, header, footer }: Props) {
   const count = useBar(barId, ({ bar }) => bar.moduleCount) ?? 0;
   // Each tile reads its own module, so that switching one does not render the list.
   const indexes = useMemo(() => Array.from({ length: count }, (_, index) => index), [count]);
-  const [atEnd, setAtEnd] = useState(false);
+  const [scrolled, setScrolled] = useState<'notYet' | 'partWay' | 'toEnd'>('notYet');
   const { list, restore, noteOffset, showModule } = useListPlace(layout);
   useImperativeHandle(ref, () => ({ showModule }));
   const renderTile = useCallback(
@@ -47,7 +47,8 @@ export function ModuleTiles({ ref, barId, layout, header, footer }: Props) {
         testID="module-list"
         data={indexes}
         numColumns={layout.tiles.columns}
-        drawDistance={layout.tiles.height / 2}
+        // Control opens with only the tiles in view.
+        drawDistance={scrolled === 'notYet' ? 0 : layout.tiles.height}
         renderItem={renderTile}
         ListHeaderComponent={header}
         ListFooterComponent={footer}
@@ -60,13 +61,13 @@ export function ModuleTiles({ ref, barId, layout, header, footer }: Props) {
         onContentSizeChange={restore}
         onScroll={({ nativeEvent: { contentOffset } }) => {
           noteOffset(contentOffset.y);
-          setAtEnd(contentOffset.y > endOffset(layout) - layout.gap);
+          setScrolled(contentOffset.y > endOffset(layout) - layout.gap ? 'toEnd' : 'partWay');
         }}
       />
       {/* The rows can end exactly at the edge, and then nothing else says that more follow. */}
       {listScrolls(layout) && (
         <AppText variant="tag" centered maxFontSizeMultiplier={1}>
-          Swipe {atEnd ? 'down' : 'up'} for more
+          Swipe {scrolled === 'toEnd' ? 'down' : 'up'} for more
         </AppText>
       )}
     </>

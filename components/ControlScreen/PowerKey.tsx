@@ -34,6 +34,7 @@ export function PowerKey() {
         style={styles.button}
         takesEveryTap={canSwitchOff}
         onPress={canSwitchOff ? off.onPress : switchOn}
+        onTouchEnd={off.onTouchEnd}
         {...powerFace(power, canSwitchOff)}
       >
         {resending && (

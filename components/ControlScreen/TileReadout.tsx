@@ -51,7 +51,7 @@ export const TileReadout = memo(function TileReadout(props: Props) {
         <HeightPendingMark barId={barId} address={address} />
         <PresenceDot presence={presence} enabled={mayBeOn} />
       </View>
-      <AppText singleLine variant={TYPE[size].height} {...text}>
+      <AppText singleLine variant={TYPE[size].height} style={styles.height} {...text}>
         {presence === 'missing' ? 'Missing' : <Height barId={barId} address={address} />}
         {presence === 'present' && (
           <AppText variant="caption" color={colors.onSurfaceVariant} maxFontSizeMultiplier={1}>
@@ -82,8 +82,8 @@ function HeightPendingMark({ barId, address }: HeightProps) {
 }
 
 const paddings = StyleSheet.create({
-  small: { paddingLeft: 3, paddingRight: 2 },
-  medium: { paddingLeft: 7, paddingRight: 5 },
+  small: { paddingLeft: 3 },
+  medium: { paddingLeft: 7, paddingRight: 3 },
   large: { paddingHorizontal: 12 },
 });
 
@@ -97,6 +97,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,
   },
-  top: { flexDirection: 'row', alignItems: 'center', marginRight: 1, marginBottom: -3 },
+  top: { flexDirection: 'row', alignItems: 'center', marginRight: 3, marginBottom: -3 },
+  height: { flexShrink: 0 },
   position: { flexGrow: 1 },
 });

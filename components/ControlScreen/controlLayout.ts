@@ -30,7 +30,7 @@ const STATUS_HEIGHT = 56;
 const DRAWING_HEIGHT = { least: 58, fair: 100, phone: 220, tablet: 340 };
 const ROW_BUTTONS_HEIGHT = { least: 48, fair: 56 };
 const TILE_HEIGHT = { least: 97, fair: 106, large: 136 };
-const TILE_WIDTH = { small: 55, medium: 72, large: 116 };
+const TILE_WIDTH = { small: 57, medium: 72, large: 116 };
 const FEWEST_COLUMNS = 4;
 const TWO_COLUMNS_FROM = 588;
 const FULL_CONTROLS_WIDTH = 356;
@@ -131,6 +131,10 @@ function arrange(room: Room, moduleCount: number, gap: number): ControlLayout {
     grow('drawing', DRAWING_HEIGHT.fair, needed);
     const most = room.width < TWO_COLUMNS_FROM ? DRAWING_HEIGHT.phone : DRAWING_HEIGHT.tablet;
     grow('drawing', most, Math.max(besideSide, contentAt(TILE_HEIGHT.fair)));
+    // A sliver of a row shows nothing, and would cost as much to draw as a whole one.
+    const sliver = (listHeight - HINT_HEIGHT - tilesFrom + 1) % leastPitch;
+    if (!allFit && rowButtons && sliver < leastPitch / 2)
+      grow('drawing', heightOf.drawing + sliver, Math.max(besideSide, LEAST_LIST_HEIGHT));
   }
   const height = Math.max(TILE_HEIGHT.least, Math.floor((listHeight - aroundTiles) / rows) - gap);
   const width = (listWidth + gap) / columns - gap;

@@ -8,7 +8,7 @@ import { enlargeText } from './largeText';
 import { randomWindows, setWindow, SMALLEST_WINDOWS, windowName } from './windows';
 
 /** The header's names, and the status row's advice, which a tap shows whole. */
-const MAY_BE_CUT = /^North bar$|^BAR-|reporting/;
+const MAY_BE_CUT = /^North bar$|^BAR-|reporting|^Stop and check/;
 const widestValues = inTurn(
   choosePattern([4, 1, 6, 1]),
   changeBar({ cutHeightMm: 2000, tearHeightMm: 2200 }),
