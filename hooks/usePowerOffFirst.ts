@@ -27,7 +27,9 @@ export function usePowerOffFirst() {
   return async (barId: string, action: string, question?: Question): Promise<boolean> => {
     const state = store.getState();
     const bar = selectLinkedConfig(state)?.bar;
-    if (bar?.id !== barId || !selectMayBeRunning(state)) return !question || confirm(question);
+    // A bar that has not yet confirmed the first Power off of its sync is not known to be off.
+    const isOff = !selectMayBeRunning(state) && !selectCanSwitchOff(state);
+    if (bar?.id !== barId || isOff) return !question || confirm(question);
     const wingsMoving = state.live.fold.requested !== null || isMoving(state.live.fold.state);
 
     if (selectCanSwitchOff(state)) {
