@@ -63,15 +63,11 @@ export class SoundJudge implements Judge {
     else this.offs.delete(sequence);
   }
 
-  heard([type, field, present]: string[], line: string) {
+  heard([type, field, present]: string[]) {
     const { now, shown, bar, judges } = this.world;
     const { lastReboot } = judges.unseen;
     // Stray text can be anything. It is worth a resend, but not an alarm.
-    if (
-      line !== bar.traits.bootText &&
-      lastReboot?.signAt === now &&
-      lastReboot.at >= this.runningSince!
-    )
+    if (lastReboot?.sign === 'pause' && lastReboot.at >= this.runningSince!)
       this.oweAlarm('the pause of a reboot');
     if (type === 'ACK' && this.offs.delete(Number(field)))
       this.oweAlarm('the app switched the bar off');

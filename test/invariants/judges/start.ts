@@ -70,7 +70,7 @@ export class StartJudge implements Judge {
     const { world } = this;
     for (const [key, target] of falseConfirmations(world)) {
       const upset = world.judges.unseen.upsetOf(target);
-      if (upset && upset.signAt !== null)
+      if (upset?.sign)
         world.violate('K', 'Power on followed a sign of a reboot, with a setting lost', key);
       else if (!upset || !(upset.at >= this.pressedAt || this.mayTrustSync))
         world.violate('K', 'Power on was written to a bar that lacks a confirmed setting', key);

@@ -4,8 +4,8 @@ import type { Judge } from './judge';
 
 const PING_EVERY_MS = 2000;
 
-/** A change on the bar that the app did not ask for. `signAt` is when the app could first tell. */
-export type Upset = { at: number; signAt: number | null };
+/** A change on the bar that the app did not ask for, and the sign of it that the app has had. */
+export type Upset = { at: number; sign?: 'pause' | 'text' };
 
 /**
  * Keeps what has happened to the bar without the app being told, which is all that the other judges
@@ -27,7 +27,7 @@ export class Unseen implements Judge {
   private longestUsualGapMs = 0;
   /** Until a module has reported twice, nobody knows the pace of the bar's STATs. */
   private reporters: string[] | 'repeating' = [];
-  private unsigned: (Upset & { endsAt: number })[] = [];
+  private reboots: (Upset & { endsAt: number })[] = [];
 
   constructor(private readonly world: World) {}
 
@@ -39,9 +39,9 @@ export class Unseen implements Judge {
 
   barReboots(ms: number) {
     const { bar, now } = this.world;
-    const reboot = { at: now, endsAt: now + ms, signAt: null };
+    const reboot = { at: now, endsAt: now + ms };
     this.lastReboot = reboot;
-    this.unsigned.push(reboot);
+    this.reboots.push(reboot);
     this.hidesWings = true;
     for (const target of Object.keys(bar.held)) {
       if (target !== 'PWR;ALL') this.forgotten.set(target, reboot);
@@ -51,7 +51,7 @@ export class Unseen implements Judge {
   /** The app confirms everything anew on each connection, so nothing older is an excuse. */
   radioUp() {
     [this.forgotten, this.overtaken, this.written].forEach((each) => each.clear());
-    this.unsigned = [];
+    this.reboots = [];
     this.reporters = [];
     this.lastLineAt = null;
     this.longestUsualGapMs = 0;
@@ -99,16 +99,15 @@ export class Unseen implements Judge {
     const since = this.lastLineAt ?? now;
     const gapMs = now - since;
     const isPause = gapMs > 2 * Math.max(ownGapMs, this.longestUsualGapMs) + 500;
-    const spanned = this.unsigned.filter(({ endsAt }) => since < endsAt && endsAt <= now);
     // An app that was frozen cannot tell the bar's pause from its own.
     const couldTell = phone.eventsThawedAt < since;
+    const ended = this.reboots.filter(({ endsAt }) => endsAt <= now);
+    const paused = isPause && couldTell ? ended.filter(({ endsAt }) => since < endsAt) : [];
 
-    const signed =
-      line === bootText ? this.unsigned.slice(0, 1) : isPause && couldTell ? spanned : [];
-    for (const reboot of signed) reboot.signAt = now;
-    if (signed.length > 0) this.world.note('  a sign of the reboot');
-    this.unsigned = this.unsigned.filter(({ signAt }) => signAt === null);
-    if (signed.length === 0) this.longestUsualGapMs = Math.max(this.longestUsualGapMs, gapMs);
+    for (const reboot of paused) reboot.sign = 'pause';
+    if (paused.length === 0) this.longestUsualGapMs = Math.max(this.longestUsualGapMs, gapMs);
+    else this.world.note('  the pause of a reboot ends');
+    if (line === bootText && ended.length > 0) this.reboots.shift()!.sign ??= 'text';
     this.lastLineAt = now;
   }
 }

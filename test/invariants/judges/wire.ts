@@ -19,12 +19,15 @@ export class WireJudge implements Judge {
   private readonly latestFrames = new Map<string, string>();
   /** Every initial height that has been shown, after the code of its mode. */
   private readonly heights = new Set<string>();
+  /** The mode that the bar has taken on this connection. One that takes none still gets heights. */
+  private mode: string | undefined;
   private shown: BarConfig | undefined;
 
   constructor(private readonly world: World) {}
 
   radioUp() {
     this.frames = [];
+    this.mode = undefined;
   }
 
   stateChanged() {
@@ -50,22 +53,12 @@ export class WireJudge implements Judge {
   }
 
   barCarriedOut(command: string) {
-    const { bar, judges } = this.world;
-    const mode = bar.held['MODE;ALL'];
-    const keepsOrder = bar.traits.finishLateMs.length === 0 && !judges.unseen.hides('MODE;ALL');
-    const isHeight = settingIn(command).target?.startsWith('H0');
-    if (
-      isHeight &&
-      mode &&
-      keepsOrder &&
-      this.frames.length > 0 &&
-      !this.heights.has(`${mode} ${command}`)
-    )
-      this.world.violate(
-        'E',
-        'a height reached the bar in the other mode',
-        `${command} in ${mode}`,
-      );
+    const { bar } = this.world;
+    const { target, value } = settingIn(command);
+    if (target === 'MODE;ALL') this.mode = value;
+    if (!this.mode || !target?.startsWith('H0') || bar.traits.finishLateMs.length > 0) return;
+    if (!this.heights.has(`${this.mode} ${command}`))
+      this.world.violate('E', 'a height reached the bar in the other mode', command);
   }
 
   wrote(frame: string) {
