@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useInput } from '@/components/forms/useInput';
+import { AfterFirstPaint } from '@/components/ui/AfterFirstPaint';
 import { AppText } from '@/components/ui/AppText';
 import { FieldError } from '@/components/ui/Field';
 import { NumberInput } from '@/components/ui/NumberInput';
@@ -13,7 +14,6 @@ import type { BarModule } from '@/domain/schemas';
 import { spelledNumber, stepTyped } from '@/domain/typedNumber';
 import type { EditorInput } from '@/hooks/useEditor';
 
-import { AfterFirstPaint } from './AfterFirstPaint';
 import { HeightSlider, SLIDER_HEIGHT } from './HeightSlider';
 
 type Props = EditorInput<NumberFormField> & { mode: Mode; module: BarModule };
@@ -69,28 +69,14 @@ export function HeightEditor({ mode, module, ...props }: Props) {
           )}
         </View>
       </View>
-      <View style={styles.line}>
-        <ScaleEnd heightMm={limit.min} />
-        <View style={styles.slider}>
-          <AfterFirstPaint>
-            <HeightSlider
-              limit={limit}
-              heightMm={spelledNumber(input.value, limit) ?? stored}
-              onSlide={(heightMm) => input.onChangeText(`${heightMm}`)}
-            />
-          </AfterFirstPaint>
-        </View>
-        <ScaleEnd heightMm={limit.max} />
-      </View>
+      <AfterFirstPaint room={styles.slider}>
+        <HeightSlider
+          limit={limit}
+          heightMm={spelledNumber(input.value, limit) ?? stored}
+          onSlide={(heightMm) => input.onChangeText(`${heightMm}`)}
+        />
+      </AfterFirstPaint>
     </View>
-  );
-}
-
-function ScaleEnd({ heightMm }: { heightMm: number }) {
-  return (
-    <AppText variant="caption" color={colors.onSurfaceVariant}>
-      {heightMm}
-    </AppText>
   );
 }
 
@@ -100,5 +86,5 @@ const styles = StyleSheet.create({
   label: { flex: 1 },
   // It has room for a message of two lines, which then does not move the slider.
   state: { minHeight: 2 * typography.tag.lineHeight, marginVertical: -4 },
-  slider: { flex: 1, height: SLIDER_HEIGHT },
+  slider: { height: SLIDER_HEIGHT },
 });

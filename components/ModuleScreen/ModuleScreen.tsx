@@ -1,11 +1,12 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { EditorScreen } from '@/components/forms/EditorScreen';
 import { Note } from '@/components/forms/Note';
 import { LinkBadge } from '@/components/shell/LinkBadge';
 import { MenuKey } from '@/components/shell/MenuKey';
 import type { ModuleProps } from '@/components/shell/RouteParams';
+import { AfterFirstPaint } from '@/components/ui/AfterFirstPaint';
 import { Card } from '@/components/ui/Card';
 import { Key } from '@/components/ui/Key';
 import { GAP, targets } from '@/components/ui/theme';
@@ -18,7 +19,6 @@ import { useConfirm } from '@/hooks/useConfirm';
 import { useEditor } from '@/hooks/useEditor';
 import { saveEdit } from '@/redux/saveThunks';
 
-import { AfterFirstPaint } from './AfterFirstPaint';
 import { HeightEditor } from './HeightEditor';
 import { ModuleFacts } from './ModuleFacts';
 import { Neighbours } from './Neighbours';
@@ -65,10 +65,10 @@ export function ModuleScreen({ config: { bar, modules }, module }: ModuleProps) 
       title={moduleName(module)}
       subtitle={module.label ? `${bar.name} · ${module.label}` : bar.name}
       headerEnd={
-        <>
+        <AfterFirstPaint>
           <LinkBadge barId={bar.id} />
           <MenuKey />
-        </>
+        </AfterFirstPaint>
       }
       editor={editor}
       onSave={save}
@@ -88,11 +88,9 @@ export function ModuleScreen({ config: { bar, modules }, module }: ModuleProps) 
           <Key label={`Show the ${MODE_LABELS[bar.mode]} height`} onPress={() => show(bar.mode)} />
         )}
         {modules.length > 1 && (
-          <View style={styles.copy}>
-            <AfterFirstPaint>
-              <Key icon="content-copy" label="Copy to all modules" onPress={copyToAll} />
-            </AfterFirstPaint>
-          </View>
+          <AfterFirstPaint room={styles.copy}>
+            <Key icon="content-copy" label="Copy to all modules" onPress={copyToAll} />
+          </AfterFirstPaint>
         )}
       </Card>
       <AfterFirstPaint>
