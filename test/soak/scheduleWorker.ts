@@ -1,5 +1,4 @@
 import { checkSchedules } from '../invariants/check';
+import { serveJobs } from '../support/inWorkers';
 
-const [seed, schedules] = process.argv.slice(2).map(Number);
-
-void checkSchedules(seed!, schedules!).then((findings) => console.log(JSON.stringify(findings)));
+serveJobs(({ seed, count }: { seed: number; count: number }) => checkSchedules(seed, count));
