@@ -1,3 +1,5 @@
+import { LINK_MS } from '@/domain/linkTimings';
+
 import type { Clock } from './clock';
 import { Pace } from './pace';
 import { type Answer, bytesOnWire, kindOf } from './protocol';
@@ -16,7 +18,10 @@ export type Write = {
   ahead: 'nothing' | 'ping' | 'command';
   /** The write that followed while this one was unanswered. */
   follower: Write | null;
+  wasAnsweredLate: boolean;
 };
+
+const WORK_KEPT = 80;
 
 const isCommand = ({ sequence }: Write) => sequence !== null;
 
@@ -30,16 +35,19 @@ export class BarBuffer {
   workMs = 0;
 
   private writes: Write[] = [];
-  /** Some firmware answers PING ahead of its waiting commands. Null until this one has shown which. */
-  private answersInOrder: boolean | null = null;
+  /** Some firmware answers PING ahead of its waiting commands. A PONG is trusted to clear the
+   * buffer only from a command's proven loss to the next ACK, and never once it has misled. */
+  answersInOrder: boolean | null = null;
   /** PONGs have no number, so the latest may have answered this PING and not an older one. */
   private perhapsAnswered: Write | undefined;
-  private lastCommandAnswer = { at: -Infinity, kind: '' };
+  /** When the bar worked on the latest commands that it answered in time. */
+  private work: { from: number; to: number; kind: string }[] = [];
   private lastLossAt = -Infinity;
 
   constructor(
     private readonly clock: Clock,
-    private readonly onLoss: (write: Write) => void,
+    /** A frame was lost, or answered far later than usual. */
+    private readonly onHitch: (write: Write) => void,
   ) {}
 
   get queued(): Write[] {
@@ -52,6 +60,10 @@ export class BarBuffer {
 
   get pings(): Write[] {
     return this.queued.filter((write) => !isCommand(write));
+  }
+
+  get hasMissedPong(): boolean {
+    return this.pings.some(this.isOverdue) || this.perhapsAnswered?.state === 'queued';
   }
 
   get bytes(): number {
@@ -84,6 +96,7 @@ export class BarBuffer {
       state: 'queued',
       ahead: this.commands.length > 0 ? 'command' : behindPing,
       follower: null,
+      wasAnsweredLate: false,
     };
     if (last) last.follower ??= write;
     this.writes.push(write);
@@ -102,9 +115,20 @@ export class BarBuffer {
     }
     const now = this.clock.now();
     if (write.state === 'passed') this.answersInOrder = false;
+    else if (this.answersInOrder) this.answersInOrder = null;
+    write.wasAnsweredLate = this.isOverdue(write);
+    if (
+      this.pace.knows(write.kind) &&
+      this.hasCome(this.overdueAt(write) + LINK_MS.earliestOverdue)
+    )
+      this.onHitch(write);
     // With several copies on their way, nobody knows which of them took how long.
     if (copies.length === 1) this.pace.commandTook(write.kind, now - write.startedAt, write.ahead);
-    this.lastCommandAnswer = { at: now, kind: write.kind };
+    if (!this.isStale(write))
+      this.work = [
+        ...this.work.slice(-WORK_KEPT),
+        { from: write.startedAt, to: now, kind: write.kind },
+      ];
     this.lose(this.aheadOf(write));
     this.finish(write);
     return write;
@@ -114,7 +138,7 @@ export class BarBuffer {
     const [ping, ...later] = this.pings;
     if (!ping) return;
     if (ping.ahead === 'nothing') this.pace.pongTook(this.clock.now() - ping.writtenAt);
-    this.pass(this.aheadOf(ping));
+    this.pass(this.aheadOf(ping).filter(this.isOverdue));
     this.finish(ping);
     this.perhapsAnswered = later.at(-1);
   }
@@ -128,23 +152,30 @@ export class BarBuffer {
     }
     const gone = this.writes.filter((write) => write.state === 'passed' && this.isStale(write));
     if (gone.length > 0) this.answersInOrder ??= true;
-    this.remove(gone, 'lost');
+    this.lose(gone);
   }
 
   /**
-   * Call when a pause in the bar's traffic ends. The returned function tells whether the bar spent
-   * it working on our commands and forgot none of them, or null while that is not known yet.
+   * Call when a pause in the bar's traffic ends. The returned function tells whether work on our
+   * commands took up its `excessMs` and the bar forgot nothing, or null while that is not known yet.
    */
-  explainsPause(pauseMs: number): () => boolean | null {
-    const began = this.clock.now() - pauseMs;
-    const { queued, lastCommandAnswer: last } = this;
-    const answeredLately = last.at >= began - this.pace.overdueAfterMs(last.kind);
-    const worked =
-      queued.some(isCommand) ||
-      (answeredLately && (queued.length > 0 || this.pace.isSlow(last.kind)));
+  explainsPause(pauseMs: number, excessMs: number): () => boolean | null {
+    const now = this.clock.now();
+    const began = now - pauseMs;
+    const unanswered = [...this.writes];
+    const spans = [...this.work];
+    const [inWork, last] = [unanswered.find(isCommand), this.work.at(-1)];
+    if (inWork && !this.isStale(inWork)) spans.push({ ...inWork, from: inWork.startedAt, to: now });
+    // Some firmware answers first and works afterwards, which keeps our PINGs waiting.
+    else if (last && !inWork && unanswered.length > 0)
+      spans.push({ ...last, from: last.to, to: last.to + this.pace.retryAfterMs(last.kind) });
+    const workMs = spans.reduce(
+      (sum, { from, to }) => sum + Math.max(0, to - Math.max(from, began)),
+      0,
+    );
     return () => {
-      if (!worked || this.lastLossAt >= began) return false;
-      const awaited = queued.find(({ state }) => state === 'queued');
+      if (workMs < excessMs || this.lastLossAt >= began) return false;
+      const awaited = unanswered.find(({ state }) => state !== 'answered');
       if (!awaited) return true;
       return this.isOverdue(awaited) ? false : null;
     };
@@ -163,26 +194,19 @@ export class BarBuffer {
     this.remove([write], 'answered');
   }
 
+  /** A command may yet be answered, by a firmware that answers PING first. A PING is lost. */
   private pass(writes: Write[]): void {
-    this.noteLoss(writes);
     for (const write of writes.filter(isCommand)) write.state = 'passed';
-    this.remove(
-      writes.filter((write) => !isCommand(write)),
-      'lost',
-    );
+    this.lose(writes.filter((write) => !isCommand(write)));
   }
 
   private lose(writes: Write[]): void {
-    this.noteLoss(writes);
-    this.remove(writes, 'lost');
-  }
-
-  private noteLoss(writes: Write[]): void {
     if (writes.length === 0) return;
     this.lastLossAt = this.clock.now();
     if (writes.some((write) => isCommand(write) && write.ahead === 'command'))
       this.pace.overlapFailed();
-    writes.forEach((write) => this.onLoss(write));
+    this.remove(writes, 'lost');
+    writes.forEach((write) => this.onHitch(write));
   }
 
   private remove(writes: Write[], state: 'answered' | 'lost'): void {

@@ -9,7 +9,7 @@ import { Folding } from './folding';
 import { Heartbeat } from './heartbeat';
 import { Power, POWER_SLOT } from './power';
 import { Presence } from './presence';
-import { type Answer, parseFrame, PING } from './protocol';
+import { parseFrame, PING } from './protocol';
 import { QuietWatch } from './quietWatch';
 import { MODE } from './sendingOrder';
 import { SettingsSender } from './settingsSender';
@@ -57,7 +57,7 @@ export class BarConnection {
       clock,
       isPowerOff: () => this.power.isOff,
       onFree: () => this.queue.advance(),
-      onLoss: ({ frame, writtenAt }) => {
+      onHitch: ({ frame, writtenAt }) => {
         this.startUp.noteSign(writtenAt);
         if (frame === PING) this.power.stopRepeatingOn();
       },
@@ -71,7 +71,10 @@ export class BarConnection {
       onPutBack: (failure) => this.power.abandonOn(failure),
     });
     this.folding = new Folding(queue, clock, emit);
-    this.power = new Power(options.power, queue, clock, emit, () => this.folding.interrupt());
+    this.power = new Power(options.power, queue, clock, emit, {
+      onStopping: () => this.folding.interrupt(),
+      onOff: () => this.startFirstSync(),
+    });
     this.quiet = new QuietWatch({
       clock,
       wire,
@@ -80,7 +83,11 @@ export class BarConnection {
         options.onTrafficChanged();
         if (silent) this.presence.forgetHeights();
       },
-      onPauseEnded: () => this.presence.renewDeadlines(),
+      onPauseEnded: () => {
+        this.presence.renewDeadlines();
+        // Unusually long work looks the same as a restart behind a bridge that keeps its input.
+        if (wire.buffer.queued.some(wire.buffer.isOverdue)) this.startUp.noteSign();
+      },
       onRestartSuspected: () => this.assumeRestart(),
     });
     this.strayText = new StrayText({
@@ -89,18 +96,21 @@ export class BarConnection {
         this.startUp.noteSign();
         this.power.stopRepeatingOn();
       },
+      onBootBanner: () => this.assumeRestart(),
       onKeepsComingChanged: options.onTrafficChanged,
     });
     const { quiet, settings, power } = this;
     this.presence = new Presence(clock, emit, quiet);
-    this.startUp = new StartUp({ clock, buffer: wire.buffer, quiet, settings, power });
+    const ping = () => {
+      wire.requestPing();
+      queue.advance();
+    };
+    this.startUp = new StartUp({ clock, buffer: wire.buffer, quiet, settings, power, ping });
     this.heartbeat = new Heartbeat({
       clock,
       probe: () => wire.write(PING, null),
-      ping: () => {
-        wire.requestPing();
-        queue.advance();
-      },
+      ping,
+      isPongStillDue: () => wire.isPongStillDue && !quiet.isPausing,
       onAnswered: () => this.answered(),
       onLapse,
       onSilent,
@@ -180,9 +190,11 @@ export class BarConnection {
       case 'pong':
         this.wire.buffer.ponged();
         this.heartbeat.pong();
+        this.startUp.endWaitForPong();
         return this.queue.advance();
       case 'ack':
-        return this.acknowledged(frame);
+        this.queue.answer(frame);
+        return this.settings.barAcknowledged();
       case 'nak':
         return this.queue.answer(frame);
       case 'fold':
@@ -214,10 +226,8 @@ export class BarConnection {
     this.options.onAnswered();
   }
 
-  private acknowledged(answer: Answer): void {
-    this.queue.answer(answer);
-    this.settings.barAcknowledged();
-    if (this.opening === 'done' || !this.power.isOff) return;
+  private startFirstSync(): void {
+    if (this.opening === 'done') return;
     this.opening = 'done';
     this.startUp.fullSyncBegins();
     this.settings.sync();

@@ -15,10 +15,11 @@ export type BarFrame =
 const FRAME = /^(?:#\d+ +)?(ACK|NAC?K|STAT|FOLD|VOLT|PONG)(?:(?:\s*[;:,=]|\s|(?=#))([^]*))?$/i;
 /** A frame's word further on means that a line ending was lost, and perhaps digits with it. */
 const SECOND_FRAME = /(?:ACK|NAC?K|STAT|VOLT)\s*;|PONG|(?<!CMD;|CMD;UN)FOLD\s*;/i;
-const PRESENT = /^(0*1|true)$/i;
-const ABSENT = /^(0+|false)$/i;
+const PRESENT = /^(0*1(\.0+)?|true)$/i;
+const ABSENT = /^(0+(\.0+)?|false)$/i;
 
-const wholeNumber = (field = '') => Number(/^[#+]?\s*0*(\d{1,3})$/.exec(field)?.[1]);
+const wholeNumber = (field = '') =>
+  Number(/^[#+]?\s*0*(\d{1,3})(?:\.0+)?(?: +[a-z]+)?$/i.exec(field)?.[1]);
 
 /** A comma before three digits could mark thousands as well as decimals, and is not read. */
 function amount(field: string | undefined, unit: string): number {
@@ -46,8 +47,14 @@ function readStat([addressField, presence = '', height]: string[]): BarFrame | n
 
 /** Null for a line that is unknown, malformed, two frames run together or an echo of our own. */
 export function parseFrame(line: string): BarFrame | null {
-  // Some firmware sends the NUL that ends its strings.
-  const [, word, rest = ''] = FRAME.exec(line.replaceAll('\0', '').trim()) ?? [];
+  // Some firmware sends the NUL that ends its strings, or adds a checksum.
+  const [, word, rest = ''] =
+    FRAME.exec(
+      line
+        .replaceAll('\0', '')
+        .trim()
+        .replace(/\*[\da-f]{2}$/i, ''),
+    ) ?? [];
   const fields = rest.split(';').map((field) => field.trim());
   const type = word?.toUpperCase();
   if (type === 'NAK' || type === 'NACK') {

@@ -50,6 +50,8 @@ export class CommandInFlight {
 
   /** Writes that the bar has not refused, and so may have carried out. */
   private unrefused = 1;
+  /** An overlapped write of it went unanswered, and its first part may still lie in the buffer. */
+  private leftPartBehind = false;
   private retriesLeft: number = RETRIES;
   private earlyRepeatsLeft: number;
 
@@ -78,6 +80,9 @@ export class CommandInFlight {
 
   get repeatAt(): number {
     if (this.earlyRepeatsLeft > 0) return this.buffer.overdueAt(this.write);
+    // The bar has answered a later command, so waiting for this one is no use.
+    const wasCrowdedOut = this.write.state === 'lost' && this.write.ahead === 'command';
+    if (wasCrowdedOut && this.retriesLeft === RETRIES) return this.write.startedAt;
     return this.retriesLeft > 0 ? this.buffer.retryAt(this.write) : Infinity;
   }
 
@@ -85,8 +90,10 @@ export class CommandInFlight {
     if (this.step === 'aloneDue') {
       this.silentSince = write.writtenAt;
       this.retriesLeft = RETRIES;
+      this.leftPartBehind = false;
     } else {
-      const waitedForRoom = this.write.state === 'queued' ? 0 : write.writtenAt - this.repeatAt;
+      this.leftPartBehind ||= this.write.ahead === 'command' && this.buffer.isStale(this.write);
+      const waitedForRoom = this.isOwedItsTurn ? write.writtenAt - this.repeatAt : 0;
       this.silentSince += this.write.startedAt - this.write.writtenAt + Math.max(0, waitedForRoom);
       if (this.earlyRepeatsLeft > 0) this.earlyRepeatsLeft -= 1;
       else this.retriesLeft -= 1;
@@ -98,9 +105,12 @@ export class CommandInFlight {
 
   /** Like `refused` and `review`, returns the outcome if there is one now. */
   acknowledged(write = this.write): Outcome | null {
-    if (write.ahead !== 'command' || !write.follower) return { type: 'acknowledged' };
+    const wasOverlapped = write.ahead === 'command';
+    // A line that lost its end lies in the buffer until some later frame supplies a line ending.
+    const mayBeCut = this.leftPartBehind || (wasOverlapped && write.wasAnsweredLate);
+    if (!mayBeCut && !(wasOverlapped && write.follower)) return { type: 'acknowledged' };
     this.write = write;
-    this.step = 'awaitingProof';
+    this.step = mayBeCut ? 'aloneDue' : 'awaitingProof';
     return this.review(false);
   }
 
@@ -117,16 +127,24 @@ export class CommandInFlight {
     const { follower } = this.write;
     if (this.step === 'awaitingProof' && follower) {
       if (follower.state === 'answered') return { type: 'acknowledged' };
-      if (follower.state === 'queued' && !this.buffer.isStale(follower)) return null;
+      const mayBeAnswered =
+        follower.state === 'queued' ||
+        (follower.state === 'passed' && this.buffer.answersInOrder === false);
+      // A late PONG may belong to another PING.
+      const isTooLate = follower.sequence === null ? this.buffer.isOverdue : this.buffer.isStale;
+      if (mayBeAnswered && !isTooLate(follower)) return null;
       this.step = 'aloneDue';
     }
     if (this.step === 'aloneDue') return this.mayRepeat ? null : this.failure;
     const timeIsUp = judgesSilence && this.buffer.hasCome(this.giveUpAt);
     if (this.buffer.hasCome(this.repeatAt) && this.repeatAt < this.giveUpAt) this.step = 'retryDue';
-    // A bar that answers other frames will make room, and the command is owed its retries.
-    const awaitsItsTurn =
-      this.step === 'retryDue' && this.write.state !== 'queued' && this.mayRepeat;
+    const awaitsItsTurn = this.step === 'retryDue' && this.isOwedItsTurn && this.mayRepeat;
     return timeIsUp && !awaitsItsTurn ? UNANSWERED : null;
+  }
+
+  /** A bar that answers other frames will make room for the retries. Power off is judged on time. */
+  private get isOwedItsTurn(): boolean {
+    return this.write.state !== 'queued' && !this.command.urgent;
   }
 
   private get failure(): Failure {

@@ -159,12 +159,14 @@ export class CommandQueue {
 
   private mayWrite(next: Command | CommandInFlight): boolean {
     const { wire } = this.options;
-    const { queued, isOverdue, isStale } = wire.buffer;
+    const { queued, pings, isOverdue, isStale } = wire.buffer;
     const awaited = [...this.inFlight.values()].filter(
       ({ step, write }) => step === 'awaitingAnswer' && !isStale(write),
     );
     if (!(next instanceof CommandInFlight) && next.urgent) return wire.hasRoomForPowerOff;
-    const oneGoesAlone = awaited.some(({ refusal }) => refusal !== null);
+    const oneGoesAlone = awaited.some(
+      ({ refusal, command, write }) => refusal !== null || (command.urgent && !isOverdue(write)),
+    );
     if (!(next instanceof CommandInFlight))
       return !oneGoesAlone && wire.hasRoomFor(this.frameFor(next));
 
@@ -174,6 +176,7 @@ export class CommandQueue {
       const mayBeBusy = next.refusal !== null && awaited.length > 0 && !command.urgent;
       return !mayBeBusy && queued.every(isOverdue) && wire.hasRoomFor(this.frameFor(command));
     }
+    if (write.ahead === 'ping' && !pings.every(isOverdue)) return false;
     return command.urgent ? wire.fits(write.frame) : !oneGoesAlone && wire.hasRoomFor(write.frame);
   }
 
@@ -196,6 +199,7 @@ export class CommandQueue {
 
   /** An answered number is not used again: a bar that filters repeats would skip the command. */
   private repeat(flight: CommandInFlight): void {
+    this.options.wire.buffer.pace.losesWhatFollowsPing ||= flight.write.ahead === 'ping';
     const sequence = flight.step === 'retryDue' ? flight.write.sequence : null;
     this.write(flight.command, sequence, (write) => flight.rewritten(write));
   }

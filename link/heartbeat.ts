@@ -8,6 +8,8 @@ type Options = {
   probe(): Promise<void>;
   /** Has a PING written at the next fitting moment. */
   ping(): void;
+  /** A slow bar has not had the time to answer the latest PING. */
+  isPongStillDue(): boolean;
   /** The bar has answered a probe. */
   onAnswered(): void;
   /** So long has passed since the last PONG that the bar may have stopped itself. */
@@ -68,12 +70,19 @@ export class Heartbeat {
     });
   }
 
+  private judgeAfter(ms: number): void {
+    this.verdict.start(ms, () => {
+      const hasTime = this.sinceLastPong() + 2 * LINK_MS.earliestOverdue < LINK_MS.silenceLimit;
+      if (hasTime && this.options.isPongStillDue()) this.judgeAfter(LINK_MS.earliestOverdue);
+      else this.options.onSilent();
+    });
+  }
+
   private beat(): void {
     if (this.hasLapsed) return this.options.onLapse();
     this.nextPing.start(LINK_MS.pingEvery, () => this.beat());
     this.unanswered += 1;
-    if (this.unanswered === MISSED_PONGS)
-      this.verdict.start(LINK_MS.lastPongWithin, this.options.onSilent);
+    if (this.unanswered === MISSED_PONGS) this.judgeAfter(LINK_MS.lastPongWithin);
     this.options.ping();
   }
 }

@@ -12,6 +12,7 @@ const latest = (samples: number[], sample: number) => [...samples.slice(1 - SAMP
 export class Pace {
   /** The bar refuses whatever arrives while it works. */
   refusesWhileBusy = false;
+  losesWhatFollowsPing = false;
 
   private quickestPongMs = Infinity;
   /** Round trips of commands that had nothing ahead of them. */
@@ -27,6 +28,10 @@ export class Pace {
 
   get pongMs(): number {
     return Number.isFinite(this.quickestPongMs) ? this.quickestPongMs : 0;
+  }
+
+  knows(kind: string): boolean {
+    return this.latestByKind.has(kind);
   }
 
   pongTook(ms: number): void {

@@ -24,8 +24,11 @@ export class Power {
     private readonly queue: CommandQueue,
     clock: Clock,
     private readonly emit: Emit,
-    /** Runs when Power off is about to be written, and again when the bar confirms it. */
-    private readonly onStopping: () => void,
+    private readonly hooks: {
+      /** Runs when Power off is about to be written, and again when the bar confirms it. */
+      onStopping(): void;
+      onOff(): void;
+    },
   ) {
     this.repeat = new Timer(clock);
     this.rest = new Timer(clock);
@@ -145,7 +148,7 @@ export class Power {
   }
 
   private writeOff(): void {
-    this.onStopping();
+    this.hooks.onStopping();
     const command: Command = {
       slot: POWER_SLOT,
       text: POWER_OFF,
@@ -172,7 +175,7 @@ export class Power {
       this.refusals = 0;
       this.repeat.stop();
       if (resting) this.rest.start(LINK_MS.restAfterPowerOff, () => this.set({ resting: false }));
-      this.onStopping();
+      this.hooks.onStopping();
       this.set({
         confirmed: 'off',
         requested: null,
@@ -182,6 +185,7 @@ export class Power {
         stoppedByApp,
         resting,
       });
+      this.hooks.onOff();
     } else if (outcome.type === 'refused') {
       // A busy bar soon takes it. One that keeps refusing is asked less and less often.
       const waitMs = LINK_MS.repeatRefusedPowerOffAfter * 2 ** this.refusals++;

@@ -5,6 +5,8 @@ import { type Emit, type PresenceReport, UNKNOWN_PRESENCE } from './events';
 import type { ModuleReport } from './protocol';
 import type { QuietWatch } from './quietWatch';
 
+const LOOK_AGAIN_MS = 40;
+
 type Watch = { report: PresenceReport; heardAt: number; seenAt: number | null; deadline: Timer };
 
 /** Gives each address a deadline of its own, and reports only what changed. */
@@ -28,7 +30,7 @@ export class Presence {
     const watch = this.watches.get(address) ?? (present ? this.startWatching(address) : undefined);
     if (!watch) return;
     if (!present) return this.markMissing(address, watch);
-    watch.heardAt = this.quiet.now();
+    watch.heardAt = this.quiet.reportingTime();
     watch.seenAt = this.clock.wallTime();
     // A running timer finds the later deadline when it fires, so a STAT costs no timer.
     if (!watch.deadline.running) this.checkDeadline(address, watch);
@@ -46,7 +48,7 @@ export class Presence {
   renewDeadlines(): void {
     for (const [address, watch] of this.watches) {
       if (watch.report.presence === 'missing') continue;
-      watch.heardAt = this.quiet.now();
+      watch.heardAt = this.quiet.reportingTime();
       this.checkDeadline(address, watch);
     }
   }
@@ -59,7 +61,7 @@ export class Presence {
   private startWatching(address: number): Watch {
     const watch = {
       report: UNKNOWN_PRESENCE,
-      heardAt: this.quiet.now(),
+      heardAt: this.quiet.reportingTime(),
       seenAt: null,
       deadline: new Timer(this.clock),
     };
@@ -75,10 +77,12 @@ export class Presence {
   }
 
   private checkDeadline(address: number, watch: Watch): void {
-    const left = Math.round(watch.heardAt + LINK_MS.moduleMissingAfter - this.quiet.now());
-    if (left > 0) return watch.deadline.start(left, () => this.checkDeadline(address, watch));
+    const left = Math.round(
+      watch.heardAt + LINK_MS.moduleMissingAfter - this.quiet.reportingTime(),
+    );
     // While the whole bar is quiet, that says nothing of one module.
-    if (this.quiet.isPausing) return;
+    const waitMs = left <= 0 && this.quiet.isInQuestion ? LOOK_AGAIN_MS : left;
+    if (waitMs > 0) return watch.deadline.start(waitMs, () => this.checkDeadline(address, watch));
     this.markMissing(address, watch);
     this.reportLastSeen([[address, watch]]);
   }

@@ -1,5 +1,6 @@
 import { LINK_MS } from '@/domain/linkTimings';
 
+import type { Write } from './barBuffer';
 import { type Clock, Timer } from './clock';
 import { ReportRhythm } from './reportRhythm';
 import type { Wire } from './wire';
@@ -26,7 +27,11 @@ type Options = {
 export class QuietWatch {
   silent = false;
 
+  /** Runs like the clock, less the time in which the app itself was frozen. */
   private watchedMs = 0;
+  /** Some firmware sends no STAT while overlapped commands keep its buffer full. */
+  private crowdedOutMs = 0;
+  private reports = 0;
   private lookedAt = 0;
   private lastLineAt = 0;
   private rhythm = new ReportRhythm();
@@ -40,9 +45,7 @@ export class QuietWatch {
   /** Nothing has come for clearly longer than this bar's own pace. */
   get isPausing(): boolean {
     this.catchUp();
-    return (
-      this.quietMs > this.usualGapMs + LINK_MS.pauseMargin + this.options.wire.buffer.pace.pongMs
-    );
+    return this.quietMs > this.longestGapMs;
   }
 
   /** A pause is going on, or has not been judged yet. */
@@ -50,10 +53,18 @@ export class QuietWatch {
     return this.isPausing || this.pause !== null;
   }
 
-  /** Runs like the clock, less the time in which the app itself was frozen. */
-  now(): number {
+  /** The bar is late and has not answered a PING, so it may be the whole bar that has stopped. */
+  get isInQuestion(): boolean {
+    return (
+      this.isPausing ||
+      (this.quietMs > this.usualGapMs && this.options.wire.buffer.pings.length > 0)
+    );
+  }
+
+  /** Runs like the clock, less the time in which the app was frozen or kept the bar from reporting. */
+  reportingTime(): number {
     this.catchUp();
-    return this.watchedMs;
+    return this.watchedMs - this.crowdedOutMs;
   }
 
   start(): void {
@@ -71,15 +82,39 @@ export class QuietWatch {
   /** Call for every line, before it is acted on. `address` is that of a STAT. */
   heard(address: number | null): void {
     if (!this.nextLook.running) return;
-    const pauseMs = this.isPausing ? this.quietMs : 0;
+    const { buffer } = this.options.wire;
+    const pauseMs = this.isPausing || this.isDeaf ? this.quietMs : 0;
+    const excessMs = pauseMs - this.longestGapMs;
+    const reportsOwed = this.reports + this.rhythm.reportsIn(this.quietMs);
+    if (address !== null) this.reports += 1;
     if (pauseMs > 0) this.rhythm.interrupted();
-    const missedRoundMs = address === null ? 0 : this.rhythm.reported(address, this.watchedMs);
+    const missedRound = address === null ? null : this.rhythm.reported(address, this.watchedMs);
     this.lastLineAt = this.watchedMs;
-    if (pauseMs + missedRoundMs === 0) return;
-
-    const isExplained = this.options.wire.buffer.explainsPause(pauseMs + missedRoundMs);
-    this.pause ??= { endedAt: this.watchedMs, isExplained };
+    const gap = pauseMs > 0 ? { ms: pauseMs, excessMs } : missedRound;
+    if (!gap) return;
+    const isExplainedByWork = buffer.explainsPause(gap.ms, gap.excessMs);
+    // Reports that come in a heap were only held up, by the radio or by a stall of the app.
+    const wasHeldUp = () => this.reports >= reportsOwed && buffer.pings.length === 0;
+    this.pause ??= {
+      endedAt: this.watchedMs,
+      isExplained: () => wasHeldUp() || isExplainedByWork(),
+    };
     this.options.onPauseEnded();
+  }
+
+  /** So many frames in a row are unanswered that even a gap of the usual length counts. */
+  private get isDeaf(): boolean {
+    const { pings, queued } = this.options.wire.buffer;
+    const tooMany = pings.length >= 3 || (pings.length === 2 && queued.length >= 4);
+    return tooMany && this.quietMs >= LINK_MS.pauseMargin && this.quietMs >= this.ageOf(pings);
+  }
+
+  private ageOf([oldest]: Write[]): number {
+    return this.options.clock.now() - (oldest?.writtenAt ?? 0);
+  }
+
+  private get longestGapMs(): number {
+    return this.usualGapMs + LINK_MS.pauseMargin + this.options.wire.buffer.pace.pongMs;
   }
 
   private get quietMs(): number {
@@ -100,6 +135,8 @@ export class QuietWatch {
     const mayBeWorking = inWork !== undefined && inWork === oldest && !isStale(inWork);
     const silent = this.isPausing && this.quietMs >= LINK_MS.silentAfter && !mayBeWorking;
     if (this.quietMs >= this.usualGapMs + LOOK_EVERY_MS) this.options.wire.pingQuietBar();
+    if (inWork?.ahead === 'command' && this.rhythm.isOverdue(this.watchedMs))
+      this.crowdedOutMs += LOOK_EVERY_MS;
     this.judgePause();
     if (silent || !this.pause) this.setSilent(silent);
   }

@@ -25,14 +25,26 @@ class RecentLongest {
 /** Learns how a bar spaces its STATs: evenly, or all at once in each round. */
 export class ReportRhythm {
   private readonly gap = new RecentLongest();
-  private hasSeenRound = false;
+  /** The latest time between two reports of one module. */
+  private roundMs = 0;
   private readonly reportedAt = new Map<number, number>();
   private lastReportAt: number | null = null;
 
   /** The longest wait for a line that is normal for this bar. Without STATs, that is for a PONG. */
   usualGapMs(now: number): number {
-    if (!this.hasSeenRound || this.lastReportAt === null) return LINK_MS.pingEvery;
+    if (this.roundMs === 0 || this.lastReportAt === null) return LINK_MS.pingEvery;
     return Math.min(LINK_MS.pingEvery, Math.max(this.gap.ms, now - this.lastReportAt));
+  }
+
+  isOverdue(now: number): boolean {
+    return now - (this.lastReportAt ?? -Infinity) > this.gap.ms;
+  }
+
+  /** The fewest reports that a working bar would have sent in a gap. A single round proves nothing. */
+  reportsIn(gapMs: number): number {
+    if (this.roundMs === 0) return Infinity;
+    const atOnce = Math.max(1, (this.reportedAt.size * this.gap.ms) / this.roundMs);
+    return Math.round(atOnce * Math.max(2, Math.floor(gapMs / this.gap.ms) - 1));
   }
 
   /** A pause says nothing of the usual pace. */
@@ -41,21 +53,21 @@ export class ReportRhythm {
     this.lastReportAt = null;
   }
 
-  /** Returns the length of the gap that this STAT ends if every module missed its turn in it, else 0. */
-  reported(address: number, now: number): number {
+  /** Returns the gap that this STAT ends, if every module missed its turn in it. */
+  reported(address: number, now: number): { ms: number; excessMs: number } | null {
     const lastAt = this.lastReportAt ?? now;
     const gapMs = now - lastAt;
-    const roundMs = Math.max(USUAL_ROUND_MS, this.gap.ms) + LINK_MS.pauseMargin;
+    const longestMs = Math.max(USUAL_ROUND_MS, this.gap.ms) + LINK_MS.pauseMargin;
     const missedRound =
-      this.hasSeenRound &&
-      gapMs > roundMs &&
-      [...this.reportedAt.values()].filter((at) => lastAt - at < roundMs).length >=
+      this.roundMs > 0 &&
+      gapMs > longestMs &&
+      [...this.reportedAt.values()].filter((at) => lastAt - at < longestMs).length >=
         MODULES_THAT_PROVE_A_PAUSE;
 
     this.gap.add(gapMs, now);
-    this.hasSeenRound ||= this.reportedAt.has(address);
+    this.roundMs = now - (this.reportedAt.get(address) ?? now) || this.roundMs;
     this.reportedAt.set(address, now);
     this.lastReportAt = now;
-    return missedRound ? gapMs : 0;
+    return missedRound ? { ms: gapMs, excessMs: gapMs - longestMs } : null;
   }
 }

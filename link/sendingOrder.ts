@@ -38,7 +38,7 @@ export class SendingOrder {
     const edited = this.edits.flatMap((edit) => {
       edit.forEach((key) => open.delete(key));
       const settings = this.wanted(edit);
-      // Rows go off before others go on, so that a failure halfway never adds a row to those being cut.
+      // Rows go off before others go on, since a male row that is cut cannot be put right.
       const rowsGoOff = settings.some((setting) => switchesRow(setting, 0));
       return settings.filter((setting) => !(rowsGoOff && switchesRow(setting, 1)));
     });

@@ -81,8 +81,12 @@ export class SettingBook {
   report(): Omit<SettingsReport, 'syncing'> {
     const records = [...this.records.values()];
     const inState = (wanted: SettingState) => records.filter(({ state }) => state === wanted);
+    const mode = this.get('mode');
+    // The bar may drop its heights as soon as another mode reaches it.
+    const modeIsChanging = mode?.state === 'sent' && mode.sent !== mode.held;
     const confirmed = records.flatMap((record) => {
-      const value = confirmedValue(record);
+      const value =
+        modeIsChanging && record.wanted.name === 'initialHeight' ? null : confirmedValue(record);
       return value === null ? [] : [[record.wanted.key, value] as const];
     });
     return {

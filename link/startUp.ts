@@ -1,7 +1,7 @@
 import { LINK_MS } from '@/domain/linkTimings';
 
 import type { BarBuffer } from './barBuffer';
-import { type Clock, stopwatch } from './clock';
+import { type Clock, stopwatch, Timer } from './clock';
 import type { Power } from './power';
 import type { QuietWatch } from './quietWatch';
 import type { SettingsSender } from './settingsSender';
@@ -10,7 +10,7 @@ import type { SettingsSender } from './settingsSender';
 export type StartResult = 'on' | 'notOn' | 'incomplete';
 
 /** A poor radio gives a sign in every round, and must not keep the bar off for good. */
-const MOST_ROUNDS = 3;
+const MOST_ROUNDS = 2;
 
 type Options = {
   clock: Clock;
@@ -18,13 +18,15 @@ type Options = {
   quiet: QuietWatch;
   settings: SettingsSender;
   power: Power;
+  ping(): void;
 };
 
 type Attempt = {
   /** The keys that the operator has agreed to do without. */
   excused: string[];
-  /** Edits made before the tap are still being stored. */
-  awaitsEdits: boolean;
+  /** Edits made before the tap are stored first. Without a resend, a PONG shows that the bar is up. */
+  awaits: 'edits' | 'settings' | 'pong';
+  hasPinged: boolean;
   rounds: number;
   total: number;
   resolve(result: StartResult): void;
@@ -39,8 +41,11 @@ export class StartUp {
   private workBeforeSync: number | null = null;
   private quickestSyncMs = Infinity;
   private sinceSync = () => Infinity;
+  private readonly pongDeadline: Timer;
 
-  constructor(private readonly options: Options) {}
+  constructor(private readonly options: Options) {
+    this.pongDeadline = new Timer(options.clock);
+  }
 
   /** A lost frame, a missed PONG or stray text. */
   noteSign(at = this.options.clock.now()): void {
@@ -59,14 +64,22 @@ export class StartUp {
     if (!power.canSwitchOn) return Promise.resolve('notOn');
     if (excused.length > 0 && !anyway) return Promise.resolve('incomplete');
     return new Promise((resolve) => {
-      const attempt = { excused, awaitsEdits: true, rounds: 0, total: 0, resolve };
+      const attempt: Attempt = {
+        excused,
+        awaits: 'edits',
+        hasPinged: false,
+        rounds: 0,
+        total: 0,
+        resolve,
+      };
       this.attempt = attempt;
       power.requestOn((isOn) => {
-        if (this.attempt === attempt) this.attempt = null;
+        this.attempt = null;
+        this.pongDeadline.stop();
         resolve(isOn ? 'on' : 'notOn');
       });
       void editsStored.then(() => {
-        attempt.awaitsEdits = false;
+        attempt.awaits = 'settings';
         if (this.attempt === attempt) settings.resend(settings.book.keysIn('inDoubt'));
       });
     });
@@ -81,10 +94,27 @@ export class StartUp {
       this.sinceSync = stopwatch(clock);
     }
     const { attempt } = this;
-    if (!attempt || attempt.awaitsEdits) return;
+    if (attempt?.awaits !== 'settings') return;
     if (open === 0) return this.decide(attempt);
     attempt.total = Math.max(attempt.total, open);
     power.showResending({ done: attempt.total - open, total: attempt.total });
+  }
+
+  endWaitForPong(): void {
+    const { attempt } = this;
+    if (attempt?.awaits !== 'pong') return;
+    this.pongDeadline.stop();
+    Object.assign(attempt, { awaits: 'settings', hasPinged: true });
+    this.follow(this.options.settings.book.keysIn('due', 'sent').length);
+  }
+
+  private awaitPong(attempt: Attempt): void {
+    attempt.awaits = 'pong';
+    this.pongDeadline.start(2 * (this.options.buffer.pace.pongMs + LINK_MS.earliestOverdue), () => {
+      this.noteSign();
+      this.endWaitForPong();
+    });
+    this.options.ping();
   }
 
   private decide(attempt: Attempt): void {
@@ -99,6 +129,7 @@ export class StartUp {
       this.fullSyncBegins();
       return settings.resend(keys);
     }
+    if (attempt.rounds === 0 && !attempt.hasPinged) return this.awaitPong(attempt);
     this.attempt = null;
     power.writeOn(() => !this.mayBeRestarting);
   }
@@ -114,6 +145,6 @@ export class StartUp {
 
   private get mayBeRestarting(): boolean {
     const { quiet, buffer } = this.options;
-    return quiet.isUnsettled || buffer.pings.some(buffer.isOverdue);
+    return quiet.isUnsettled || buffer.hasMissedPong;
   }
 }

@@ -1,12 +1,19 @@
 import { type Clock, Timer } from './clock';
 import { isEcho } from './protocol';
 
-const REMEMBERED_MS = 5000;
 const LINES_KEPT = 64;
-/** This many lines in that time are a habit of the firmware, and not a one-off such as a boot banner. */
-const HABIT = 3;
+/** A word that comes this often is a habit of the firmware, and not a one-off. */
+const HABIT = { lines: 3, withinMs: 60_000 };
+const STREAM = { lines: 3, withinMs: 5000 };
+/** What microcontrollers print as they start. */
+const BOOT_BANNER = /boot|brownout|\brst\b/i;
 
-type Options = { clock: Clock; onUnusual(): void; onKeepsComingChanged(): void };
+type Options = {
+  clock: Clock;
+  onUnusual(): void;
+  onBootBanner(): void;
+  onKeepsComingChanged(): void;
+};
 
 /** Counts the lines that the app cannot read. */
 export class StrayText {
@@ -25,13 +32,15 @@ export class StrayText {
     const now = this.options.clock.now();
     const word = /[a-z]+/i.exec(line)?.[0] ?? '';
     this.count += 1;
-    this.recent = [
-      ...this.recent.filter(({ at }) => now - at < REMEMBERED_MS),
-      { word, at: now },
-    ].slice(-LINES_KEPT);
-    if (this.recent.filter((each) => each.word === word).length < HABIT) this.options.onUnusual();
-    if (this.recent.length < HABIT) return;
-    this.calm.start(REMEMBERED_MS, () => this.setKeepsComing(false));
+    this.recent = [...this.recent.slice(1 - LINES_KEPT), { word, at: now }];
+
+    const alike = this.recent.filter(
+      (each) => each.word === word && now - each.at < HABIT.withinMs,
+    );
+    if (alike.length < HABIT.lines)
+      this.options[BOOT_BANNER.test(line) ? 'onBootBanner' : 'onUnusual']();
+    if (this.recent.filter(({ at }) => now - at < STREAM.withinMs).length < STREAM.lines) return;
+    this.calm.start(STREAM.withinMs, () => this.setKeepsComing(false));
     this.setKeepsComing(true);
   }
 

@@ -14,7 +14,7 @@ import {
 const PING_BYTES = bytesOnWire(PING);
 const LONGEST_POWER_OFF = numbered(MAX_SEQUENCE, POWER_OFF);
 const POWER_OFF_BYTES = bytesOnWire(LONGEST_POWER_OFF);
-const MOST_PINGS_BEHIND_A_COMMAND = 2;
+const MOST_PINGS_BEHIND_A_COMMAND = 3;
 const MOST_PINGS_TO_A_QUIET_BAR = 4;
 
 type Options = {
@@ -23,8 +23,8 @@ type Options = {
   isPowerOff(): boolean;
   /** The radio has taken a write, and can take the next. */
   onFree(): void;
-  /** A frame went unanswered while the bar answered a later one. */
-  onLoss(write: Write): void;
+  /** A frame was lost, or answered far later than usual. */
+  onHitch(write: Write): void;
 };
 
 /** Writes frames, and says when the bar has room for one more. */
@@ -34,7 +34,7 @@ export class Wire {
   private pingDue = false;
 
   constructor(private readonly options: Options) {
-    this.buffer = new BarBuffer(options.clock, options.onLoss);
+    this.buffer = new BarBuffer(options.clock, options.onHitch);
   }
 
   /** The radio gets one write at a time, so that Power off never finds a queue inside it. */
@@ -75,7 +75,11 @@ export class Wire {
     const inWork = commands.filter((write) => !isStale(write)).map(({ kind }) => kind);
     const inTurn =
       inWork.length === 0 || [kindOf(frame), ...inWork].every((kind) => pace.allowsOverlap(kind));
-    return inTurn && (!pace.refusesWhileBusy || pings.every(isOverdue)) && this.fits(frame);
+    return (
+      inTurn &&
+      (!(pace.refusesWhileBusy || pace.losesWhatFollowsPing) || pings.every(isOverdue)) &&
+      this.fits(frame)
+    );
   }
 
   /** A slow bar would start on it no sooner, and its buffer may hold only one command. */
@@ -85,6 +89,12 @@ export class Wire {
     const inTurn = commands.every((write) => isOverdue(write) || !pace.isSlow(write.kind));
     const isRoomKept = !isOnItsWay && !this.options.isPowerOff();
     return inTurn && (isRoomKept || this.fits(LONGEST_POWER_OFF));
+  }
+
+  get isPongStillDue(): boolean {
+    const { pings, commands, pace, isOverdue, hasCome } = this.buffer;
+    const isWorking = !commands.every(isOverdue) && commands.some(({ kind }) => pace.isSlow(kind));
+    return isWorking || pings.some(({ startedAt }) => !hasCome(startedAt + 1.5 * pace.pongMs));
   }
 
   requestPing(): void {

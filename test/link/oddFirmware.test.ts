@@ -43,6 +43,18 @@ test.each([26, 32, 40, 48])(
   },
 );
 
+test.each([3, 4, 5].flatMap((count) => [32, 48, 50].map((bytes) => [count, bytes])))(
+  'the last of %i overlapped heights, cut off by a buffer of %i bytes, is sent again',
+  async (count, bufferBytes) => {
+    const rig = await connectedRig(barWith(upTo(count)));
+    rig.bar.setTraits({ commandMs: 30, bufferBytes, lenientParser: true });
+    await rig.act(chooseMode('knife'), 10_000);
+    expect(upTo(count).map((address) => rig.bar.held[`H0;${address}`])).toEqual(
+      Array(count).fill('250'),
+    );
+  },
+);
+
 test('a bar that refuses while busy is asked once more alone, and then gets one command at a time', async () => {
   const rig = await rigWith({ commandMs: 30, busyReason: 'busy' }, 4000);
   const refusals = () => rig.link.traffic.filter(({ frame }) => /^NAK;[1-9]/.test(frame)).length;

@@ -66,8 +66,9 @@ describe('Power on', () => {
   test('is not repeated to a bar that rebooted under it', async () => {
     const rig = await createRig();
     await rig.connect();
+    await rig.act(switchOn(), 35);
     rig.bar.reboot(700);
-    await rig.act(switchOn(), 10_000);
+    await rig.clock.advance(10_000);
     expect([rig.bar.powered, rig.sent().filter((command) => command === ON)]).toEqual([
       false,
       [ON],
@@ -77,13 +78,20 @@ describe('Power on', () => {
   test.each([
     ['no sign', () => {}, 1],
     ['a pause', (rig) => rig.bar.reboot(1000), 32],
-    ['stray text', (rig) => rig.hear('boot v2.1'), 32],
+    ['stray text', (rig) => rig.hear('DT-8 v2.1'), 32],
   ])('on a slow bar, resends only after a sign (%s)', async (_sign, give, commands) => {
     const rig = await settledRig({ commandMs: 300 });
     give(rig);
     await rig.clock.advance(2000);
     await rig.act(switchOn(), 15_000);
     expect([rig.sent().length, rig.heldAtStart]).toEqual([commands, [rig.tuned]]);
+  });
+
+  test('that is tapped during the reboot of a slow bar waits for its settings', async () => {
+    const rig = await settledRig({ commandMs: 300, statsInBurst: true });
+    rig.bar.reboot(400);
+    await rig.act(switchOn(), 30_000);
+    expect(rig.heldAtStart).toEqual([rig.tuned]);
   });
 
   test('stops at what the bar newly refuses, until the operator says anyway', async () => {
@@ -140,6 +148,14 @@ describe('a running bar', () => {
       expect([rig.bar.held, rig.status().tone]).toEqual([rig.tuned, 'calm']);
     },
   );
+
+  test('that prints a boot banner is no longer called running', async () => {
+    const rig = await settledRig({ bootText: 'boot v2.1' });
+    await rig.act(switchOn(), 3000);
+    rig.bar.reboot(20);
+    await rig.clock.advance(100);
+    expect(rig.live().power.wentQuiet).toBe(true);
+  });
 
   test('that stops reporting while it works on a slow command is still called running', async () => {
     const rig = await settledRig({ reportsWaitFor: 'emptyBuffer' });
