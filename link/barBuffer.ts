@@ -67,7 +67,10 @@ export class BarBuffer {
   }
 
   get bytes(): number {
-    const held = this.answersInOrder ? this.queued : this.writes;
+    const ignoresSome = this.answersInOrder !== false && this.lastLossAt > -Infinity;
+    const isGone = ({ state, kind }: Write) =>
+      state === 'passed' && (this.answersInOrder || (ignoresSome && !this.pace.knows(kind)));
+    const held = this.writes.filter((write) => !isGone(write));
     return held.reduce((sum, { frame }) => sum + bytesOnWire(frame), 0);
   }
 

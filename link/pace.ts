@@ -1,5 +1,7 @@
 import { LINK_MS } from '@/domain/linkTimings';
 
+import { PING } from './protocol';
+
 const SAMPLES_KEPT = 4;
 /** Commands go one at a time for this many answers after a loss, and as many times more after each relapse. */
 const CAUTION = 8;
@@ -83,7 +85,9 @@ export class Pace {
   /** A bar that needs nearly the whole wait is given longer, since a repeat would only add to its work. */
   retryAfterMs(kind: string): number {
     const paced = this.recent.length > 0 ? 1.25 * this.expectedMs(kind) : 0;
-    return Math.min(2 * LINK_MS.retryAfter, Math.max(LINK_MS.retryAfter, paced));
+    // A lost PING must be given up before the next PONG comes, or it would be awaited for ever.
+    const longest = kind === PING ? 0.9 * LINK_MS.pingEvery : 2 * LINK_MS.retryAfter;
+    return Math.min(longest, Math.max(LINK_MS.retryAfter, paced));
   }
 
   private expectedMs(kind: string): number {

@@ -33,6 +33,7 @@ export class QuietWatch {
   private crowdedOutMs = 0;
   private reports = 0;
   private lookedAt = 0;
+  private wasOnScreen = true;
   private lastLineAt = 0;
   private rhythm = new ReportRhythm();
   private pause: { endedAt: number; isExplained(): boolean | null } | null = null;
@@ -83,6 +84,8 @@ export class QuietWatch {
   heard(address: number | null): void {
     if (!this.nextLook.running) return;
     const { buffer } = this.options.wire;
+    // Frames that come at the bar's pace keep the time, also when the timers do not.
+    this.catchUp(this.longestGapMs - this.quietMs - 1);
     const pauseMs = this.isPausing || this.isDeaf ? this.quietMs : 0;
     const excessMs = pauseMs - this.longestGapMs;
     const reportsOwed = this.reports + this.rhythm.reportsIn(this.quietMs);
@@ -152,11 +155,13 @@ export class QuietWatch {
    * On screen, a late timer means that the app was frozen and could not have heard the bar. Off
    * screen, timers are frozen all the time, while frames still arrive.
    */
-  private catchUp(): void {
+  private catchUp(believedMs = 0): void {
     const now = this.options.clock.now();
     const passed = now - this.lookedAt;
     this.lookedAt = now;
-    this.watchedMs += this.options.isOnScreen() ? Math.min(passed, 1.5 * LOOK_EVERY_MS) : passed;
+    const mostMs = this.wasOnScreen ? Math.max(believedMs, 1.5 * LOOK_EVERY_MS) : Infinity;
+    this.watchedMs += Math.min(passed, mostMs);
+    this.wasOnScreen = this.options.isOnScreen();
   }
 
   private setSilent(silent: boolean): void {

@@ -90,7 +90,12 @@ function changeOn(record: SettingRecord, event: SettingEvent): Partial<SettingRe
       };
     }
     case 'givenUp':
-      return { state: 'failed', fallback: null, failure: event.failure };
+      return {
+        state: 'failed',
+        held: held === wanted.value ? null : held,
+        fallback: null,
+        failure: event.failure,
+      };
     case 'resent':
       return state === 'sent' ? {} : { state: 'due' };
     case 'forgotten':

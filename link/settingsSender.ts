@@ -76,7 +76,7 @@ export class SettingsSender {
   /** The bar may have restarted, so nothing that it confirmed counts any more. */
   forgetAll(): void {
     this.forks.abandonPair();
-    this.forget(this.book.keysWhere(({ state }) => state !== 'failed'));
+    this.forget(this.book.keysWhere(() => true));
     this.resend([]);
   }
 
