@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { EditorScreen } from '@/components/forms/EditorScreen';
@@ -18,7 +19,8 @@ import { saveEdit } from '@/redux/saveThunks';
 
 export function ResponsivenessScreen({ config: { bar, profiles } }: BarProps) {
   const dispatch = useAppDispatch();
-  const editor = useEditor(bar.id, profileFields(profiles, bar.responsiveness));
+  const fields = useMemo(() => profileFields(profiles, bar.responsiveness), [profiles, bar]);
+  const editor = useEditor(bar.id, fields);
   const save = () =>
     editor.submit((values) => dispatch(saveEdit(bar.id, changeProfiles(profilesFrom(values)))));
   const reset = () => editor.fill(storedTexts(profileFields(DEFAULT_PROFILES, bar.responsiveness)));

@@ -1,3 +1,5 @@
+import { useMemo } from 'react';
+
 import { EditorScreen } from '@/components/forms/EditorScreen';
 import { NumberField } from '@/components/forms/NumberField';
 import type { BarProps } from '@/components/shell/RouteParams';
@@ -14,7 +16,8 @@ import { saveEdit } from '@/redux/saveThunks';
 
 export function TimesScreen({ config: { bar, timings } }: BarProps) {
   const dispatch = useAppDispatch();
-  const editor = useEditor(bar.id, timingFields(timings));
+  const fields = useMemo(() => timingFields(timings), [timings]);
+  const editor = useEditor(bar.id, fields);
   const save = () => editor.submit((values) => dispatch(saveEdit(bar.id, changeTimings(values))));
   return (
     <EditorScreen title="Operating times" subtitle={bar.name} editor={editor} onSave={save}>

@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import { Field } from '@/components/ui/Field';
 import { NumberInput } from '@/components/ui/NumberInput';
 import { Stepper } from '@/components/ui/Stepper';
@@ -10,7 +12,7 @@ import { useInput } from './useInput';
 
 type Props = EditorInput<NumberFormField> & { hint?: string; stepper?: boolean };
 
-export function NumberField({ hint, stepper, ...props }: Props) {
+export const NumberField = memo(function NumberField({ hint, stepper, ...props }: Props) {
   const { label, limit, stored } = props.field;
   const { around, input } = useInput(props);
   const numberInput = (
@@ -45,4 +47,4 @@ export function NumberField({ hint, stepper, ...props }: Props) {
       )}
     </Field>
   );
-}
+});

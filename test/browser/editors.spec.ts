@@ -1,5 +1,6 @@
 import { NO_FAULTS } from '@/dev/bar/faults';
 
+import { northBar } from '../support/operator';
 import { expect, test } from './fixtures';
 
 const storedTimes = async (app) =>
@@ -158,4 +159,19 @@ test('Advanced settings works on the bar just added, which needs a name of its o
   await expect(app.field('Name')).toHaveValue('West (2)');
   await app.tap('Back', 'Back');
   await expect(app.button('Bars')).toContainText('3 saved · editing West (2)');
+});
+
+test('a new module that the bar refuses stays one module, however often it is saved', async ({
+  app,
+}) => {
+  await app.connect(northBar(2));
+  await app.enterAdvanced();
+  await app.fault({ nakReason: 'jammed', onlyCommands: 'H0' });
+  await app.tap('Modules', 'Add module', 'Save');
+  await expect(app.part('save-summary')).toContainText('Not on the bar yet: Tire height');
+  await app.fault(NO_FAULTS);
+  await app.field('Tire height').fill('350');
+  await app.tap('Save');
+  await expect(app.button('Module 3')).toContainText('Tire 350');
+  await expect(app.button('Module 4')).toHaveCount(0);
 });
