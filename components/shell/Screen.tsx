@@ -1,12 +1,13 @@
-import { type ReactNode, use } from 'react';
+import { memo, type ReactNode, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { AfterFirstPaint } from '@/components/ui/AfterFirstPaint';
 import { Card } from '@/components/ui/Card';
 import { Dock, DockLayout, useDockAtSide } from '@/components/ui/Dock';
 import { CrampedContext, Frame } from '@/components/ui/Frame';
 import { Header } from '@/components/ui/Header';
-import { GAP, readableColumn } from '@/components/ui/theme';
+import { BORDER_WIDTH, GAP, readableColumn, targets } from '@/components/ui/theme';
 import { useAppSelector } from '@/hooks/store';
 import { selectHasStatus } from '@/redux/notices';
 import { selectLinkedBarId } from '@/redux/selectors';
@@ -18,11 +19,11 @@ import { SwitchOffKey } from './SwitchOffKey';
 export type ScreenProps = {
   title: string;
   subtitle: string;
-  /** Has no way back. */
+  /** The screen has no Back button. */
   root?: boolean;
   /** The content runs under the home bar, and keeps clear of it by itself. */
   reachesBottom?: boolean;
-  /** The content tells the link's status itself. */
+  /** The content shows the link's status itself, so the status row is left out. */
   ownStatus?: boolean;
   headerEnd?: ReactNode;
   dock?: ReactNode;
@@ -58,8 +59,12 @@ export function Screen({
         </View>
         {docked && (
           <Dock>
-            {dock}
-            {linked && <SwitchOffKey style={styles.fill} />}
+            {dock && <AfterFirstPaint room={styles.buttonRoom}>{dock}</AfterFirstPaint>}
+            {linked && (
+              <AfterFirstPaint room={styles.buttonRoom}>
+                <SwitchOffKey style={styles.fill} />
+              </AfterFirstPaint>
+            )}
           </Dock>
         )}
       </DockLayout>
@@ -67,18 +72,23 @@ export function Screen({
   );
 }
 
-function StatusCard() {
+// An editor redraws its screen for each letter typed.
+const StatusCard = memo(function StatusCard() {
   return (
     <View style={[styles.status, use(CrampedContext) && styles.hidden]}>
-      <Card unpadded>
-        <StatusRow />
-      </Card>
+      <AfterFirstPaint room={styles.statusRoom}>
+        <Card unpadded>
+          <StatusRow />
+        </Card>
+      </AfterFirstPaint>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   status: { ...readableColumn, padding: GAP, paddingBottom: 0 },
   hidden: { display: 'none' },
+  statusRoom: { height: targets.glove },
+  buttonRoom: { height: targets.glove + 2 * BORDER_WIDTH },
   fill: { flex: 1 },
 });

@@ -2,7 +2,7 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
-import { createContext, type ReactNode, use } from 'react';
+import { createContext, type ReactNode, use, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
@@ -29,8 +29,9 @@ const TitleContext = createContext<Pick<SheetProps, 'title' | 'onClose'>>({ titl
 export function Sheet({ title, height, onClose, children }: SheetProps) {
   const { scroller, scrollProps, contentProps, keepInView } =
     useScrollToFocus<BottomSheetScrollViewMethods>();
+  const [room, setRoom] = useState<number>();
   return (
-    <View style={styles.layer}>
+    <View style={styles.layer} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}>
       <View style={styles.column}>
         <TitleContext value={{ title, onClose }}>
           <BottomSheet
@@ -38,8 +39,10 @@ export function Sheet({ title, height, onClose, children }: SheetProps) {
             accessible={false}
             accessibilityRole="none"
             accessibilityLabel={null}
-            snapPoints={height && [height]}
             enableDynamicSizing={!height}
+            // After a rotation, the library ignores a move to the very top, so stop just short of it.
+            maxDynamicContentSize={room && room - 1}
+            snapPoints={height && [height === '100%' ? '99.9%' : height]}
             enablePanDownToClose={onClose !== undefined}
             // A shaky finger on a button would drag the sheet instead of pressing the button.
             enableContentPanningGesture={false}

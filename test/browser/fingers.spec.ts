@@ -117,6 +117,22 @@ for (const [place, taps] of Object.entries({
   });
 }
 
+test('Power switches off while a thumb that has scrolled the tiles still rests', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 360, height: 600 });
+  await app.powerOn();
+  await app.received();
+  const press = await touchScreen(app);
+  const thumb = await press(app.button('Module 1 details'));
+  await thumb.slide(0, -40);
+  await (await press(app.switch('Power'))).lift();
+  await expect(app.switch('Power')).not.toBeChecked();
+  await thumb.lift();
+  expect(await sentWithin(app, 1500)).toEqual(['SET;PWR;ALL;0']);
+});
+
 test('a typed height goes out once and ahead of Power on, although the blur comes late', async ({
   app,
   page,

@@ -55,3 +55,15 @@ test('the keyboard leaves a form its field, Save and Switch off', async ({ app }
   await expectRoomToType(app, app.field('Fold step time'));
   await expect(app.button('Back')).toBeVisible();
 });
+
+test('the keyboard leaves a sheet its field and Switch off', async ({ app, page }) => {
+  await app.connect();
+  await app.powerOn();
+  await app.tap('All rows');
+  await expectRoomToType(app, app.field('Other pattern'));
+  await app.tap('Close');
+
+  // With no keyboard up, even a window that low keeps its header.
+  await setWindow(page, ABOVE_KEYBOARD[0]);
+  await expect(app.button('Back')).toBeVisible();
+});
