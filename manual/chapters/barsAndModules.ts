@@ -19,6 +19,16 @@ export const barsAndModules: Chapter = {
     `<p>All of this is in <b>Advanced settings</b>. Switch a connected bar off before you change its
     modules, addresses, functions or paired device.</p>`,
     topic(
+      'Bar to set up',
+      `Advanced settings works on the bar that you last added or opened, and names it on every
+      screen. With several bars, choose another under <b>Bar to set up</b>.`,
+    ),
+    topic(
+      'When the bar takes only part of a save',
+      `The editor stays open, says how many changes were saved, and marks the fields that
+      were not. What you typed stays in them.`,
+    ),
+    topic(
       'Bars',
       `Add a bar, or open one to rename it (up to ${NAME_MAX_LENGTH} characters). <b>Pair</b> chooses
       its Bluetooth device. <b>Delete</b> removes the bar, its modules and its settings for good.
@@ -39,11 +49,18 @@ export const barsAndModules: Chapter = {
     topic(
       'Modules',
       `Add, reorder, label or remove modules, and set their Tire and Knife heights. Screens and
-      alerts name a module by its position.`,
+      alerts name a module by its position. While connected, the list shows each one’s presence and
+      height: unplug a module to see which it is.`,
+    ),
+    topic(
+      'Use the modules found',
+      `If the bar reports other addresses than your list has, Advanced settings offers this button.
+      Tap it, then <b>Use these modules</b>. Modules whose address matches keep their settings. Check
+      the order afterwards.`,
     ),
     settingPanel(
       LIMITS.address.label,
-      'The number by which the bar knows a module. No two modules can share one.',
+      'The number by which the bar knows a module. If you enter one that is taken, Save offers to swap the two.',
       [
         ['Range', formatRange(LIMITS.address)],
         ['Default', 'Lowest free address'],

@@ -9,7 +9,8 @@ export const firstSetup: Chapter = {
     topic(
       'Add the bar',
       `A new bar starts with the app’s defaults, and the first connection sends them to the
-      machine. Get the right values from its maker first.`,
+      machine. Get the right values from its maker first. If your dealer sent you a file, tap
+      <b>Import backup</b> instead.`,
     ),
     steps(
       'Tap <b>Add bar</b>.',
@@ -25,8 +26,8 @@ export const firstSetup: Chapter = {
     steps(
       'Switch the bar’s controller on and stay near it.',
       'Tap the bar in the list. Allow Bluetooth if the phone asks.',
-      `Under <b>Bars nearby</b>, tap <b>Connect</b> beside your bar. If you see several, make sure
-      which one is yours.`,
+      `Under <b>Bars nearby</b>, tap <b>Connect</b> beside your bar. If you see several, the end of the ID
+      tells them apart. If the phone asks for a PIN, type the bar’s.`,
       'The app sends your settings and opens the Control screen. Next time, one tap on the bar connects.',
     ),
   ].join(''),

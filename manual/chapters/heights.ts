@@ -18,7 +18,7 @@ export const heights: Chapter = {
     ),
     forkHeightsDrawing,
     points(
-      `On Control, tap minus or plus to move ${HEIGHT_STEP_MM}&nbsp;mm. Hold the key to repeat.`,
+      `On Control, tap minus or plus to move ${HEIGHT_STEP_MM}&nbsp;mm. Hold the button to repeat.`,
       'Tap the number to type a height.',
       'Turn on <b>Both</b> to move the two together and keep their gap.',
     ),
@@ -36,6 +36,12 @@ export const heights: Chapter = {
       'Tap the upper half of the module’s tile.',
       'Set the height. It is for the current mode only.',
       'Tap <b>Save</b>, or <b>Copy to all modules</b> to give every module this height.',
+    ),
+    topic(
+      'Raise or lower all cylinders',
+      `Tap <b>All rows</b> on Control. Under <b>All cylinders</b>, minus and plus move every
+      module by ${HEIGHT_STEP_MM}&nbsp;mm, in the current mode. Each keeps its own trim, so they all stop when one
+      reaches its limit.`,
     ),
     ...MODES.map((mode) =>
       numberPanel(

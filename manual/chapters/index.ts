@@ -1,13 +1,16 @@
 import type { Chapter } from '../markup';
 import { alerts } from './alerts';
+import { backup } from './backup';
 import { barsAndModules } from './barsAndModules';
 import { daysWork } from './daysWork';
 import { firstSetup } from './firstSetup';
 import { heights } from './heights';
 import { modes } from './modes';
+import { offTheScreen } from './offTheScreen';
 import { operatingTimes } from './operatingTimes';
 import { privacy } from './privacy';
 import { responsiveness } from './responsiveness';
+import { rowsAndPasses } from './rowsAndPasses';
 import { safety } from './safety';
 import { troubleshooting } from './troubleshooting';
 
@@ -18,8 +21,11 @@ export const CHAPTERS: Chapter[] = [
   daysWork,
   modes,
   heights,
+  rowsAndPasses,
+  offTheScreen,
   alerts,
   troubleshooting,
+  backup,
   barsAndModules,
   operatingTimes,
   responsiveness,

@@ -15,6 +15,7 @@ export const modes: Chapter = {
       `The mode is for the whole bar. A new bar starts in ${MODE_LABELS[DEFAULT_BAR.mode]} mode.`,
       'Each module keeps one initial height for Tire and one for Knife.',
       'When you choose a mode, the app sends its heights to every module, so modules may move.',
+      'While the bar runs, the app asks first: tap <b>Switch to Knife</b> or <b>Switch to Tire</b>.',
       'The heights of the other mode stay saved.',
       'To fit or change tires and knives, follow the maker’s manual.',
     ),

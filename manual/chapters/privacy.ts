@@ -9,7 +9,8 @@ export const privacy: Chapter = {
     points(
       'Your bars and their settings are saved on this phone. The app sends settings only to your bar.',
       'Android may ask for Location so that Bluetooth can find the bar. The app never reads where you are.',
-      'Removing the app removes its settings from the phone. Note them down first.',
+      'Removing the app removes its settings from the phone. Save a backup first.',
+      'A backup or a Link check report leaves the phone only when you send it. The report holds your bars’ names, the device’s id, alerts and traffic.',
     ),
     topic(
       'Typeface',

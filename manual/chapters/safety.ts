@@ -19,9 +19,9 @@ export const safety: Chapter = {
       does not mean safe to touch. Before you reach in, make the machine safe as its maker tells you.`,
     ),
     topic(
-      'Keep the app on the screen',
-      `Monitoring stops when the app leaves the screen. If you lock the phone, take a call or open
-      another app, you get <b>no alerts</b>, and the bar may go on running. Switch it off first.`,
+      'Make sure that you will hear it',
+      `Before a day’s work, choose <b>Test alarm</b> in the menu with the engine running. Allow
+      notifications, or the app cannot watch the bar during a call or behind another app.`,
     ),
     topic(
       'A reconnect switches the bar off',

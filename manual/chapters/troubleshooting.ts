@@ -13,8 +13,15 @@ const otherConnectFailures = Object.entries(CONNECT_FAILURES)
 export const troubleshooting: Chapter = {
   id: 'troubleshooting',
   title: 'Troubleshooting',
-  summary: 'No connection, or a locked key',
+  summary: 'No connection, or a locked button',
   body: [
+    topic(
+      'Link check',
+      `Open it from the menu, or after a failed connect. It says how far the connection got and
+      the likely cause, in words that you can read out to your dealer. Below are the signal, the answer
+      time, the addresses heard and the latest traffic. It sends the bar nothing.`,
+      'Tap <b>Share report</b> to send all of it as a text file, with the alert history.',
+    ),
     topic(
       '“Allow Bluetooth”',
       `The app has no permission to use Bluetooth. Allow it in the phone’s settings. Android calls
@@ -23,12 +30,12 @@ export const troubleshooting: Chapter = {
     topic('“Bluetooth is off”', 'Turn Bluetooth on. Airplane mode may have turned it off.'),
     topic(
       '“Location is off”',
-      'Some Android phones find Bluetooth devices only while Location is on. Turn it on and try again.',
+      'Some Android phones find Bluetooth devices only while Location is on. Turn it on, and the search goes on by itself.',
     ),
     topic(
       '“No bar found”',
       `Check that the controller is on and that no other phone is connected to it. Move closer and
-      try again.`,
+      try again. Some bars do not say what they are: tap <b>Show all devices</b> and pick yours.`,
     ),
     topic(
       '“Could not connect”',
@@ -39,7 +46,7 @@ export const troubleshooting: Chapter = {
     topic(
       'Fold and Unfold do nothing',
       `They work only when the bar is connected, switched on and not already folding or unfolding.
-      Hold the key: a tap is not enough. With folding type ${FOLDING_LABELS.none}, both keys are hidden.`,
+      Hold the button: a tap is not enough. With folding type ${FOLDING_LABELS.none}, both buttons are hidden.`,
     ),
     topic(
       'A height will not go further',
@@ -57,8 +64,9 @@ export const troubleshooting: Chapter = {
     ),
     topic(
       'A bar shows as “Damaged”',
-      `Its saved settings on this phone cannot be read. This says nothing about the machine. You
-      can only delete it. Then add the bar again, and enter its settings before you connect.`,
+      `Its saved settings on this phone cannot be read. This says nothing about the machine. Tap
+      <b>Replace from backup</b>. With no backup, delete it, add the bar again, and enter its
+      settings before you connect.`,
     ),
   ].join(''),
 };
