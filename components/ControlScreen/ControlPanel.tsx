@@ -122,7 +122,7 @@ export const ControlPanel = memo(function ControlPanel({ barId, onOpenAllRows }:
         {pinned.heights && parts.heights}
         {pinned.mode && !cramped && parts.mode}
         <View style={[styles.dock, { gap, padding: gap }, columns.dock]}>
-          <FoldKeys barId={barId} narrow={layout.narrowControls} gap={gap} />
+          <FoldKeys barId={barId} width={layout.foldButtonsWidth} gap={gap} />
           <PowerKey />
         </View>
       </View>

@@ -9,13 +9,15 @@ import { useBar } from '@/hooks/useBar';
 import { moveWings } from '@/redux/controlThunks';
 import { selectFoldObstacle } from '@/redux/selectors';
 
+import { AfterFirstFrame } from './AfterFirstFrame';
+
 const DIRECTIONS: FoldDirection[] = ['fold', 'unfold'];
 const ROOM_FOR_HINT = '\u00a0';
 const HINTS = { link: null, power: 'Power on first', moving: 'Wait for the wings' };
 
-type Props = { barId: string; narrow: boolean; gap: number };
+type Props = { barId: string; width: number; gap: number };
 
-export function FoldKeys({ barId, narrow, gap }: Props) {
+export function FoldKeys({ barId, width, gap }: Props) {
   const dispatch = useAppDispatch();
   const folds = useBar(barId, ({ bar }) => bar.foldingType !== 'none');
   const obstacle = useAppSelector(selectFoldObstacle);
@@ -23,37 +25,39 @@ export function FoldKeys({ barId, narrow, gap }: Props) {
   if (!folds) return null;
   const hint = obstacle && HINTS[obstacle];
   return (
-    <View style={[styles.pair, { gap }]}>
-      {DIRECTIONS.map((direction) => (
-        <HoldKey
-          key={direction}
-          label={FUNCTION_LABELS[direction]}
-          caption={hint ? ROOM_FOR_HINT : HOLD_HINT}
-          accessibilityHint={hint ?? HOLD_HINT}
-          tone={requested === direction ? 'pending' : 'outline'}
-          disabled={obstacle !== null}
-          style={[styles.button, { width: narrow ? 64 : 80 }]}
-          onHeld={() => dispatch(moveWings(direction))}
-        />
-      ))}
-      {hint && (
-        <AppText variant="tag" singleLine centered style={styles.hint}>
-          {hint}
-        </AppText>
-      )}
+    <View style={[styles.pair, { gap, width }]}>
+      <AfterFirstFrame>
+        {DIRECTIONS.map((direction) => (
+          <HoldKey
+            key={direction}
+            label={FUNCTION_LABELS[direction]}
+            caption={hint ? ROOM_FOR_HINT : HOLD_HINT}
+            accessibilityHint={hint ?? HOLD_HINT}
+            tone={requested === direction ? 'pending' : 'outline'}
+            disabled={obstacle !== null}
+            style={styles.button}
+            onHeld={() => dispatch(moveWings(direction))}
+          />
+        ))}
+        {hint && (
+          <AppText variant="tag" singleLine centered style={styles.hint}>
+            {hint}
+          </AppText>
+        )}
+      </AfterFirstFrame>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   pair: { flexDirection: 'row' },
-  button: { paddingHorizontal: 0, gap: 0 },
+  button: { flex: 1, paddingHorizontal: 0, gap: 0 },
   hint: {
     position: 'absolute',
     left: 0,
     right: 0,
     bottom: 0,
-    paddingVertical: 4,
+    paddingVertical: 2,
     overflow: 'hidden',
     borderRadius: radii.button,
     backgroundColor: colors.outlineVariant,

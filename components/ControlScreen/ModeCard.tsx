@@ -17,6 +17,7 @@ import { usePending } from '@/hooks/usePending';
 import { chooseMode, chooseResponsiveness } from '@/redux/controlThunks';
 import { selectControlsReady, selectMayBeRunning } from '@/redux/selectors';
 
+import { AfterFirstFrame } from './AfterFirstFrame';
 import type { ControlLayout } from './controlLayout';
 
 type Props = { barId: string; disabled: boolean; compact: boolean };
@@ -26,10 +27,12 @@ export function ModeCard({ barId, layout, style }: CardProps) {
   const disabled = !useAppSelector(selectControlsReady);
   return (
     <Card unpadded style={[styles.card, style]}>
-      <View style={[styles.row, { padding: layout.gap }]}>
-        <ModeChoice barId={barId} disabled={disabled} compact={layout.narrowControls} />
-        <LevelChoice barId={barId} disabled={disabled} compact={layout.narrowControls} />
-      </View>
+      <AfterFirstFrame>
+        <View style={[styles.row, { padding: layout.gap }]}>
+          <ModeChoice barId={barId} disabled={disabled} compact={layout.narrowControls} />
+          <LevelChoice barId={barId} disabled={disabled} compact={layout.narrowControls} />
+        </View>
+      </AfterFirstFrame>
     </Card>
   );
 }

@@ -28,15 +28,14 @@ const INKS: Record<ModuleLook, string> = {
 };
 
 const TYPE = {
-  small: { position: 'button', height: 'tag', textScale: 1 },
-  medium: { position: 'title', height: 'row', textScale: SINGLE_LINE_TEXT_SCALE },
-  large: { position: 'readout', height: 'title', textScale: SINGLE_LINE_TEXT_SCALE },
+  small: { position: 'button', height: 'tag', heightScale: 1 },
+  medium: { position: 'title', height: 'row', heightScale: SINGLE_LINE_TEXT_SCALE },
+  large: { position: 'readout', height: 'title', heightScale: SINGLE_LINE_TEXT_SCALE },
 } as const;
 
 /** The upper half of a tile, which opens Module detail. */
 export const TileReadout = memo(function TileReadout(props: Props) {
   const { barId, size, id, position, address, presence, mayBeOn, look } = props;
-  const text = { color: INKS[look], maxFontSizeMultiplier: TYPE[size].textScale };
   return (
     <Touch
       aria-label={`${moduleName({ position })} details`}
@@ -45,13 +44,24 @@ export const TileReadout = memo(function TileReadout(props: Props) {
       style={[styles.readout, paddings[size]]}
     >
       <View style={styles.top}>
-        <AppText variant={TYPE[size].position} style={styles.position} {...text}>
+        <AppText
+          variant={TYPE[size].position}
+          style={styles.position}
+          color={INKS[look]}
+          maxFontSizeMultiplier={1}
+        >
           {position}
         </AppText>
         <HeightPendingMark barId={barId} address={address} />
         <PresenceDot presence={presence} enabled={mayBeOn} />
       </View>
-      <AppText singleLine variant={TYPE[size].height} style={styles.height} {...text}>
+      <AppText
+        singleLine
+        variant={TYPE[size].height}
+        style={styles.height}
+        color={INKS[look]}
+        maxFontSizeMultiplier={TYPE[size].heightScale}
+      >
         {presence === 'missing' ? 'Missing' : <Height barId={barId} address={address} />}
         {presence === 'present' && (
           <AppText variant="caption" color={colors.onSurfaceVariant} maxFontSizeMultiplier={1}>
@@ -91,13 +101,13 @@ const styles = StyleSheet.create({
   readout: {
     height: '50%',
     justifyContent: 'center',
-    paddingBottom: 4,
+    paddingBottom: 3,
     borderBottomWidth: 1,
     borderColor: colors.outlineVariant,
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,
   },
-  top: { flexDirection: 'row', alignItems: 'center', marginRight: 3, marginBottom: -3 },
+  top: { flexDirection: 'row', alignItems: 'center', marginRight: 3, marginBottom: -4 },
   height: { flexShrink: 0 },
   position: { flexGrow: 1 },
 });

@@ -19,6 +19,7 @@ export type ControlLayout = {
   heightOf: Record<Part | 'status' | 'dock', number>;
   /** The heights, Mode and the dock take their compact form. */
   narrowControls: boolean;
+  foldButtonsWidth: number;
   tiles: { columns: number; width: number; height: number; size: TileSize };
   list: { height: number; contentHeight: number; tilesFrom: number };
 };
@@ -147,6 +148,7 @@ function arrange(room: Room, moduleCount: number, gap: number): ControlLayout {
     pinned,
     heightOf,
     narrowControls: (sideWidth ?? fullWidth) < FULL_CONTROLS_WIDTH,
+    foldButtonsWidth: Math.round((sideWidth ?? fullWidth) * 0.445),
     tiles: { columns, width, height, size: tileSize(width, height) },
     list: { height: listHeight, contentHeight: contentAt(height), tilesFrom },
   };

@@ -2,26 +2,30 @@ import { StyleSheet, View } from 'react-native';
 
 import { choosePattern, COMMON_PATTERNS, patternName } from '@/domain/pattern';
 import { useBar } from '@/hooks/useBar';
+import { useWindowShape } from '@/hooks/useWindowShape';
 
 import { RowsButton } from './RowsButton';
 import { SectionTitle } from './SectionTitle';
+
+const ONE_LINE_FROM = 380;
 
 const nameOf = (blocks?: number[] | null) => (blocks ? patternName(blocks) : 'None');
 
 export function PatternChoice({ barId }: { barId: string }) {
   const chosen = useBar(barId, ({ bar }) => nameOf(bar.pattern?.blocks));
+  const twoLines = useWindowShape().width < ONE_LINE_FROM;
   return (
     <View style={styles.section}>
       <SectionTitle title="Planting pattern" note="Female : male modules" />
       <View role="group" aria-label={`Planting pattern: ${chosen}`} style={styles.choices}>
-        {[null, ...COMMON_PATTERNS].map((blocks) => (
+        {[...COMMON_PATTERNS, null].map((blocks) => (
           <RowsButton
             key={nameOf(blocks)}
             barId={barId}
             label={nameOf(blocks)}
             tone={nameOf(blocks) === chosen ? 'primary' : 'outline'}
             edit={choosePattern(blocks)}
-            style={styles.choice}
+            style={[styles.choice, twoLines && styles.third]}
           />
         ))}
       </View>
@@ -32,5 +36,6 @@ export function PatternChoice({ barId }: { barId: string }) {
 const styles = StyleSheet.create({
   section: { marginTop: 4 },
   choices: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  third: { flexBasis: '30%' },
   choice: { flexGrow: 1 },
 });

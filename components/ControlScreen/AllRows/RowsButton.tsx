@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 import { Key, type KeyProps } from '@/components/ui/Key';
 import type { Edit } from '@/domain/schemas';
 
@@ -6,14 +8,16 @@ import { useRowsEdit } from '../useRowsEdit';
 type Props = KeyProps & { barId: string; edit: Edit };
 
 /** A button that switches several rows at once. */
-export function RowsButton({ barId, edit, tone, disabled, ...button }: Props) {
+export function RowsButton({ barId, edit, tone, disabled, style, ...button }: Props) {
   const { ready, pending, send } = useRowsEdit(barId);
   return (
-    <Key
-      tone={pending ? 'pending' : tone}
-      disabled={disabled || !ready}
-      onPress={() => send(edit)}
-      {...button}
-    />
+    <View aria-busy={pending} style={style}>
+      <Key
+        tone={pending ? 'pending' : tone}
+        disabled={disabled || !ready}
+        onPress={() => send(edit)}
+        {...button}
+      />
+    </View>
   );
 }
