@@ -176,11 +176,13 @@ export class BarBuffer {
       (sum, { from, to }) => sum + Math.max(0, to - Math.max(from, began)),
       0,
     );
+    // In a gap of the usual length, a poor radio can account for two frames.
+    const excusable = excessMs > 0 ? 0 : 2;
     return () => {
-      if (workMs < excessMs || this.lastLossAt >= began) return false;
-      const awaited = unanswered.find(({ state }) => state !== 'answered');
-      if (!awaited) return true;
-      return this.isOverdue(awaited) ? false : null;
+      if (excessMs > 0 && (workMs < excessMs || this.lastLossAt >= began)) return false;
+      const missing = unanswered.filter(({ state }) => state !== 'answered');
+      if (missing.length <= excusable) return true;
+      return missing.some((write) => write.state === 'lost' || this.isStale(write)) ? false : null;
     };
   }
 

@@ -157,11 +157,14 @@ describe('a running bar', () => {
     expect(rig.live().power.wentQuiet).toBe(true);
   });
 
-  test('that stops reporting while it works on a slow command is still called running', async () => {
-    const rig = await settledRig({ reportsWaitFor: 'emptyBuffer' });
-    await rig.act(switchOn(), 3000);
-    rig.bar.setTraits({ commandMs: 1400 });
-    await rig.act(enableModule('north-m1', false), 10_000);
-    expect([rig.live().power.confirmed, rig.feedback.toasts]).toEqual(['on', []]);
-  });
+  test.each([{ reportsWaitFor: 'emptyBuffer' }, { statsInBurst: true }])(
+    'that works on one slow command is still called running, with %j',
+    async (traits) => {
+      const rig = await settledRig(traits);
+      await rig.act(switchOn(), 3000);
+      rig.bar.setTraits({ commandMs: 1400 });
+      await rig.act(enableModule('north-m1', false), 10_000);
+      expect([rig.live().power.confirmed, rig.feedback.toasts]).toEqual(['on', []]);
+    },
+  );
 });
