@@ -4,7 +4,6 @@ import { createTestBed, GaveUp, type TestBed } from '../bench/wire/testBed';
 import type { Wire } from '../bench/wire/wire';
 import { seededRandom } from '../support/random';
 
-const MODULES = 8;
 /** The driver looks up before the next thing, which also outlasts the rest after Power off. */
 const BETWEEN_JOBS_MS = 1200;
 
@@ -97,8 +96,8 @@ const JOBS: Job[] = [
 ];
 
 /** Works through a day with no Resend, and returns all that went wrong. */
-export async function driveThroughDay(createSender: CreateSender, wire: Wire) {
-  const bed = await createTestBed(createSender, wire, MODULES, seededRandom(1));
+export async function driveThroughDay(createSender: CreateSender, wire: Wire, modules: number) {
+  const bed = await createTestBed(createSender, wire, modules, seededRandom(1));
   const problems: string[] = [];
   const took: Record<string, number> = {};
 

@@ -3,12 +3,12 @@ import type { Traits } from '@/dev/bar/traits';
 
 import type { Wire } from '../bench/wire/wire';
 
-type Variation = [firmware: Partial<Traits>, wire?: Partial<Wire>];
+type Variation = [firmware: Partial<Traits>, rest?: Partial<Wire & { modules: number }>];
 
 const BRIDGED = { bridged: true };
 const BARE = { sendsExtras: false, statsInBurst: true };
 
-/** Firmware that meets the spec, on the direct 30 ms wire unless another is named. */
+/** Firmware that meets the spec, with 8 modules on the direct 30 ms wire unless it says otherwise. */
 export const VARIATIONS: Variation[] = [
   [{}],
   [{}, BRIDGED],
@@ -42,7 +42,7 @@ export const VARIATIONS: Variation[] = [
   [{ statEveryMs: 2500, ...BARE }],
   [{ commandMs: 600, reportsWaitFor: 'command' }],
   [{ commandMs: 1400, reportsWaitFor: 'command', ...BARE }],
-  [{ commandMs: 40, reportsWaitFor: 'emptyBuffer' }],
+  [{ commandMs: 40, reportsWaitFor: 'emptyBuffer' }, { modules: 24 }],
   [{ repeatsFoldReport: true }],
   [{ repeatsFoldReport: true, commandMs: 1200 }],
   [{ ownAddresses: [32, 17, 9, 10, 4, 28, 1, 21] }],

@@ -32,7 +32,7 @@ const TRAITS = {
   spellings: [3, fc.subarray(ALL_SPELLINGS, { minLength: 1 })],
   lineEnding: [3, oneOf(['\r', '\r\n'])],
   echoes: [1, yes],
-  bootText: [3, fc.constant('Detasseler v2.3 ready')],
+  bootText: [3, oneOf(['Detasseler v2.3 ready', 'rst:0x1 boot:0x13'])],
 };
 
 const someTraits = fc

@@ -2,15 +2,24 @@ import type { BarModule } from '@/domain/schemas';
 import { selectOpenAlerts } from '@/redux/notices';
 import { selectControlsReady, selectPending } from '@/redux/selectors';
 
+import { commandIn } from '../frames';
 import type { World } from '../world';
 import type { Judge } from './judge';
 
 const LOST_WITHIN_MS = 6500;
+/** On a slow bar, the last PING may wait behind a command. */
+const SLOW_BAR_LOST_WITHIN_MS = 8000;
+const SLOW_ANSWER_MS = 250;
 /** Three PINGs and the verdict. In an app that stands still, each can be late by as long. */
 const TIMERS_TO_LOST = 4;
 const MISSING_WITHIN_MS = 3000;
 const MISSING_NOT_BEFORE_MS = 2900;
 const PAUSE_MARGIN_MS = 500;
+
+type Span = { from: number; to: number };
+
+const lengthSince = (at: number, spans: Span[]) =>
+  spans.reduce((sum, { from, to }) => sum + Math.max(0, to - Math.max(from, at)), 0);
 
 export const isReportedMissing = ({ state }: World, moduleId: string) =>
   selectOpenAlerts(state).some(
@@ -25,8 +34,12 @@ export class PresenceJudge implements Judge {
   private lastPongAt = 0;
   private lastStatAt = 0;
   private barAlertEndedAt = 0;
+  private readonly writtenAt = new Map<number, number>();
+  private hasAnsweredSlowly = false;
+  /** The times in which several commands were unanswered, which can crowd a bar's STATs out. */
+  private crowded: Span[] = [];
   /** The times in which no module reported, up to the latest STAT. */
-  private pauses: { from: number; to: number }[] = [];
+  private pauses: Span[] = [];
   private readonly stats = new Map<number, { at: number; present: boolean }>();
 
   constructor(private readonly world: World) {}
@@ -38,12 +51,31 @@ export class PresenceJudge implements Judge {
     );
   }
 
-  heard([type, address, present]: string[]) {
+  radioUp() {
+    this.writtenAt.clear();
+    this.hasAnsweredSlowly = false;
+  }
+
+  wrote(frame: string) {
+    const { now } = this.world;
+    const sequence = commandIn(frame)?.sequence;
+    if (sequence === undefined) return;
+    const overlaps = [...this.writtenAt.values()].some((at) => now - at < SLOW_ANSWER_MS);
+    const from = Math.max(now, this.crowded.at(-1)?.to ?? 0);
+    if (overlaps) this.crowded.push({ from, to: now + SLOW_ANSWER_MS });
+    this.writtenAt.set(sequence, now);
+  }
+
+  heard([type, field, present]: string[]) {
     const { now, state } = this.world;
+    if (type === 'ACK' || type === 'NAK') {
+      this.hasAnsweredSlowly ||= now - (this.writtenAt.get(Number(field)) ?? now) > SLOW_ANSWER_MS;
+      this.writtenAt.delete(Number(field));
+    }
     if (type === 'STAT') {
       if (this.isPausing) this.pauses.push({ from: this.lastStatAt, to: now });
       this.lastStatAt = now;
-      this.stats.set(Number(address), { at: now, present: present === '1' });
+      this.stats.set(Number(field), { at: now, present: present === '1' });
     }
     if (type !== 'PONG') return;
     this.lastPongAt = now;
@@ -56,8 +88,9 @@ export class PresenceJudge implements Judge {
     const { state, shown, phone } = this.world;
     const lateMs = TIMERS_TO_LOST * phone.longestStandstillSince(this.lastPongAt);
     const silentMs = Math.round(phone.answerableUntil - this.lastPongAt - lateMs);
-    if (state.live.link.status === 'connected' && silentMs > LOST_WITHIN_MS)
-      this.world.violate('I', 'Connected outlasted the last PONG by more than 6.5 s');
+    const limitMs = this.hasAnsweredSlowly ? SLOW_BAR_LOST_WITHIN_MS : LOST_WITHIN_MS;
+    if (state.live.link.status === 'connected' && silentMs > limitMs)
+      this.world.violate('I', 'Connected outlasted the last PONG', `${silentMs} ms`);
     if (state.live.link.silent && selectOpenAlerts(state).length > 0)
       this.barAlertEndedAt = this.world.now;
     shown.modules.forEach((module) => this.judgeModule(module));
@@ -99,13 +132,9 @@ export class PresenceJudge implements Judge {
 
   /** A pause of the whole bar says nothing of one module, but must not put its alert off for good. */
   private alertDueAt(silentSince: number): number {
-    const pauses = this.pauses.filter(({ to }) => to > silentSince);
-    const pausedMs = pauses.reduce(
-      (sum, { from, to }) => sum + to - Math.max(from, silentSince),
-      0,
-    );
-    const fullTimeFrom = this.isPausing ? Infinity : (pauses.at(-1)?.to ?? silentSince);
-    const latestFrom = silentSince + pausedMs + MISSING_WITHIN_MS;
-    return Math.min(fullTimeFrom, latestFrom) + MISSING_WITHIN_MS;
+    const lastPauseEnd = this.isPausing ? Infinity : (this.pauses.at(-1)?.to ?? 0);
+    const latestStart = silentSince + lengthSince(silentSince, this.pauses) + MISSING_WITHIN_MS;
+    const start = Math.min(Math.max(silentSince, lastPauseEnd), latestStart);
+    return start + MISSING_WITHIN_MS + lengthSince(start, this.crowded);
   }
 }
