@@ -19,7 +19,7 @@ export function ModuleListScreen({ config }: BarProps) {
   const addButton = (
     <Key
       tone="primary"
-      icon="plus"
+      icon={full ? undefined : 'plus'}
       label="Add module"
       caption={full ? `${LIMITS.moduleCount.max} is the most` : undefined}
       disabled={full}
