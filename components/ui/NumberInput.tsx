@@ -28,6 +28,8 @@ type Props = Omit<TextInputProps, 'style' | 'selectionColor' | 'cursorColor'> & 
 };
 
 const NUMERIC = { inputMode: 'numeric', selectTextOnFocus: true } as const;
+// Paper's padding leaves no room for 10,000. In a browser, only an inline style overrides it.
+const BEFORE_UNIT = { paddingLeft: 4, paddingRight: 38 };
 
 /** Every number in the app is typed here. It holds text, which `typedNumber` reads. */
 export function NumberInput({ look, unit, ...input }: Props) {
@@ -38,7 +40,7 @@ export function NumberInput({ look, unit, ...input }: Props) {
       maxFontSizeMultiplier={SINGLE_LINE_TEXT_SCALE}
       right={unit && <PaperInput.Affix text={unit} textStyle={styles.affix} />}
       style={[styles.field, !unit && styles.centered]}
-      contentStyle={[styles.figures, unit !== '' && styles.beforeAffix]}
+      contentStyle={[styles.figures, unit !== '' && BEFORE_UNIT]}
       {...input}
     />
   );
@@ -93,7 +95,6 @@ function Readout({
 const styles = StyleSheet.create({
   figures: { fontFamily: fonts.bold, fontVariant: ['tabular-nums'] },
   field: { fontSize: typography.title.fontSize, textAlign: 'right' },
-  beforeAffix: { paddingLeft: 4, paddingRight: 38 },
   affix: typography.caption,
   box: {
     flexDirection: 'row',

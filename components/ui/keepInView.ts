@@ -22,10 +22,13 @@ export function useScrollToFocus<Scroller extends Pick<ScrollView, 'scrollTo'>>(
   const reveal = useCallback(() => {
     if (!content.current) return;
     focused.current?.current?.measureLayout(content.current, (_left, top, _width, height) => {
-      const needed = top + height + GAP - viewport.current.height;
-      if (needed > viewport.current.top) scroller.current?.scrollTo({ y: needed });
-      else if (top < viewport.current.top)
-        scroller.current?.scrollTo({ y: Math.max(needed, top - GAP) });
+      const showsBottom = top + height + GAP - viewport.current.height;
+      // If the field does not fit whole, its top counts.
+      const y = Math.max(0, Math.min(top - GAP, Math.max(showsBottom, viewport.current.top)));
+      if (y === viewport.current.top) return;
+      // The room can change twice in a row, so no scroll may still be under way.
+      viewport.current.top = y;
+      scroller.current?.scrollTo({ y, animated: false });
     });
   }, []);
   const keepInView = useCallback(

@@ -75,9 +75,17 @@ function findFaults({ mayBeCut, inView }: Options) {
     if (splitsWord(element)) faults.add(`A word is split: ${text}`);
   }
 
-  for (const input of shown('input[inputmode=numeric]'))
+  for (const input of shown('input[inputmode=numeric]')) {
     if (input.scrollWidth > input.clientWidth + SLACK)
       faults.add(`Number is cut: ${input.ariaLabel}`);
+    const unit = input.parentElement!.parentElement!.querySelector(
+      '[data-testid=right-affix-adornment]',
+    );
+    const end =
+      input.getBoundingClientRect().right - parseFloat(getComputedStyle(input).paddingRight);
+    if (unit && end > unit.getBoundingClientRect().left)
+      faults.add(`Number is under its unit: ${input.ariaLabel}`);
+  }
 
   for (const view of shown('div'))
     if (/auto|scroll/.test(getComputedStyle(view).overflowX) && view.scrollWidth > view.clientWidth)

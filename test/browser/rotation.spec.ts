@@ -5,8 +5,8 @@ import { setWindow, USUAL_WINDOW } from './windows';
 const SIDEWAYS = { width: 844, height: 390, insets: { left: 47, right: 47, bottom: 21 } };
 // A browser shows no keyboard. These are what one leaves of the smallest windows.
 const ABOVE_KEYBOARD = [
-  { width: 320, height: 300 },
   { width: 640, height: 150 },
+  { width: 320, height: 300 },
   { width: 360, height: 190 },
 ];
 
@@ -52,6 +52,7 @@ test('the keyboard leaves a form its field, Save and Switch off', async ({ app }
   await app.powerOn();
   await app.enterAdvanced();
   await app.tap('Operating times');
+  await expectRoomToType(app, app.field('Fork close time'));
   await expectRoomToType(app, app.field('Fold step time'));
   await expect(app.button('Back')).toBeVisible();
 });
@@ -64,6 +65,6 @@ test('the keyboard leaves a sheet its field and Switch off', async ({ app, page 
   await app.tap('Close');
 
   // With no keyboard up, even a window that low keeps its header.
-  await setWindow(page, ABOVE_KEYBOARD[0]);
+  await setWindow(page, ABOVE_KEYBOARD[1]);
   await expect(app.button('Back')).toBeVisible();
 });
