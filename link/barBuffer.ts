@@ -170,8 +170,13 @@ export class BarBuffer {
     const [inWork, last] = [unanswered.find(isCommand), this.work.at(-1)];
     if (inWork && !this.isStale(inWork)) spans.push({ ...inWork, from: inWork.startedAt, to: now });
     // Some firmware answers first and works afterwards, which keeps our PINGs waiting.
-    else if (last && !inWork && unanswered.length > 0)
-      spans.push({ ...last, from: last.to, to: last.to + this.pace.retryAfterMs(last.kind) });
+    else if (
+      last &&
+      !inWork &&
+      unanswered.length > 0 &&
+      now - last.to <= this.pace.retryAfterMs(last.kind)
+    )
+      spans.push({ ...last, from: last.to, to: now });
     const workMs = spans.reduce(
       (sum, { from, to }) => sum + Math.max(0, to - Math.max(from, began)),
       0,

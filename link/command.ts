@@ -107,7 +107,8 @@ export class CommandInFlight {
   acknowledged(write = this.write): Outcome | null {
     const wasOverlapped = write.ahead === 'command';
     // A line that lost its end lies in the buffer until some later frame supplies a line ending.
-    const mayBeCut = this.leftPartBehind || (wasOverlapped && write.wasAnsweredLate);
+    const mayBeCut =
+      this.leftPartBehind || (wasOverlapped && (write.wasAnsweredLate || write.state === 'lost'));
     if (!mayBeCut && !(wasOverlapped && write.follower)) return { type: 'acknowledged' };
     this.write = write;
     this.step = mayBeCut ? 'aloneDue' : 'awaitingProof';

@@ -172,6 +172,7 @@ export class CommandQueue {
 
     const { command, step, write } = next;
     if (step === 'aloneDue') {
+      if (command.urgent && next.refusal === null) return wire.fits(this.frameFor(command));
       // A bar that refuses while busy may still be working on a command that a PONG has passed.
       const mayBeBusy = next.refusal !== null && awaited.length > 0 && !command.urgent;
       return !mayBeBusy && queued.every(isOverdue) && wire.hasRoomFor(this.frameFor(command));

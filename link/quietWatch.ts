@@ -90,10 +90,10 @@ export class QuietWatch {
     const excessMs = pauseMs - this.longestGapMs;
     const reportsOwed = this.reports + this.rhythm.reportsIn(this.quietMs);
     if (address !== null) this.reports += 1;
-    if (pauseMs > 0) this.rhythm.interrupted();
+    if (excessMs > 0) this.rhythm.interrupted();
     const missedRound = address === null ? null : this.rhythm.reported(address, this.watchedMs);
     this.lastLineAt = this.watchedMs;
-    const gap = pauseMs > 0 ? { ms: pauseMs, excessMs } : missedRound;
+    const gap = missedRound ?? (pauseMs > 0 ? { ms: pauseMs, excessMs } : null);
     if (!gap) return;
     const isExplainedByWork = buffer.explainsPause(gap.ms, gap.excessMs);
     // Reports that come in a heap were only held up, by the radio or by a stall of the app.

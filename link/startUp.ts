@@ -27,6 +27,7 @@ type Attempt = {
   /** Edits made before the tap are stored first. Without a resend, a PONG shows that the bar is up. */
   awaits: 'edits' | 'settings' | 'pong';
   hasPinged: boolean;
+  hasRetried: boolean;
   rounds: number;
   total: number;
   resolve(result: StartResult): void;
@@ -68,6 +69,7 @@ export class StartUp {
         excused,
         awaits: 'edits',
         hasPinged: false,
+        hasRetried: false,
         rounds: 0,
         total: 0,
         resolve,
@@ -119,7 +121,14 @@ export class StartUp {
 
   private decide(attempt: Attempt): void {
     const { settings, power } = this.options;
-    if (settings.book.keysIn('failed').some((key) => !attempt.excused.includes(key))) {
+    const lacking = settings.book.keysIn('failed').filter((key) => !attempt.excused.includes(key));
+    const isRefused = lacking.some((key) => settings.book.get(key)?.failure?.type === 'refused');
+    // Among so many commands, a poor radio now and then loses all three tries of one.
+    if (lacking.length > 0 && !isRefused && !attempt.hasRetried) {
+      attempt.hasRetried = true;
+      return settings.resend(lacking);
+    }
+    if (lacking.length > 0) {
       attempt.resolve('incomplete');
       return power.withdrawOn();
     }

@@ -94,6 +94,15 @@ describe('Power on', () => {
     expect(rig.heldAtStart).toEqual([rig.tuned]);
   });
 
+  test('gives a setting whose three tries were lost one more chance', async () => {
+    const rig = await settledRig();
+    rig.bar.setFaults({ ignoreCommands: true, onlyCommands: 'EN;5' });
+    await rig.act(switchOn(), 4000);
+    rig.bar.setFaults(NO_FAULTS);
+    await rig.clock.advance(3000);
+    expect(rig.heldAtStart).toEqual([rig.tuned]);
+  });
+
   test('stops at what the bar newly refuses, until the operator says anyway', async () => {
     const rig = await settledRig();
     rig.bar.setFaults({ nakReason: 'jammed', onlyCommands: 'EN;5' });
