@@ -7,7 +7,7 @@ import type { World } from '../world';
 import type { Judge } from './judge';
 
 const LOST_WITHIN_MS = 6500;
-/** On a slow bar, the last PING may wait behind a command. */
+/** On a bar that is or seems slow, the last PING may wait behind a command. */
 const SLOW_BAR_LOST_WITHIN_MS = 8000;
 const SLOW_ANSWER_MS = 250;
 /** Three PINGs and the verdict. In an app that stands still, each can be late by as long. */
@@ -33,6 +33,7 @@ export class PresenceJudge implements Judge {
   private connectedAt = 0;
   private lastPongAt = 0;
   private lastStatAt = 0;
+  private pingsSinceLastLine = 0;
   private barAlertEndedAt = 0;
   private readonly writtenAt = new Map<number, number>();
   private hasAnsweredSlowly = false;
@@ -59,6 +60,7 @@ export class PresenceJudge implements Judge {
   wrote(frame: string) {
     const { now } = this.world;
     const sequence = commandIn(frame)?.sequence;
+    if (frame === 'PING') this.pingsSinceLastLine += 1;
     if (sequence === undefined) return;
     const overlaps = [...this.writtenAt.values()].some((at) => now - at < SLOW_ANSWER_MS);
     const from = Math.max(now, this.crowded.at(-1)?.to ?? 0);
@@ -77,6 +79,7 @@ export class PresenceJudge implements Judge {
       this.lastStatAt = now;
       this.stats.set(Number(field), { at: now, present: present === '1' });
     }
+    this.pingsSinceLastLine = 0;
     if (type !== 'PONG') return;
     this.lastPongAt = now;
     if (state.live.link.status === 'connected') return;
@@ -88,7 +91,10 @@ export class PresenceJudge implements Judge {
     const { state, shown, phone } = this.world;
     const lateMs = TIMERS_TO_LOST * phone.longestStandstillSince(this.lastPongAt);
     const silentMs = Math.round(phone.answerableUntil - this.lastPongAt - lateMs);
-    const limitMs = this.hasAnsweredSlowly ? SLOW_BAR_LOST_WITHIN_MS : LOST_WITHIN_MS;
+    const reportsButOwesAnswer =
+      this.writtenAt.size > 0 && this.lastStatAt > this.lastPongAt + MISSING_WITHIN_MS;
+    const limitMs =
+      this.hasAnsweredSlowly || reportsButOwesAnswer ? SLOW_BAR_LOST_WITHIN_MS : LOST_WITHIN_MS;
     if (state.live.link.status === 'connected' && silentMs > limitMs)
       this.world.violate('I', 'Connected outlasted the last PONG', `${silentMs} ms`);
     if (state.live.link.silent && selectOpenAlerts(state).length > 0)
@@ -100,7 +106,8 @@ export class PresenceJudge implements Judge {
     const { now, bar } = this.world;
     const { statEveryMs, statsInBurst } = bar.traits;
     const usualGapMs = statsInBurst ? statEveryMs : statEveryMs / bar.addresses.length;
-    return now - this.lastStatAt > usualGapMs + PAUSE_MARGIN_MS;
+    const isDeaf = this.pingsSinceLastLine >= 2;
+    return now - this.lastStatAt >= (isDeaf ? 0 : usualGapMs) + PAUSE_MARGIN_MS;
   }
 
   private judgeModule({ id, address, enabled }: BarModule) {
@@ -135,6 +142,8 @@ export class PresenceJudge implements Judge {
     const lastPauseEnd = this.isPausing ? Infinity : (this.pauses.at(-1)?.to ?? 0);
     const latestStart = silentSince + lengthSince(silentSince, this.pauses) + MISSING_WITHIN_MS;
     const start = Math.min(Math.max(silentSince, lastPauseEnd), latestStart);
-    return start + MISSING_WITHIN_MS + lengthSince(start, this.crowded);
+    const lostMs =
+      lengthSince(start, this.crowded) + this.world.phone.longestStandstillSince(silentSince);
+    return start + MISSING_WITHIN_MS + lostMs;
   }
 }
