@@ -1,10 +1,11 @@
-import { type ReactNode, startTransition, useMemo, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { colors } from '@/components/ui/theme';
 import { isMoving } from '@/domain/choices';
 import type { Pattern } from '@/domain/schemas';
+import { useValueAfterPaint } from '@/hooks/useValueAfterPaint';
 
 import { Crop } from './Crop';
 import { type BarShape, layOutBar, type Place, type Point, type Size } from './geometry';
@@ -20,7 +21,8 @@ type Props = BarShape & {
 const line = ([from, to]: readonly [Point, Point]) => `M${from.x} ${from.y}L${to.x} ${to.y}`;
 
 export function BarDrawing({ pattern = null, dimmed, style, renderModule, ...shape }: Props) {
-  const [size, setSize] = useState<Size>();
+  const [measured, setMeasured] = useState<Size>();
+  const size = useValueAfterPaint(measured);
   const { moduleCount, foldingType, foldState, numbered } = shape;
   const bar = useMemo(
     () => size && layOutBar({ moduleCount, foldingType, foldState, numbered }, size),
@@ -32,9 +34,7 @@ export function BarDrawing({ pattern = null, dimmed, style, renderModule, ...sha
     <View
       aria-hidden
       style={style}
-      onLayout={({ nativeEvent: { layout } }) =>
-        layout.height > 0 && startTransition(() => setSize(layout))
-      }
+      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setMeasured(layout)}
     >
       {bar && <Crop bar={bar} pattern={pattern} dimmed={dimmed} />}
       {bar && (

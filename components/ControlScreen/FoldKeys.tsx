@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { AfterFirstPaint } from '@/components/ui/AfterFirstPaint';
 import { AppText } from '@/components/ui/AppText';
 import { HOLD_HINT, HoldKey } from '@/components/ui/HoldKey';
 import { colors, radii } from '@/components/ui/theme';
@@ -8,8 +9,6 @@ import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { useBar } from '@/hooks/useBar';
 import { moveWings } from '@/redux/controlThunks';
 import { selectFoldObstacle } from '@/redux/selectors';
-
-import { AfterFirstFrame } from './AfterFirstFrame';
 
 const DIRECTIONS: FoldDirection[] = ['fold', 'unfold'];
 const ROOM_FOR_HINT = '\u00a0';
@@ -26,7 +25,7 @@ export function FoldKeys({ barId, width, gap }: Props) {
   const hint = obstacle && HINTS[obstacle];
   return (
     <View style={[styles.pair, { gap, width }]}>
-      <AfterFirstFrame>
+      <AfterFirstPaint>
         {DIRECTIONS.map((direction) => (
           <HoldKey
             key={direction}
@@ -44,7 +43,7 @@ export function FoldKeys({ barId, width, gap }: Props) {
             {hint}
           </AppText>
         )}
-      </AfterFirstFrame>
+      </AfterFirstPaint>
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
@@ -8,16 +8,17 @@ import { ModuleFigure } from '@/components/BarDrawing/ModuleFigure';
 import { type Mode, MODES } from '@/domain/choices';
 import { useAppSelector } from '@/hooks/store';
 import { useBar } from '@/hooks/useBar';
+import { useValueAfterPaint } from '@/hooks/useValueAfterPaint';
 import { selectModuleHeight, selectModuleView } from '@/redux/moduleView';
 
-/** Fills its parent. Its changes are deferred, so that a tapped control is drawn first. */
+/** Fills its parent. */
 export const LiveDrawing = memo(function LiveDrawing({ barId }: { barId: string }) {
   const moduleCount = useBar(barId, ({ bar }) => bar.moduleCount);
   const foldingType = useBar(barId, ({ bar }) => bar.foldingType);
-  const pattern = useDeferredValue(useBar(barId, ({ bar }) => bar.pattern));
+  const pattern = useValueAfterPaint(useBar(barId, ({ bar }) => bar.pattern));
   const foldState = useAppSelector(({ live }) => live.fold.state);
   const connected = useAppSelector(({ live }) => live.link.status === 'connected');
-  const mode = useDeferredValue(
+  const mode = useValueAfterPaint(
     useAppSelector(
       ({ live }) => MODES.find((each) => each === live.settings.confirmed.mode) ?? null,
     ),
@@ -42,11 +43,12 @@ export const LiveDrawing = memo(function LiveDrawing({ barId }: { barId: string 
 type Props = { barId: string; mode: Mode | null; place: Place };
 
 const LiveFigure = memo(function LiveFigure({ barId, mode, place }: Props) {
-  const reported = useDeferredValue(
-    useAppSelector((state) => {
-      const view = selectModuleView(state, barId, place.position - 1);
-      return view && { look: view.look, heightMm: selectModuleHeight(state, barId, view.address) };
-    }, shallowEqual),
+  const reported = useAppSelector((state) => {
+    const view = selectModuleView(state, barId, place.position - 1);
+    return view && { look: view.look, heightMm: selectModuleHeight(state, barId, view.address) };
+  }, shallowEqual);
+  const look = useValueAfterPaint(reported?.look);
+  return (
+    reported && <ModuleFigure mode={mode} look={look} heightMm={reported.heightMm} {...place} />
   );
-  return reported && <ModuleFigure mode={mode} {...reported} {...place} />;
 });

@@ -1,5 +1,6 @@
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { AfterFirstPaint } from '@/components/ui/AfterFirstPaint';
 import { Card } from '@/components/ui/Card';
 import { Segments } from '@/components/ui/Segments';
 import {
@@ -17,7 +18,6 @@ import { usePending } from '@/hooks/usePending';
 import { chooseMode, chooseResponsiveness } from '@/redux/controlThunks';
 import { selectControlsReady, selectMayBeRunning } from '@/redux/selectors';
 
-import { AfterFirstFrame } from './AfterFirstFrame';
 import type { ControlLayout } from './controlLayout';
 
 type Props = { barId: string; disabled: boolean; compact: boolean };
@@ -27,12 +27,12 @@ export function ModeCard({ barId, layout, style }: CardProps) {
   const disabled = !useAppSelector(selectControlsReady);
   return (
     <Card unpadded style={[styles.card, style]}>
-      <AfterFirstFrame>
+      <AfterFirstPaint>
         <View style={[styles.row, { padding: layout.gap }]}>
           <ModeChoice barId={barId} disabled={disabled} compact={layout.narrowControls} />
           <LevelChoice barId={barId} disabled={disabled} compact={layout.narrowControls} />
         </View>
-      </AfterFirstFrame>
+      </AfterFirstPaint>
     </Card>
   );
 }

@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useState } from 'react';
+import { memo, useState } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
@@ -8,6 +8,7 @@ import type { BarModule } from '@/domain/schemas';
 import { moduleSettingKey } from '@/domain/settings';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { useStableCallback } from '@/hooks/useStableCallback';
+import { useValueAfterPaint } from '@/hooks/useValueAfterPaint';
 import { enableModule } from '@/redux/controlThunks';
 import { selectConfig, selectControlsReady, selectPending } from '@/redux/selectors';
 
@@ -31,7 +32,7 @@ export function ModuleSwitch({ barId, module, style }: Props) {
     shallowEqual,
   );
   // A switch shows its own tap at once. When one button moves many, that button is drawn first.
-  const deferred = useDeferredValue(latest);
+  const deferred = useValueAfterPaint(latest);
   const [tapped, setTapped] = useState(false);
   if (tapped && deferred === latest) setTapped(false);
   const recycled = deferred.label !== latest.label;

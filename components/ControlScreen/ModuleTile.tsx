@@ -1,10 +1,11 @@
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
 import { AppText } from '@/components/ui/AppText';
 import { colors, radii, shadows } from '@/components/ui/theme';
 import { useAppSelector } from '@/hooks/store';
+import { useValueAfterPaint } from '@/hooks/useValueAfterPaint';
 import { type ModuleView, selectModuleView } from '@/redux/moduleView';
 
 import type { ControlLayout } from './controlLayout';
@@ -13,13 +14,12 @@ import { TileReadout } from './TileReadout';
 
 type Props = { barId: string; layout: ControlLayout };
 
-/** Its changes are deferred, so that a tapped control is drawn first. */
 export function ModuleTile({ index, ...props }: Props & { index: number }) {
   const latest = useAppSelector(
     (state) => selectModuleView(state, props.barId, index),
     shallowEqual,
   );
-  const deferred = useDeferredValue(latest);
+  const deferred = useValueAfterPaint(latest);
   // The list recycles tiles, and one must never show the module that it held before.
   const module = deferred?.id === latest?.id ? deferred : latest;
   return module && <Tile module={module} {...props} />;

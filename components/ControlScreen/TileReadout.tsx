@@ -1,4 +1,4 @@
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -8,6 +8,7 @@ import { Touch } from '@/components/ui/Touch';
 import { moduleName } from '@/domain/modules';
 import { moduleSettingKey } from '@/domain/settings';
 import { useAppSelector } from '@/hooks/store';
+import { useValueAfterPaint } from '@/hooks/useValueAfterPaint';
 import { type ModuleLook, type ModuleView, selectModuleHeight } from '@/redux/moduleView';
 import { selectPending } from '@/redux/selectors';
 import { open } from '@/utils/navigation';
@@ -87,7 +88,7 @@ function HeightPendingMark({ barId, address }: HeightProps) {
     (state) => selectPending(state, barId, key) && !selectPending(state, barId, 'mode'),
   );
   return (
-    useDeferredValue(pending) && <Icon name="clock-outline" size={14} color={colors.pending} />
+    useValueAfterPaint(pending) && <Icon name="clock-outline" size={14} color={colors.pending} />
   );
 }
 

@@ -245,6 +245,6 @@ test('a module’s height that the bar refuses stays in its field', async ({ app
   await app.field('Initial cylinder height').fill('500');
   await app.tap('Save');
   await expect(app.part('status')).toContainText(/jammed/i);
-  await expect(app.text(/^Saved: 300 mm/)).toBeVisible();
+  await expect(app.text(/The saved value is 300 mm/)).toBeVisible();
   await expect(app.field('Initial cylinder height')).toHaveValue('500');
 });

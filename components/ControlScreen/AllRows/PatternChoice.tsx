@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { choosePattern, COMMON_PATTERNS, patternName } from '@/domain/pattern';
@@ -13,25 +14,37 @@ const nameOf = (blocks?: number[] | null) => (blocks ? patternName(blocks) : 'No
 
 export function PatternChoice({ barId }: { barId: string }) {
   const chosen = useBar(barId, ({ bar }) => nameOf(bar.pattern?.blocks));
-  const twoLines = useWindowShape().width < ONE_LINE_FROM;
   return (
     <View style={styles.section}>
       <SectionTitle title="Planting pattern" note="Female : male modules" />
       <View role="group" aria-label={`Planting pattern: ${chosen}`} style={styles.choices}>
         {[...COMMON_PATTERNS, null].map((blocks) => (
-          <RowsButton
+          <Preset
             key={nameOf(blocks)}
             barId={barId}
-            label={nameOf(blocks)}
-            tone={nameOf(blocks) === chosen ? 'primary' : 'outline'}
-            edit={choosePattern(blocks)}
-            style={[styles.choice, twoLines && styles.third]}
+            blocks={blocks}
+            chosen={nameOf(blocks) === chosen}
           />
         ))}
       </View>
     </View>
   );
 }
+
+type PresetProps = { barId: string; blocks: number[] | null; chosen: boolean };
+
+const Preset = memo(function Preset({ barId, blocks, chosen }: PresetProps) {
+  const twoLines = useWindowShape().width < ONE_LINE_FROM;
+  return (
+    <RowsButton
+      barId={barId}
+      label={nameOf(blocks)}
+      tone={chosen ? 'primary' : 'outline'}
+      edit={choosePattern(blocks)}
+      style={[styles.choice, twoLines && styles.third]}
+    />
+  );
+});
 
 const styles = StyleSheet.create({
   section: { marginTop: 4 },

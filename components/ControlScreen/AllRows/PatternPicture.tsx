@@ -17,14 +17,11 @@ function describe({ bar, modules }: BarConfig): string {
 /** The bar over its rows, and the buttons that shift the pattern under it. */
 export function PatternPicture({ barId }: { barId: string }) {
   const disabled = useBar(barId, ({ bar }) => bar.pattern === null);
-  const description = useBar(barId, describe);
   const shift = { barId, disabled, style: styles.half };
   return (
     <>
       <View style={styles.picture}>
-        <View accessible role="img" aria-label={description} style={StyleSheet.absoluteFill}>
-          <LiveDrawing barId={barId} />
-        </View>
+        <DescribedDrawing barId={barId} />
         <Remedy barId={barId} />
       </View>
       <View style={styles.pair}>
@@ -38,6 +35,15 @@ export function PatternPicture({ barId }: { barId: string }) {
         />
       </View>
     </>
+  );
+}
+
+function DescribedDrawing({ barId }: { barId: string }) {
+  const description = useBar(barId, describe);
+  return (
+    <View accessible role="img" aria-label={description} style={StyleSheet.absoluteFill}>
+      <LiveDrawing barId={barId} />
+    </View>
   );
 }
 

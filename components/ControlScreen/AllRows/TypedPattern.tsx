@@ -7,16 +7,21 @@ import { Key } from '@/components/ui/Key';
 import { TextBox } from '@/components/ui/TextBox';
 import { GAP } from '@/components/ui/theme';
 import { choosePattern, COMMON_PATTERNS, patternName, typedBlocks } from '@/domain/pattern';
-import { firstProblem } from '@/domain/schemas';
+import { type BarConfig, firstProblem } from '@/domain/schemas';
 import { useBar } from '@/hooks/useBar';
 
 import { useRowsEdit } from '../useRowsEdit';
 
 const COMMON_NAMES = COMMON_PATTERNS.map(patternName);
 
+function uncommonPatternName({ bar }: BarConfig): string {
+  const name = patternName(bar.pattern?.blocks ?? []);
+  return COMMON_NAMES.includes(name) ? '' : name;
+}
+
 export function TypedPattern({ barId }: { barId: string }) {
-  const chosen = useBar(barId, ({ bar }) => patternName(bar.pattern?.blocks ?? [])) ?? '';
-  const [text, setText] = useState(COMMON_NAMES.includes(chosen) ? '' : chosen);
+  const chosen = useBar(barId, uncommonPatternName) ?? '';
+  const [text, setText] = useState(chosen);
   const [problem, setProblem] = useState<string>();
   const { ready, pending, send } = useRowsEdit(barId);
   const [field, keepInView] = useKeptInView();
