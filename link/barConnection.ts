@@ -73,6 +73,7 @@ export class BarConnection {
     this.folding = new Folding(queue, clock, emit);
     this.power = new Power(options.power, queue, clock, emit, {
       onStopping: () => this.folding.interrupt(),
+      areSettingsDue: () => this.ready && this.settings.book.keysIn('due').length > 0,
       onOff: () => this.startFirstSync(),
     });
     this.quiet = new QuietWatch({

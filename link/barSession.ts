@@ -13,7 +13,7 @@ import {
   type SettingVerdict,
   UNKNOWN_POWER,
 } from './events';
-import { numbered, POWER_OFF, sequenceAfter } from './protocol';
+import { numbered, parseFrame, POWER_OFF, sequenceAfter } from './protocol';
 import { stillPending } from './settingBook';
 
 /** Keeps the app connected to one bar, through as many connections as that takes. */
@@ -29,6 +29,8 @@ export class BarSession {
   private paused: (() => number) | null = null;
   private power = UNKNOWN_POWER;
   private readonly numbering = { last: 0 };
+  /** The latest ACK to arrive after its connection had ended. */
+  private lastAck: number | null = null;
   private nextTryAt = 0;
   private readonly retry: Timer;
   private readonly reconnectDeadline: Timer;
@@ -42,7 +44,11 @@ export class BarSession {
     this.retry = new Timer(clock);
     this.reconnectDeadline = new Timer(clock);
     this.farewell = new Timer(clock);
-    link.onFrame((line) => this.connection?.receive(line));
+    link.onFrame((line) => {
+      if (this.connection) return this.connection.receive(line);
+      const frame = parseFrame(line);
+      if (frame?.type === 'ack') this.lastAck = frame.sequence;
+    });
     link.onState((state, cause = 'unreachable') => {
       if (state === 'connected' || !this.connection) return;
       if (this.attempt) this.attemptFailed(cause);
@@ -220,9 +226,14 @@ export class BarSession {
   private switchOffAndHangUp(): void {
     this.attempt = null;
     this.endConnection();
-    this.numbering.last = sequenceAfter(this.numbering.last);
-    this.link.send(numbered(this.numbering.last, POWER_OFF)).catch(() => {});
-    this.farewell.start(LINK_MS.farewell, () => this.hangUp());
+    const sequence = (this.numbering.last = sequenceAfter(this.numbering.last));
+    const write = () => this.link.send(numbered(sequence, POWER_OFF)).catch(() => {});
+    this.lastAck = null;
+    void write();
+    this.farewell.start(LINK_MS.farewell / 2, () => {
+      if (this.lastAck !== sequence) void write();
+      this.farewell.start(LINK_MS.farewell / 2, () => this.hangUp());
+    });
   }
 
   private hangUp(): void {

@@ -28,6 +28,7 @@ export class Power {
       /** Runs when Power off is about to be written, and again when the bar confirms it. */
       onStopping(): void;
       onOff(): void;
+      areSettingsDue(): boolean;
     },
   ) {
     this.repeat = new Timer(clock);
@@ -147,12 +148,13 @@ export class Power {
     this.set({ requested: null, resending: null, ...change });
   }
 
-  private writeOff(): void {
+  private writeOff(mayRepeat?: () => boolean): void {
     this.hooks.onStopping();
     const command: Command = {
       slot: POWER_SLOT,
       text: POWER_OFF,
       urgent: true,
+      mayRepeat,
       onOutcome: (outcome) => this.offEnded(outcome),
       onLateAck: () => {
         if (isPowerSurely(this.report, 'on')) this.barMayHaveRestarted();
@@ -163,7 +165,8 @@ export class Power {
 
   private repeatOff(): void {
     this.repeat.start(LINK_MS.repeatPowerOffEvery, () => this.repeatOff());
-    this.writeOff();
+    // Its retries would take all of a slow bar's time, and the operator may be switching rows off.
+    this.writeOff(() => !this.hooks.areSettingsDue());
   }
 
   private offEnded(outcome: Outcome): void {

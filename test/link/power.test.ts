@@ -1,7 +1,7 @@
 import { NO_FAULTS } from '@/dev/bar/faults';
 import { dismissNotices } from '@/redux/alertThunks';
-import { chooseMode, moveWings, switchOff, switchOn } from '@/redux/controlThunks';
-import { appLeftScreen } from '@/redux/connectThunks';
+import { chooseMode, enableModule, moveWings, switchOff, switchOn } from '@/redux/controlThunks';
+import { appLeftScreen, disconnect } from '@/redux/connectThunks';
 import { selectCanSwitchOff } from '@/redux/selectors';
 
 import { barWith, connectedRig, runningRig, upTo } from '../support/rig';
@@ -138,4 +138,23 @@ test('Switch off is offered, and works, while the link is being checked', async 
     true,
   ]);
   expect([await rig.act(switchOff()), rig.bar.powered]).toEqual([true, false]);
+});
+
+test('a slow bar that ignores Power off can still have a row switched off', async () => {
+  const rig = await runningRig();
+  rig.bar.setTraits({ commandMs: 1000 });
+  await rig.act(enableModule('north-m2', false), 3000);
+  rig.bar.setFaults({ ignoreCommands: true, onlyCommands: 'PWR' });
+  await rig.act(switchOff(), 6000);
+  await rig.act(enableModule('north-m1', false), 10_000);
+  expect(rig.bar.held['EN;11']).toBe('0');
+});
+
+test('closing the link writes Power off again if the first is refused', async () => {
+  const rig = await runningRig();
+  rig.bar.setFaults({ nakReason: 'busy' });
+  await rig.act(disconnect(), 100);
+  rig.bar.setFaults(NO_FAULTS);
+  await rig.clock.advance(200);
+  expect([rig.bar.powered, rig.link.connected]).toEqual([false, false]);
 });
