@@ -10,16 +10,12 @@ const LOST_WITHIN_MS = 6500;
 /** On a bar that is or seems slow, the last PING may wait behind a command. */
 const SLOW_BAR_LOST_WITHIN_MS = 8000;
 const SLOW_ANSWER_MS = 250;
+const NO_ANSWER_MS = 4500;
 /** Three PINGs and the verdict. In an app that stands still, each can be late by as long. */
 const TIMERS_TO_LOST = 4;
 const MISSING_WITHIN_MS = 3000;
 const MISSING_NOT_BEFORE_MS = 2900;
 const PAUSE_MARGIN_MS = 500;
-
-type Span = { from: number; to: number };
-
-const lengthSince = (at: number, spans: Span[]) =>
-  spans.reduce((sum, { from, to }) => sum + Math.max(0, to - Math.max(from, at)), 0);
 
 export const isReportedMissing = ({ state }: World, moduleId: string) =>
   selectOpenAlerts(state).some(
@@ -30,18 +26,19 @@ export const isReportedMissing = ({ state }: World, moduleId: string) =>
 export class PresenceJudge implements Judge {
   /** By address. A new one is watched from when it is stored, which is Infinity until then. */
   private listedAt = new Map<number, number>();
+  private readonly stats = new Map<number, { at: number; present: boolean }>();
   private connectedAt = 0;
   private lastPongAt = 0;
   private lastStatAt = 0;
-  private pingsSinceLastLine = 0;
   private barAlertEndedAt = 0;
-  private readonly writtenAt = new Map<number, number>();
+  /** When each unanswered command was written, by number. */
+  private readonly unanswered = new Map<number, number>();
+  private unansweredPingAt = Infinity;
   private hasAnsweredSlowly = false;
-  /** The times in which several commands were unanswered, which can crowd a bar's STATs out. */
-  private crowded: Span[] = [];
   /** The times in which no module reported, up to the latest STAT. */
-  private pauses: Span[] = [];
-  private readonly stats = new Map<number, { at: number; present: boolean }>();
+  private readonly pauses: { from: number; to: number }[] = [];
+  /** When the whole bar last paused, was late, or had more than one command to work on. */
+  private strainedAt = -Infinity;
 
   constructor(private readonly world: World) {}
 
@@ -53,52 +50,40 @@ export class PresenceJudge implements Judge {
   }
 
   radioUp() {
-    this.writtenAt.clear();
+    this.unanswered.clear();
     this.hasAnsweredSlowly = false;
   }
 
   wrote(frame: string) {
     const { now } = this.world;
     const sequence = commandIn(frame)?.sequence;
-    if (frame === 'PING') this.pingsSinceLastLine += 1;
-    if (sequence === undefined) return;
-    const overlaps = [...this.writtenAt.values()].some((at) => now - at < SLOW_ANSWER_MS);
-    const from = Math.max(now, this.crowded.at(-1)?.to ?? 0);
-    if (overlaps) this.crowded.push({ from, to: now + SLOW_ANSWER_MS });
-    this.writtenAt.set(sequence, now);
+    if (sequence) this.unanswered.set(sequence, now);
+    else this.unansweredPingAt = Math.min(this.unansweredPingAt, now);
   }
 
   heard([type, field, present]: string[]) {
     const { now, state } = this.world;
     if (type === 'ACK' || type === 'NAK') {
-      this.hasAnsweredSlowly ||= now - (this.writtenAt.get(Number(field)) ?? now) > SLOW_ANSWER_MS;
-      this.writtenAt.delete(Number(field));
-    }
-    if (type === 'STAT') {
+      this.hasAnsweredSlowly ||= now - (this.unanswered.get(Number(field)) ?? now) > SLOW_ANSWER_MS;
+      this.unanswered.delete(Number(field));
+    } else if (type === 'STAT') {
       if (this.isPausing) this.pauses.push({ from: this.lastStatAt, to: now });
       this.lastStatAt = now;
       this.stats.set(Number(field), { at: now, present: present === '1' });
+    } else if (type === 'PONG') {
+      this.lastPongAt = now;
+      this.unansweredPingAt = Infinity;
+      if (state.live.link.status === 'connected') return;
+      this.connectedAt = this.lastStatAt = now;
+      this.stats.clear();
     }
-    this.pingsSinceLastLine = 0;
-    if (type !== 'PONG') return;
-    this.lastPongAt = now;
-    if (state.live.link.status === 'connected') return;
-    this.connectedAt = this.lastStatAt = now;
-    this.stats.clear();
   }
 
   inspect() {
-    const { state, shown, phone } = this.world;
-    const lateMs = TIMERS_TO_LOST * phone.longestStandstillSince(this.lastPongAt);
-    const silentMs = Math.round(phone.answerableUntil - this.lastPongAt - lateMs);
-    const reportsButOwesAnswer =
-      this.writtenAt.size > 0 && this.lastStatAt > this.lastPongAt + MISSING_WITHIN_MS;
-    const limitMs =
-      this.hasAnsweredSlowly || reportsButOwesAnswer ? SLOW_BAR_LOST_WITHIN_MS : LOST_WITHIN_MS;
-    if (state.live.link.status === 'connected' && silentMs > limitMs)
-      this.world.violate('I', 'Connected outlasted the last PONG', `${silentMs} ms`);
-    if (state.live.link.silent && selectOpenAlerts(state).length > 0)
-      this.barAlertEndedAt = this.world.now;
+    const { state, shown, now } = this.world;
+    if (this.isStrained) this.strainedAt = now;
+    if (state.live.link.silent && selectOpenAlerts(state).length > 0) this.barAlertEndedAt = now;
+    if (state.live.link.status === 'connected') this.judgeLink();
     shown.modules.forEach((module) => this.judgeModule(module));
   }
 
@@ -106,8 +91,24 @@ export class PresenceJudge implements Judge {
     const { now, bar } = this.world;
     const { statEveryMs, statsInBurst } = bar.traits;
     const usualGapMs = statsInBurst ? statEveryMs : statEveryMs / bar.addresses.length;
-    const isDeaf = this.pingsSinceLastLine >= 2;
-    return now - this.lastStatAt >= (isDeaf ? 0 : usualGapMs) + PAUSE_MARGIN_MS;
+    return now - this.lastStatAt > usualGapMs + PAUSE_MARGIN_MS;
+  }
+
+  private get isStrained(): boolean {
+    const { now } = this.world;
+    const awaited = [...this.unanswered.values()].filter((at) => now - at < NO_ANSWER_MS);
+    const isLate = now - Math.min(this.unansweredPingAt, ...awaited) > SLOW_ANSWER_MS;
+    return this.isPausing || isLate || awaited.length > 1;
+  }
+
+  private judgeLink() {
+    const { phone } = this.world;
+    const lateMs = TIMERS_TO_LOST * phone.longestStandstillSince(this.lastPongAt);
+    const silentMs = Math.round(phone.answerableUntil - this.lastPongAt - lateMs);
+    const stillReports = this.lastStatAt > this.lastPongAt + MISSING_WITHIN_MS;
+    const seemsSlow = this.hasAnsweredSlowly || (stillReports && this.unanswered.size > 0);
+    if (silentMs > (seemsSlow ? SLOW_BAR_LOST_WITHIN_MS : LOST_WITHIN_MS))
+      this.world.violate('I', 'Connected outlasted the last PONG', `${silentMs} ms`);
   }
 
   private judgeModule({ id, address, enabled }: BarModule) {
@@ -115,7 +116,7 @@ export class PresenceJudge implements Judge {
     const { state, shown, phone, now } = world;
     if (now > world.storingUntil && this.listedAt.get(address) === Infinity)
       this.listedAt.set(address, now);
-    const { status } = state.live.link;
+    const connected = state.live.link.status === 'connected';
     const { at = this.connectedAt, present = true } = this.stats.get(address) ?? {};
 
     if (isReportedMissing(world, id)) {
@@ -123,27 +124,28 @@ export class PresenceJudge implements Judge {
         !enabled &&
         selectControlsReady(state) &&
         !selectPending(state, shown.bar.id, `enabled:${address}`);
-      if (status !== 'connected' || isOff || (present && now - at < MISSING_NOT_BEFORE_MS))
+      if (!connected || isOff || (present && now - at < MISSING_NOT_BEFORE_MS))
         world.violate('I', 'a false alert on a module', `address ${address}`);
-    } else if (enabled && status === 'connected') {
-      const silentSince = Math.max(
-        at,
+    } else if (enabled && connected) {
+      const watchedSince = Math.max(
         this.listedAt.get(address)!,
-        phone.eventsThawedAt,
         this.barAlertEndedAt,
+        phone.eventsThawedAt,
       );
-      if (phone.answerableUntil > this.alertDueAt(silentSince))
+      if (phone.answerableUntil > this.alertDueAt(Math.max(at, watchedSince)))
         world.violate('I', 'no alert on a silent module', `address ${address}`);
     }
   }
 
-  /** A pause of the whole bar says nothing of one module, but must not put its alert off for good. */
+  /** Strain on the whole bar says nothing of one module, but must not put its alert off for good. */
   private alertDueAt(silentSince: number): number {
-    const lastPauseEnd = this.isPausing ? Infinity : (this.pauses.at(-1)?.to ?? 0);
-    const latestStart = silentSince + lengthSince(silentSince, this.pauses) + MISSING_WITHIN_MS;
-    const start = Math.min(Math.max(silentSince, lastPauseEnd), latestStart);
-    const lostMs =
-      lengthSince(start, this.crowded) + this.world.phone.longestStandstillSince(silentSince);
-    return start + MISSING_WITHIN_MS + lostMs;
+    const dueAt =
+      silentSince + MISSING_WITHIN_MS + this.world.phone.longestStandstillSince(silentSince);
+    if (this.strainedAt < silentSince) return dueAt;
+    const pausedMs = this.pauses.reduce(
+      (sum, { from, to }) => sum + Math.max(0, to - Math.max(from, silentSince)),
+      0,
+    );
+    return dueAt + MISSING_WITHIN_MS + pausedMs;
   }
 }

@@ -17,6 +17,7 @@ export class SoundJudge implements Judge {
   private debts: Debt[] = [];
   /** When the driver was told that the bar runs. Null once they have cause to think otherwise. */
   private runningSince: number | null = null;
+  private wantsOn = false;
   private showedOn = false;
   private lastAlarmAt = -Infinity;
   private lastPongAt: number | null = null;
@@ -28,8 +29,9 @@ export class SoundJudge implements Judge {
 
   stateChanged() {
     const { power } = this.world.state.live;
+    this.wantsOn ||= power.requested === 'on';
     const showsOn = isPowerSurely(power, 'on');
-    if (showsOn && !this.showedOn) this.runningSince = this.world.now;
+    if (showsOn && !this.showedOn && this.wantsOn) this.runningSince = this.world.now;
     // Rewiring asks for Power off too, once the operator has agreed.
     if (power.requested === 'off') this.pressesOff();
     if (!showsOn) this.oweAlarm('the screen stopped calling the bar running');
@@ -37,6 +39,7 @@ export class SoundJudge implements Judge {
   }
 
   pressesOff() {
+    this.wantsOn = false;
     this.runningSince = null;
     this.debts = this.debts.filter(({ alarm }) => !alarm);
   }
