@@ -41,7 +41,7 @@ export function Key({ iconAfter, ...props }: KeyProps) {
       rippleColor={look.mode === 'contained' ? colors.inverseRipple : colors.ripple}
       maxFontSizeMultiplier={SINGLE_LINE_TEXT_SCALE}
       style={[styles.button, look.box, style]}
-      contentStyle={[styles.content, iconAfter && styles.iconAfter]}
+      contentStyle={[styles.content, !icon && styles.withoutIcon, iconAfter && styles.iconAfter]}
       labelStyle={[styles.label, { color: look.text }]}
       onTouchEnd={props.onTouchEnd}
       onPressIn={vibrateTap}
@@ -54,7 +54,8 @@ export function Key({ iconAfter, ...props }: KeyProps) {
 
 const styles = StyleSheet.create({
   button: { borderWidth: BORDER_WIDTH },
-  content: { minHeight: targets.glove, minWidth: targets.glove, paddingHorizontal: 3 },
+  content: { minHeight: targets.glove, minWidth: targets.glove },
+  withoutIcon: { paddingHorizontal: 3 },
   iconAfter: { flexDirection: 'row-reverse' },
   label: { ...typography.button, flexShrink: 1, fontVariant: ['tabular-nums'] },
 });

@@ -29,7 +29,7 @@ type Props = Omit<TextInputProps, 'style' | 'selectionColor' | 'cursorColor'> & 
 
 const NUMERIC = { inputMode: 'numeric', selectTextOnFocus: true } as const;
 // Paper's padding leaves no room for 10,000. In a browser, only an inline style overrides it.
-const BEFORE_UNIT = { paddingLeft: 4, paddingRight: 38 };
+const BEFORE_UNIT = { paddingLeft: 4, paddingRight: 43 };
 
 /** Every number in the app is typed here. It holds text, which `typedNumber` reads. */
 export function NumberInput({ look, unit, ...input }: Props) {
