@@ -25,13 +25,20 @@ type CardProps = { barId: string; layout: ControlLayout; style: StyleProp<ViewSt
 
 export function ModeCard({ barId, layout, style }: CardProps) {
   const disabled = !useAppSelector(selectControlsReady);
+  const choice = { barId, disabled, compact: layout.narrowControls };
+  const line = [styles.row, { padding: layout.gap }];
   return (
     <Card unpadded style={[styles.card, style]}>
       <AfterFirstPaint>
-        <View style={[styles.row, { padding: layout.gap }]}>
-          <ModeChoice barId={barId} disabled={disabled} compact={layout.narrowControls} />
-          <LevelChoice barId={barId} disabled={disabled} compact={layout.narrowControls} />
+        <View style={line}>
+          <ModeChoice {...choice} />
+          {!layout.modeOnTwoLines && <LevelChoice {...choice} />}
         </View>
+        {layout.modeOnTwoLines && (
+          <View style={line}>
+            <LevelChoice {...choice} />
+          </View>
+        )}
       </AfterFirstPaint>
     </Card>
   );

@@ -19,6 +19,8 @@ export type ControlLayout = {
   heightOf: Record<Part | 'status' | 'dock', number>;
   /** The heights, Mode and the dock take their compact form. */
   narrowControls: boolean;
+  /** Five segments do not fit side by side, so Responsiveness goes under Mode. */
+  modeOnTwoLines: boolean;
   foldButtonsWidth: number;
   tiles: { columns: number; width: number; height: number; size: TileSize };
   list: { height: number; contentHeight: number; tilesFrom: number };
@@ -34,6 +36,7 @@ const TILE_HEIGHT = { least: 97, fair: 106, large: 136 };
 const TILE_WIDTH = { small: 57, medium: 72, large: 116 };
 const FEWEST_COLUMNS = 4;
 const TWO_COLUMNS_FROM = 588;
+const FIVE_SEGMENTS_WIDTH = 286;
 const FULL_CONTROLS_WIDTH = 356;
 const SIDE_WIDTH = { least: 304, most: 384 };
 /** The line under a list that scrolls. */
@@ -110,6 +113,8 @@ function arrange(room: Room, moduleCount: number, gap: number): ControlLayout {
     : rowButtons && take(stacked('mode'), twoRows);
   const overviewSpans =
     twoColumns && rowButtons && listHeight + stacked('rowButtons') >= fullSideHeight;
+  const modeOnTwoLines = !mode && listWidth < FIVE_SEGMENTS_WIDTH + 2 * gap;
+  if (modeOnTwoLines) heightOf.mode *= 2;
   if (!drawing) heightOf.drawing = DRAWING_HEIGHT.fair;
 
   const pinned = { drawing, heights, rowButtons, mode };
@@ -148,6 +153,7 @@ function arrange(room: Room, moduleCount: number, gap: number): ControlLayout {
     pinned,
     heightOf,
     narrowControls: (sideWidth ?? fullWidth) < FULL_CONTROLS_WIDTH,
+    modeOnTwoLines,
     foldButtonsWidth: Math.round((sideWidth ?? fullWidth) * 0.445),
     tiles: { columns, width, height, size: tileSize(width, height) },
     list: { height: listHeight, contentHeight: contentAt(height), tilesFrom },

@@ -16,9 +16,10 @@ const widestValues = inTurn(
 
 const nextWindow = randomWindows(11);
 const drawn = (length: number) => Array.from({ length }, nextWindow);
+const BESIDE_NAVIGATION_BAR = { width: 640, height: 360, insets: { top: 24, right: 48 } };
 const SWEEP = [
   { moduleCount: 24, windows: [...SMALLEST_WINDOWS, ...drawn(5)] },
-  { moduleCount: 7, windows: drawn(8) },
+  { moduleCount: 7, windows: [BESIDE_NAVIGATION_BAR, ...drawn(7)] },
 ];
 
 for (const { moduleCount, windows } of SWEEP) {
