@@ -2,7 +2,7 @@ import { type ReactNode, useDeferredValue, useEffect, useState } from 'react';
 import { View, type ViewStyle } from 'react-native';
 
 /** Each report from the bar restarts a background render, so on a slow phone it might never end. */
-const AT_THE_LATEST_MS = 150;
+const AT_THE_LATEST_MS = 250;
 
 type Props = {
   /** The room to keep meanwhile, so that nothing moves. */
