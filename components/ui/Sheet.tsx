@@ -2,7 +2,7 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
-import { createContext, type ReactNode, use, useState } from 'react';
+import { createContext, type ReactNode, use, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
@@ -25,24 +25,40 @@ const DRAG_FROM: [number, number] = [-16, 16];
 
 const TitleContext = createContext<Pick<SheetProps, 'title' | 'onClose'>>({ title: '' });
 
+/** At once, and again when any slide has ended. */
+const SNAP_AFTER_MS = [50, 700];
+
+/**
+ * When a rotation or the keyboard changes the sheet's room, the library can leave it half way: it
+ * ignores a jump to the very top, and a move back to where a slide has only just started.
+ */
+function useSnapAfterResize() {
+  const sheet = useRef<BottomSheet>(null);
+  const [room, setRoom] = useState(0);
+  useEffect(() => {
+    const timers = SNAP_AFTER_MS.map((ms) => setTimeout(() => sheet.current?.snapToIndex(0), ms));
+    return () => timers.forEach(clearTimeout);
+  }, [room]);
+  return { sheet, setRoom };
+}
+
 /** Slides up from the bottom of the view that it is placed in. */
 export function Sheet({ title, height, onClose, children }: SheetProps) {
   const { scroller, scrollProps, contentProps, keepInView } =
     useScrollToFocus<BottomSheetScrollViewMethods>();
-  const [room, setRoom] = useState<number>();
+  const { sheet, setRoom } = useSnapAfterResize();
   return (
     <View style={styles.layer} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}>
       <View style={styles.column}>
         <TitleContext value={{ title, onClose }}>
           <BottomSheet
+            ref={sheet}
             // By default it presents itself as one slider, which hides its content from screen readers.
             accessible={false}
             accessibilityRole="none"
             accessibilityLabel={null}
             enableDynamicSizing={!height}
-            // After a rotation, the library ignores a move to the very top, so stop just short of it.
-            maxDynamicContentSize={room && room - 1}
-            snapPoints={height && [height === '100%' ? '99.9%' : height]}
+            snapPoints={height && [height]}
             enablePanDownToClose={onClose !== undefined}
             // A shaky finger on a button would drag the sheet instead of pressing the button.
             enableContentPanningGesture={false}

@@ -1,6 +1,6 @@
 import { expect, test } from './fixtures';
 import { layoutFaults } from './layoutFaults';
-import { setWindow, USUAL_WINDOW } from './windows';
+import { setWindow, SMALLEST_WINDOWS, USUAL_WINDOW } from './windows';
 
 const SIDEWAYS = { width: 844, height: 390, insets: { left: 47, right: 47, bottom: 21 } };
 // A browser shows no keyboard. These are what one leaves of the smallest windows.
@@ -34,6 +34,19 @@ test('rotating keeps the typed text, the focus and an open question, clear of th
   await app.answer('Copy');
   await expect(app.part('toast')).toBeVisible();
   expect(await app.received()).toContain('SET;H0;8;620');
+});
+
+test('a sheet that fills the window after a rotation keeps its last row in reach', async ({
+  app,
+  page,
+}) => {
+  await app.connect();
+  await app.tap('Menu');
+  await expect(app.button('Disconnect')).toBeInViewport({ ratio: 1 });
+  for (const window of [SIDEWAYS, USUAL_WINDOW, ...SMALLEST_WINDOWS]) {
+    await setWindow(page, window);
+    await expect.poll(() => layoutFaults(page, { inView: /^Close$/ })).toEqual([]);
+  }
 });
 
 async function expectRoomToType(app, field) {
