@@ -26,7 +26,11 @@ import { ADDRESSES, BAR_ID, type World } from './world';
 
 const anyModule = fc.nat(3);
 export const anyAddress = oneOf([...ADDRESSES, 2, 32]);
-const anyHeight = oneOf([0, 250, 300, 305, 420, 800]);
+/** The modes share few heights, so that one sent in the wrong mode shows. */
+const anyHeight = fc.oneof(
+  fc.tuple(fc.constant('tire'), oneOf([0, 300, 305, 420])),
+  fc.tuple(fc.constant('knife'), oneOf([250, 300, 600, 800])),
+);
 const anyForkHeight = oneOf([600, 800, 1000, 1020, 1080, 1100, 1300, 1700, 2200]);
 const anyDirection = oneOf([1, -1]);
 
@@ -68,12 +72,10 @@ export const EVERYDAY_GESTURES = {
   silence: gesture(3, [], (world) => (world.tell('silences'), silence())),
   waitForBar: action(6, [], (world) => world.settle(30_000)),
 
-  height: save(4, [anyModule, oneOf(MODES), anyHeight], (world, index, mode, mm) =>
+  height: save(4, [anyModule, anyHeight], (world, index, [mode, mm]) =>
     edits.setInitialHeight(idOf(world, index), mode, mm),
   ),
-  copyToAll: save(2, [oneOf(MODES), anyHeight], (_, mode, mm) =>
-    edits.setAllInitialHeights(mode, mm),
-  ),
+  copyToAll: save(2, [anyHeight], (_, [mode, mm]) => edits.setAllInitialHeights(mode, mm)),
   timing: save(2, [oneOf(TIMING_FIELDS), oneOf([0, 150, 10_000])], (_, field, ms) =>
     edits.changeTimings({ [field]: ms }),
   ),

@@ -92,6 +92,17 @@ export const CALL = action(
 
 export const MISHAPS = {
   ...OUTSIDE_THE_PHONE,
+  loseEveryAck: barFault(3, { loseAcks: on, onlyCommands: fc.constant('') }),
+  powerUnanswered: barFault(5, {
+    loseAcks: on,
+    ignoreCommands: flag,
+    onlyCommands: oneOf(['PWR', 'PWR;ALL;1']),
+  }),
+  forksUnanswered: barFault(3, {
+    loseAcks: on,
+    ignoreCommands: flag,
+    onlyCommands: oneOf(['FH', 'FH;C', 'FH;T']),
+  }),
   duplicates: airFault(2, { duplicates: oneOf([0.3, 1]) }),
   delay: airFault(3, { delayMs: oneOf([100, 500, 2000, 5000]) }),
   slowWrites: airFault(2, { writeMs: oneOf([30, 400, 2000]) }),

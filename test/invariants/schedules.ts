@@ -27,6 +27,9 @@ const SUBJECTS = [
   Object.keys(ACTIONS).filter((name) => !['duplicates', 'delay', 'slowWrites'].includes(name)),
   Object.keys(FAULT_FREE),
   [...EDIT_FAULTS, 'switchOn', 'enter', 'nudge'],
+  ['forksUnanswered', 'switchOn', 'enter'],
+  ['forksUnanswered', 'switchOn', 'enter', 'drop', 'waitForBar'],
+  ['loseEveryAck', 'mode', 'height', 'allCylinders'],
   [...EDIT_FAULTS, 'mode', 'height', 'copyToAll', 'allCylinders', 'level', 'profile', 'drop'],
   [
     ...EDIT_FAULTS,
@@ -39,7 +42,7 @@ const SUBJECTS = [
     'details',
     'assign',
   ],
-  [...COMMAND_FAULTS, ...POWER, 'moveWings', 'reportFold', 'background', 'mode'],
+  [...COMMAND_FAULTS, ...POWER, 'powerUnanswered', 'moveWings', 'reportFold', 'background', 'mode'],
   [...POWER, 'reboot', 'freeze', 'hang', 'loss', 'enable', 'nextPass', 'mode', 'call'],
   [...POWER, 'background', 'refuseBackground', 'stopStats', 'drop', 'refuse', 'enable', 'silence'],
 ];

@@ -100,7 +100,7 @@ export class AlertJudge implements Judge {
 
   private isKnownToRun(): boolean {
     const { bar, judges } = this.world;
-    return bar.powered && judges.screen.switchedOn && !judges.unseen.hides('PWR;ALL');
+    return bar.powered && judges.screen.knowsOfPower && !judges.unseen.hides('PWR;ALL');
   }
 
   private judgeWishes(isAlerted: boolean) {

@@ -24,9 +24,12 @@ export class Unseen implements Judge {
   private readonly written = new Map<number, string>();
   private readonly lastWritten = new Map<string, string>();
   private lastLineAt: number | null = null;
+  private lastStatAt: number | null = null;
   private longestUsualGapMs = 0;
+  private onScreenAt = 0;
   /** Until a module has reported twice, nobody knows the pace of the bar's STATs. */
-  private reporters: string[] | 'repeating' = [];
+  private hasSeenRound = false;
+  private readonly reporters = new Set<string>();
   private reboots: (Upset & { endsAt: number })[] = [];
 
   constructor(private readonly world: World) {}
@@ -50,11 +53,15 @@ export class Unseen implements Judge {
 
   /** The app confirms everything anew on each connection, so nothing older is an excuse. */
   radioUp() {
-    [this.forgotten, this.overtaken, this.written].forEach((each) => each.clear());
+    [this.forgotten, this.overtaken, this.written, this.reporters].forEach((each) => each.clear());
     this.reboots = [];
-    this.reporters = [];
-    this.lastLineAt = null;
+    this.hasSeenRound = false;
+    this.lastLineAt = this.lastStatAt = null;
     this.longestUsualGapMs = 0;
+  }
+
+  inspect() {
+    if (this.world.state.phone.onScreen) this.onScreenAt = this.world.now;
   }
 
   wrote(frame: string) {
@@ -84,23 +91,35 @@ export class Unseen implements Judge {
       if (command === acknowledged) this.overtaken.delete(target);
     }
     this.watchForSigns(line);
-    if (type === 'STAT' && this.reporters !== 'repeating')
-      this.reporters = this.reporters.includes(field!) ? 'repeating' : [...this.reporters, field!];
+    if (type === 'STAT') this.learnPace(field!);
+  }
+
+  private learnPace(address: string) {
+    const { now } = this.world;
+    const since = this.lastStatAt ?? now;
+    if (since > (this.lastReboot?.at ?? -1))
+      this.longestUsualGapMs = Math.max(
+        this.longestUsualGapMs,
+        Math.min(now - since, PING_EVERY_MS),
+      );
+    this.lastStatAt = now;
+    this.hasSeenRound ||= this.reporters.has(address);
+    this.reporters.add(address);
   }
 
   /** A sign is the boot text, or a pause of twice the bar's longest usual one and half a second more. */
   private watchForSigns(line: string) {
     const { bar, now, phone } = this.world;
-    const { statEveryMs, statsInBurst, reportsWaitFor, commandMs, bootText } = bar.traits;
+    const { statEveryMs, statsInBurst, commandMs, bootText } = bar.traits;
     const statGapMs = statsInBurst ? statEveryMs : statEveryMs / bar.addresses.length;
-    const ownGapMs =
-      Math.min(this.reporters === 'repeating' ? statGapMs : Infinity, PING_EVERY_MS) +
-      (reportsWaitFor === 'nothing' ? 0 : commandMs);
+    const ownGapMs = Math.min(this.hasSeenRound ? statGapMs : Infinity, PING_EVERY_MS) + commandMs;
     const since = this.lastLineAt ?? now;
     const gapMs = now - since;
     const isPause = gapMs > 2 * Math.max(ownGapMs, this.longestUsualGapMs) + 500;
-    // An app that was frozen cannot tell the bar's pause from its own.
-    const couldTell = phone.eventsThawedAt < since;
+    // An app that was frozen cannot tell the bar's pause from its own. Off the screen, frozen
+    // timers are the rule, and only frozen events count.
+    const stoodStill = this.onScreenAt >= since && phone.longestStandstillSince(since + 1) > 0;
+    const couldTell = phone.eventsThawedAt < since && !stoodStill;
     const ended = this.reboots.filter(({ endsAt }) => endsAt <= now);
     const paused = isPause && couldTell ? ended.filter(({ endsAt }) => since < endsAt) : [];
 
