@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { NO_FAULTS } from '@/dev/bar/faults';
+import { dismissNotices } from '@/redux/alertThunks';
 import { chooseMode, moveWings, nudgeForkHeight, switchOn } from '@/redux/controlThunks';
 
 import { barWith, runningRig, upTo } from '../support/rig';
@@ -16,13 +17,14 @@ export type Sample = { timers: number; listeners: number; heapKb: number };
 const fullBar = () => runningRig(barWith(upTo(24).map((position) => 33 - position)));
 
 /** Timers come and go with the frames in the air, so the fewest over a few seconds is what rests. */
-async function sample({ clock, link, bar, feedback }: Rig): Promise<Sample> {
+async function sample({ clock, link, bar, feedback, sounder }: Rig): Promise<Sample> {
   let timers = Infinity;
   for (let look = 0; look < 500; look++) {
     await clock.advance(10);
     timers = Math.min(timers, clock.timerCount);
   }
   feedback.toasts.length = 0;
+  sounder.heard.length = 0;
   // The store batches its notifications on real timers.
   await sleep(50);
   gc!();
@@ -50,6 +52,7 @@ async function workUntilDrop(rig: Rig, round: number) {
   await rig.clock.advance(odd ? 20_000 : 0);
   rig.bar.setFaults(NO_FAULTS);
   await rig.clock.advance(10_000);
+  rig.dispatch(dismissNotices());
   await rig.act(switchOn(), endsAt - rig.clock.now());
   if (!rig.status().title.startsWith('Running')) throw new Error(`No recovery from drop ${round}`);
 }

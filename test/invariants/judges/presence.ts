@@ -35,7 +35,7 @@ export class PresenceJudge implements Judge {
   private readonly unanswered = new Map<number, number>();
   private unansweredPingAt = Infinity;
   private hasAnsweredSlowly = false;
-  /** The times in which no module reported, up to the latest STAT. */
+  /** The past times in which no module reported, or no PING was answered. */
   private readonly pauses: { from: number; to: number }[] = [];
   /** When the whole bar last paused, was late, or had more than one command to work on. */
   private strainedAt = -Infinity;
@@ -72,6 +72,8 @@ export class PresenceJudge implements Judge {
       this.stats.set(Number(field), { at: now, present: present === '1' });
     } else if (type === 'PONG') {
       this.lastPongAt = now;
+      if (now - this.unansweredPingAt > PAUSE_MARGIN_MS)
+        this.pauses.push({ from: this.unansweredPingAt, to: now });
       this.unansweredPingAt = Infinity;
       if (state.live.link.status === 'connected') return;
       this.connectedAt = this.lastStatAt = now;
