@@ -2,14 +2,14 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
-import { createContext, type ReactNode, use, useEffect, useRef, useState } from 'react';
+import { createContext, type ReactNode, use, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { CrampedContext } from './Frame';
 import { IconKey } from './IconKey';
 import { KeepInView, useScrollToFocus } from './keepInView';
-import { colors, GAP, PADDING, radii, readableColumn, shadows, targets } from './theme';
+import { colors, GAP, PADDING, radii, readableColumn, targets } from './theme';
 
 export type SheetProps = {
   title: string;
@@ -23,42 +23,30 @@ export type SheetProps = {
 /** A shaky finger on Close must not count as a drag. */
 const DRAG_FROM: [number, number] = [-16, 16];
 
-const TitleContext = createContext<Pick<SheetProps, 'title' | 'onClose'>>({ title: '' });
+// The sheet always fills a box that we size. When a rotation or the keyboard moves the library's own
+// snap points, it can leave the sheet half way: it ignores a jump to the very top, for one.
+const FILL_THE_BOX = ['100%'];
 
-/** At once, and again when any slide has ended. */
-const SNAP_AFTER_MS = [50, 700];
-
-/**
- * When a rotation or the keyboard changes the sheet's room, the library can leave it half way: it
- * ignores a jump to the very top, and a move back to where a slide has only just started.
- */
-function useSnapAfterResize() {
-  const sheet = useRef<BottomSheet>(null);
-  const [room, setRoom] = useState(0);
-  useEffect(() => {
-    const timers = SNAP_AFTER_MS.map((ms) => setTimeout(() => sheet.current?.snapToIndex(0), ms));
-    return () => timers.forEach(clearTimeout);
-  }, [room]);
-  return { sheet, setRoom };
-}
+type TitleBarProps = Pick<SheetProps, 'title' | 'onClose'> & { onHeight?(height: number): void };
+const TitleBarContext = createContext<TitleBarProps>({ title: '' });
 
 /** Slides up from the bottom of the view that it is placed in. */
 export function Sheet({ title, height, onClose, children }: SheetProps) {
   const { scroller, scrollProps, contentProps, keepInView } =
     useScrollToFocus<BottomSheetScrollViewMethods>();
-  const { sheet, setRoom } = useSnapAfterResize();
+  const [titleHeight, setTitleHeight] = useState<number>(targets.least);
+  const [contentHeight, setContentHeight] = useState(0);
   return (
-    <View style={styles.layer} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}>
-      <View style={styles.column}>
-        <TitleContext value={{ title, onClose }}>
+    <View style={styles.layer}>
+      <View style={[styles.box, { height: height ?? Math.ceil(titleHeight + contentHeight) }]}>
+        <TitleBarContext value={{ title, onClose, onHeight: setTitleHeight }}>
           <BottomSheet
-            ref={sheet}
             // By default it presents itself as one slider, which hides its content from screen readers.
             accessible={false}
             accessibilityRole="none"
             accessibilityLabel={null}
-            enableDynamicSizing={!height}
-            snapPoints={height && [height]}
+            snapPoints={FILL_THE_BOX}
+            enableDynamicSizing={false}
             enablePanDownToClose={onClose !== undefined}
             // A shaky finger on a button would drag the sheet instead of pressing the button.
             enableContentPanningGesture={false}
@@ -70,12 +58,16 @@ export function Sheet({ title, height, onClose, children }: SheetProps) {
             onClose={onClose}
           >
             <BottomSheetScrollView ref={scroller} {...scrollProps}>
-              <View {...contentProps} style={styles.content}>
+              <View
+                {...contentProps}
+                style={styles.content}
+                onLayout={({ nativeEvent }) => setContentHeight(nativeEvent.layout.height)}
+              >
                 <KeepInView value={keepInView}>{children}</KeepInView>
               </View>
             </BottomSheetScrollView>
           </BottomSheet>
-        </TitleContext>
+        </TitleBarContext>
       </View>
     </View>
   );
@@ -83,9 +75,12 @@ export function Sheet({ title, height, onClose, children }: SheetProps) {
 
 /** The sheet's handle, so that the title and Close stay in view while the content scrolls. */
 function TitleBar() {
-  const { title, onClose } = use(TitleContext);
+  const { title, onClose, onHeight } = use(TitleBarContext);
   return (
-    <View style={styles.handle}>
+    <View
+      style={styles.handle}
+      onLayout={({ nativeEvent }) => onHeight?.(nativeEvent.layout.height)}
+    >
       <View style={styles.grip} />
       {!use(CrampedContext) && (
         <View style={styles.titleRow}>
@@ -105,15 +100,17 @@ const Background = () => <View style={styles.background} />;
 export const sheetRow = { marginHorizontal: -PADDING };
 
 const styles = StyleSheet.create({
-  layer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
-  column: { ...readableColumn, flex: 1, pointerEvents: 'box-none' },
+  layer: { position: 'absolute', inset: 0, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  box: { ...readableColumn, maxHeight: '100%', pointerEvents: 'box-none' },
   background: {
     position: 'absolute',
     inset: 0,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
-    boxShadow: shadows.floating,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.outlineVariant,
     pointerEvents: 'none',
   },
   handle: { paddingTop: GAP, paddingBottom: 2, paddingLeft: PADDING, paddingRight: 4 },

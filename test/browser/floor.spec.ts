@@ -37,7 +37,7 @@ async function faultsIn(page, window) {
   await setWindow(page, window);
   if ((await layoutFaults(page, RULES)).length === 0) return [];
   // On a busy computer, a layout in several steps can look finished too early.
-  await page.waitForTimeout(1000);
+  await page.waitForTimeout(600);
   return layoutFaults(page, RULES);
 }
 

@@ -47,6 +47,12 @@ test('a sheet that fills the window after a rotation keeps its last row in reach
     await setWindow(page, window);
     await expect.poll(() => layoutFaults(page, { inView: /^Close$/ })).toEqual([]);
   }
+
+  await app.text('Menu').hover();
+  await page.mouse.down();
+  await page.mouse.move(100, 370, { steps: 10 });
+  await page.mouse.up();
+  await expect(page.getByRole('dialog'), 'a drag down closes it').toHaveCount(0);
 });
 
 async function expectRoomToType(app, field) {
