@@ -86,6 +86,8 @@ export class BarBuffer {
   /** Timers can fire a fraction of a millisecond early. */
   hasCome = (moment: number): boolean => this.clock.now() >= moment - 0.5;
 
+  awaits = (text: string): boolean => this.writes.some(({ frame }) => frame.endsWith(text));
+
   add(frame: string, sequence: number | null): Write {
     const now = this.clock.now();
     const last = this.queued.at(-1);

@@ -69,6 +69,10 @@ export class CommandQueue {
     return { text: command.text, replaceable: passedOver || step === 'retryDue' };
   }
 
+  mayYetBeAnswered(text: string): boolean {
+    return this.options.wire.buffer.awaits(text);
+  }
+
   /** Answers may lie behind frozen timers, so the other slots wait for their verdict. */
   pauseAllBut(slot: string): void {
     this.pausedBut = slot;

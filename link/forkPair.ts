@@ -12,6 +12,11 @@ export const withPartners = (keys: string[]): string[] => [
   ...new Set(keys.flatMap((key) => (isForkHeight(key) ? FORK_FIELDS : key))),
 ];
 
+const clash = (cut: Setting, tear: Setting) =>
+  cut.name === 'cutHeightMm' &&
+  tear.name === 'tearHeightMm' &&
+  Number(cut.value) + FORK_GAP_MM > Number(tear.value);
+
 /**
  * Orders the writes of cutting and tearing height so that the bar always holds a valid pair,
  * whichever of the unanswered ones it has carried out.
@@ -22,8 +27,12 @@ export class ForkPair {
   private confirmedTear = Infinity;
   /** The rest of the pair that is being sent. Both halves go out, however fast taps come. */
   private secondHalf: Setting | undefined;
+  private written: Setting[] = [];
 
-  constructor(private readonly book: SettingBook) {}
+  constructor(
+    private readonly book: SettingBook,
+    private readonly mayYetLand: (half: Setting) => boolean,
+  ) {}
 
   /** The bar's own pair is unknown, so no order is safer than another. */
   get isUnknown(): boolean {
@@ -37,8 +46,11 @@ export class ForkPair {
       !replacing && secondHalf && this.isOwed(secondHalf)
         ? [secondHalf]
         : this.inSafeOrder().filter((each) => this.isOwed(each));
-    if (!half) return;
+    // A bar that works out of order may still carry out a half that was replaced.
+    this.written = this.written.filter(this.mayYetLand);
+    if (!half || this.written.some((old) => clash(old, half) || clash(half, old))) return;
     const onWrite = () => {
+      this.written.push(half);
       this.secondHalf = rest;
       if (half.name === 'cutHeightMm' && this.highestCut !== null)
         this.highestCut = Math.max(this.highestCut, Number(half.value));

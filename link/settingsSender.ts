@@ -28,7 +28,9 @@ export class SettingsSender {
   readonly book = new SettingBook();
 
   private readonly order = new SendingOrder(this.book);
-  private readonly forks = new ForkPair(this.book);
+  private readonly forks = new ForkPair(this.book, (half) =>
+    this.options.queue.mayYetBeAnswered(settingCommand(half)),
+  );
   /** Addresses that belong to no module, and so should be off. */
   private readonly unlisted = new Set<number>();
   private acknowledgements = 0;
@@ -62,7 +64,10 @@ export class SettingsSender {
 
   update(config: BarConfig): void {
     const changed = withPartners(this.want(config));
-    this.order.putFirst(changed);
+    this.order.putFirst([...changed]);
+    // A height must not reach a bar that may be in the other mode.
+    if (this.takesModes && this.heightKeys().some((key) => changed.includes(key)))
+      changed.push(MODE);
     this.resend(this.book.keysIn('failed', 'inDoubt').filter((key) => changed.includes(key)));
   }
 
@@ -99,9 +104,11 @@ export class SettingsSender {
       const { key } = setting;
       const earlier = this.options.queue.inFlightIn(slotOf(key));
       if (earlier && !earlier.replaceable) continue;
-      const next = isForkHeight(key) ? this.forks.next(earlier !== undefined) : undefined;
-      const command = this.commandFor(next?.half ?? setting, next?.onWrite);
-      if (command.text !== earlier?.text) return command;
+      const next = isForkHeight(key)
+        ? this.forks.next(earlier !== undefined)
+        : { half: setting, onWrite() {} };
+      const command = next && this.commandFor(next.half, next.onWrite);
+      if (command && command.text !== earlier?.text) return command;
     }
   }
 
@@ -122,19 +129,19 @@ export class SettingsSender {
     return changed;
   }
 
-  private commandFor(setting: Setting, onWrite?: () => void): Command {
+  private commandFor(setting: Setting, onWrite: () => void): Command {
     const { key, value } = setting;
     const acknowledgedBefore = this.acknowledgements;
     return {
       slot: slotOf(key),
       text: settingCommand(setting),
       onWrite: () => {
-        onWrite?.();
+        onWrite();
         // A retry of the old mode's height must not land in the new mode.
         if (key === MODE) this.heightKeys().forEach((height) => this.options.queue.cancel(height));
         const { held = null } = this.book.get(key) ?? {};
         this.book.apply(key, { type: 'written', value });
-        if (held !== null && held !== value) this.publish();
+        if (key === MODE || (held !== null && held !== value)) this.publish();
       },
       onDropped: (mayHaveApplied) => this.book.apply(key, { type: 'dropped', mayHaveApplied }),
       onOutcome: (outcome) => {

@@ -50,7 +50,9 @@ describe('cutting and tearing height', () => {
     await rig.act(enterForkHeight('cutHeightMm', '1500', true));
     rig.sent();
     await rig.act(enterForkHeight('cutHeightMm', '1200', true));
-    expect(rig.sent()).toEqual(['SET;FH;C;1200', 'SET;FH;T;1300']);
+    expect(rig.sent()).toEqual(['SET;FH;C;1200']);
+    await rig.clock.advance(600);
+    expect(rig.sent()).toEqual(['SET;FH;T;1300']);
   });
 
   test('send tearing first when the cutting height would pass the confirmed one', async () => {

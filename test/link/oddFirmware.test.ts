@@ -119,14 +119,16 @@ test('a bar whose Power off never got through may be running, also once the link
   });
 });
 
-test('a mode whose ACKs are lost leaves the heights in doubt too, until the next ACK', async () => {
+test('a mode whose ACKs are lost leaves the heights in doubt too, and goes ahead of the next one', async () => {
   const rig = await connectedRig();
   rig.bar.setTraits({ modeForgetsHeights: true });
   rig.bar.setFaults({ loseAcks: true });
   await rig.act(chooseMode('knife'), 5000);
   expect([rig.shown().bar.mode, rig.isPending('initialHeight:11')]).toEqual(['tire', true]);
   rig.bar.setFaults(NO_FAULTS);
-  await rig.act(enableModule('north-m1', false));
+  rig.sent();
+  await rig.act(editBar('north', setInitialHeight('north-m2', 'tire', 400)));
+  expect(rig.sent()[0]).toBe('SET;MODE;ALL;T');
   expect(rig.bar.held).toMatchObject({ 'MODE;ALL': 'T', 'H0;11': '300' });
 });
 
