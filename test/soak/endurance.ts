@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import { ALERT_MS } from '@/alerts/timings';
 import { NO_FAULTS } from '@/dev/bar/faults';
 import { dismissNotices } from '@/redux/alertThunks';
 import { chooseMode, moveWings, nudgeForkHeight, switchOn } from '@/redux/controlThunks';
@@ -18,13 +19,14 @@ const fullBar = () => runningRig(barWith(upTo(24).map((position) => 33 - positio
 
 /** Timers come and go with the frames in the air, so the fewest over a few seconds is what rests. */
 async function sample({ clock, link, bar, feedback, sounder }: Rig): Promise<Sample> {
+  // A module that has just returned is watched for flicker, on a timer of its own.
+  await clock.advance(ALERT_MS.flicker);
   let timers = Infinity;
   for (let look = 0; look < 500; look++) {
     await clock.advance(10);
     timers = Math.min(timers, clock.timerCount);
   }
-  feedback.toasts.length = 0;
-  sounder.heard.length = 0;
+  for (const record of [feedback.toasts, feedback.ended, sounder.heard]) record.length = 0;
   // The store batches its notifications on real timers.
   await sleep(50);
   gc!();
