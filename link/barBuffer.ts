@@ -2,7 +2,8 @@ import { LINK_MS } from '@/domain/linkTimings';
 
 import type { Clock } from './clock';
 import { Pace } from './pace';
-import { type Answer, bytesOnWire, kindOf } from './protocol';
+import { type Answer } from './barFrames';
+import { bytesOnWire, kindOf } from './protocol';
 
 /** One frame that was handed to the radio. */
 export type Write = {
@@ -122,10 +123,7 @@ export class BarBuffer {
     if (write.state === 'passed') this.answersInOrder = false;
     else if (this.answersInOrder) this.answersInOrder = null;
     write.wasAnsweredLate = this.isOverdue(write);
-    if (
-      this.pace.knows(write.kind) &&
-      this.hasCome(this.overdueAt(write) + LINK_MS.earliestOverdue)
-    )
+    if (this.pace.knows(write.kind) && this.hasCome(this.overdueAt(write) + LINK_MS.pauseMargin))
       this.onHitch(write);
     // With several copies on their way, nobody knows which of them took how long.
     if (copies.length === 1) this.pace.commandTook(write.kind, now - write.startedAt, write.ahead);

@@ -13,7 +13,8 @@ import {
   type SettingVerdict,
   UNKNOWN_POWER,
 } from './events';
-import { numbered, parseFrame, POWER_OFF, sequenceAfter } from './protocol';
+import { parseFrame } from './barFrames';
+import { numbered, POWER_OFF, sequenceAfter } from './protocol';
 import { stillPending } from './settingBook';
 
 /** Keeps the app connected to one bar, through as many connections as that takes. */

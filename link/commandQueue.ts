@@ -1,7 +1,8 @@
 import type { Write } from './barBuffer';
 import { type Clock, Timer } from './clock';
 import { type Command, CommandInFlight, type Outcome } from './command';
-import { type Answer, numbered, sequenceAfter } from './protocol';
+import { type Answer } from './barFrames';
+import { numbered, sequenceAfter } from './protocol';
 import type { Wire } from './wire';
 
 /** The last number used. It carries on across connections, so that an old ACK confirms nothing new. */

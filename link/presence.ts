@@ -2,7 +2,7 @@ import { LINK_MS } from '@/domain/linkTimings';
 
 import { type Clock, Timer } from './clock';
 import { type Emit, type PresenceReport, UNKNOWN_PRESENCE } from './events';
-import type { ModuleReport } from './protocol';
+import type { ModuleReport } from './barFrames';
 import type { QuietWatch } from './quietWatch';
 
 const LOOK_AGAIN_MS = 40;

@@ -55,5 +55,3 @@ export const sequenceAfter = (sequence: number): number => (sequence % MAX_SEQUE
 
 /** What sort of work one of the app's frames asks for: `H0`, `FOLD` or `PING`. */
 export const kindOf = (frame: string): string => frame.split(';')[1] ?? frame;
-
-export { type Answer, type BarFrame, isEcho, type ModuleReport, parseFrame } from './barFrames';

@@ -1,5 +1,5 @@
 import { type Clock, Timer } from './clock';
-import { isEcho } from './protocol';
+import { isEcho } from './barFrames';
 
 const LINES_KEPT = 64;
 /** A word that comes this often is a habit of the firmware, and not a one-off. */

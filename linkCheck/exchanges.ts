@@ -1,4 +1,5 @@
-import { type Answer, MAX_SEQUENCE, PING } from '@/link/protocol';
+import { type Answer } from '@/link/barFrames';
+import { MAX_SEQUENCE, PING } from '@/link/protocol';
 
 const ANSWER_TIMES_KEPT = 50;
 /** Numbers wrap round. One that was last used this many commands ago begins a new command. */

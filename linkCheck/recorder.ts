@@ -1,6 +1,6 @@
 import { type BarLink, failureOf, type FoundDevice } from '@/link/barLink';
 import type { Clock } from '@/link/clock';
-import { isEcho, parseFrame } from '@/link/protocol';
+import { isEcho, parseFrame } from '@/link/barFrames';
 
 import { Exchanges } from './exchanges';
 import { type TrafficLine, TrafficLog } from './trafficLog';

@@ -19,6 +19,11 @@ export function createSounder(): Sounder {
   const alarm = createAudioPlayer(require('@/assets/sounds/alarm.wav'));
   const cue = createAudioPlayer(require('@/assets/sounds/cue.wav'));
   alarm.loop = true;
+  let isAlarmWanted = false;
+  // When a call ends, Android resumes what it interrupted, also an alarm that was silenced since.
+  alarm.addListener('playbackStatusUpdate', ({ playing }) => {
+    if (playing && !isAlarmWanted) alarm.pause();
+  });
 
   // Each has its own queue, so that the phone still vibrates when iOS refuses sound during a call.
   const speaker = inOrder();
@@ -43,11 +48,13 @@ export function createSounder(): Sounder {
 
   return {
     soundAlarm() {
+      isAlarmWanted = true;
       void speaker(async () => play(alarm));
       vibrate(ALARM_PATTERN, true);
     },
 
     stopAlarm() {
+      isAlarmWanted = false;
       void speaker(async () => alarm.pause());
       void motor(async () => Vibration.cancel());
     },

@@ -48,7 +48,8 @@ export function BarDrawing({ pattern = null, dimmed, style, renderModule, ...sha
           />
           {bar.wings.map((wing, side) => (
             <Path
-              key={side}
+              // iOS keeps a dash pattern that is taken away, so the path is made anew.
+              key={`${side} ${foldState === 'unknown'}`}
               d={line(wing)}
               stroke={isMoving(foldState) ? colors.pendingOutline : beam}
               strokeWidth={bar.beamWidth}

@@ -39,6 +39,8 @@ export const ModuleFigure = memo(function ModuleFigure(props: Props) {
     <G stroke={COLORS[look].figure} fill="none">
       <Path d={`M${x} ${y}V${rodY}`} strokeWidth={Math.max(4, 8 * scale)} />
       <Path
+        // iOS keeps a dash pattern that is taken away, so the path is made anew.
+        key={String(heightMm === null)}
         d={`M${x} ${rodY}V${toolY}`}
         strokeWidth={Math.max(1.6, 3 * scale)}
         strokeDasharray={heightMm === null ? [4 * scale, 4 * scale] : undefined}

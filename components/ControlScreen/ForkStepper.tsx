@@ -61,9 +61,11 @@ export function ForkStepper({ barId, field, disabled, narrow }: Props) {
             onBlur={() => entry.blur(field)}
           />
           {narrow && (
-            <AppText variant="caption" centered style={styles.labelAbove} {...labelLook}>
-              {label}
-            </AppText>
+            <View style={styles.labelAbove}>
+              <AppText variant="caption" centered {...labelLook}>
+                {label}
+              </AppText>
+            </View>
           )}
         </Stepper>
       </View>

@@ -56,15 +56,17 @@ const Tile = memo(function Tile({
 function RowTag({ module: { male, keptOff, enabled } }: { module: ModuleView }) {
   const maleGround = enabled ? colors.error : colors.tertiary;
   return (
-    <AppText
-      variant="tag"
-      centered
-      maxFontSizeMultiplier={1}
-      color={colors.onTertiary}
-      style={[styles.tag, { backgroundColor: keptOff ? colors.onSurfaceVariant : maleGround }]}
-    >
-      {male ? 'Male' : 'By hand'}
-    </AppText>
+    <View style={[styles.tag, { backgroundColor: keptOff ? colors.onSurfaceVariant : maleGround }]}>
+      <AppText
+        variant="tag"
+        centered
+        maxFontSizeMultiplier={1}
+        color={colors.onTertiary}
+        style={styles.tagText}
+      >
+        {male ? 'Male' : 'By hand'}
+      </AppText>
+    </View>
   );
 }
 
@@ -84,7 +86,8 @@ const styles = StyleSheet.create({
     left: 0,
     right: 0,
     marginTop: -8,
-    lineHeight: 15,
+    // Android honours this on a view, and not on text.
     pointerEvents: 'none',
   },
+  tagText: { lineHeight: 15 },
 });

@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { useRef } from 'react';
+import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { CabButton } from '@/components/ui/CabButton';
@@ -21,6 +22,17 @@ export function PowerKey() {
   const { resending, resting } = power;
   const icon = resting ? 'timer-sand' : 'power';
 
+  // The bar can go off under a finger that is still down. Lifting it must not start the bar again.
+  const beganAsOff = useRef(false);
+  function noteIntent({ nativeEvent }: GestureResponderEvent) {
+    beganAsOff.current = canSwitchOff || (nativeEvent.touches.length > 1 && beganAsOff.current);
+  }
+  function press() {
+    if (canSwitchOff) off.onPress();
+    else if (!beganAsOff.current) void switchOn();
+    beganAsOff.current = false;
+  }
+
   return (
     <GestureDetector gesture={off.gesture}>
       <CabButton
@@ -33,7 +45,8 @@ export function PowerKey() {
         disabled={!ready && !canSwitchOff}
         style={styles.button}
         takesEveryTap={canSwitchOff}
-        onPress={canSwitchOff ? off.onPress : switchOn}
+        onPress={press}
+        onTouchStart={noteIntent}
         onTouchEnd={off.onTouchEnd}
         {...powerFace(power, canSwitchOff)}
       >

@@ -32,6 +32,7 @@ export type TouchProps = AccessibilityProps & {
   takesEveryTap?: boolean;
   style?: StyleProp<ViewStyle>;
   onPress?(): void;
+  onTouchStart?: ViewProps['onTouchStart'];
   onTouchEnd?: ViewProps['onTouchEnd'];
 };
 

@@ -15,7 +15,7 @@ export const rowsAndPasses: Chapter = {
     ),
     topic(
       'Set the planting pattern',
-      `A pattern keeps the modules over male rows off. Count in modules, not rows, if a module spans
+      `A pattern keeps the modules over male rows off, and their tiles say “Male”. Count in modules, not rows, if a module spans
       two rows on your machine.`,
     ),
     steps(
@@ -34,7 +34,7 @@ export const rowsAndPasses: Chapter = {
       'Wait until no tile is amber before you drive into the rows.',
       'Tapped the wrong one? Tap the same button again to undo it.',
       'A module that you switched off by hand stays off until you switch it on by hand.',
-      'If the bar does not confirm a male row off, the alarm names it. Do not drive on.',
+      'If the bar does not confirm a male row off, the alarm names it. Tap <b>Apply pattern</b> to try again.',
       'If you skip rows between two passes, shift the pattern instead.',
     ),
   ].join(''),

@@ -4,7 +4,7 @@ import { serialize } from 'node:v8';
 import * as fc from 'fast-check';
 
 import { LineSplitter } from '@/link/lineSplitter';
-import { parseFrame } from '@/link/protocol';
+import { parseFrame } from '@/link/barFrames';
 
 function split(...pieces: (string | Uint8Array)[]) {
   const splitter = new LineSplitter();

@@ -1,4 +1,4 @@
-import { parseFrame } from '@/link/protocol';
+import { parseFrame } from '@/link/barFrames';
 
 test.each([
   ['ACK;17', { type: 'ack', sequence: 17 }],

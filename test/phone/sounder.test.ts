@@ -136,3 +136,13 @@ test.each(['alarm', 'cue'])('the %s is small, loud, and pitched above an engine'
   expect(hertz).toBeGreaterThan(1500);
   expect(hertz).toBeLessThan(3000);
 });
+
+test('an alarm that was silenced during a call stays silent when Android resumes it', async () => {
+  const { sounder, alarm } = launch();
+  sounder.soundAlarm();
+  sounder.stopAlarm();
+  await wait();
+  alarm.play();
+  alarm.listeners.playbackStatusUpdate({ playing: true });
+  expect(alarm.playing).toBe(false);
+});

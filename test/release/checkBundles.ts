@@ -1,11 +1,14 @@
 // Reads what `npm run export:phones` built from the release entry. It fails on a bundle with the
-// wrong contents, and reports the size against its target, as the benchmarks do.
+// wrong contents or one that has grown, and reports the size against its target.
 import assert from 'node:assert/strict';
 import { readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 
 /** The bytecode of an empty app with one bare import of each library: see docs/performance.md. */
 const EMPTY_APP_BYTES = { android: 5_353_556, ios: 5_173_532 };
+
+/** The target is missed by about this much, and the gap must not widen unnoticed. */
+const MOST_BYTES_OVER_TARGET = 460_000;
 
 const REQUIRED_FOLDERS = [
   'ble',
@@ -45,4 +48,5 @@ for (const [platform, target] of Object.entries(EMPTY_APP_BYTES)) {
   console.log(`${platform}: the real adapters are in, and no stand-in
   bytecode ${megabytes(bytecode)}, target ${megabytes(target)}: ${bytecode <= target ? 'met' : 'MISSED'}
   assets ${megabytes(assetBytes)}`);
+  assert.ok(bytecode <= target + MOST_BYTES_OVER_TARGET, `${platform}: the bytecode has grown`);
 }
