@@ -93,7 +93,7 @@ export const tileDrawing = figure({
 
 export const pendingDrawing = figure({
   height: 60,
-  description: 'A height in an amber dashed box, between its minus and plus keys',
+  description: 'A height in an amber dashed box, between its minus and plus buttons',
   caption: 'This height is pending.',
   shapes: [
     box(8, 2, 56, 56, 'surfaceDisabled'),

@@ -2,7 +2,7 @@ import { useGlobalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { Screen } from '@/components/shell/Screen';
-import { HoldKey } from '@/components/ui/HoldKey';
+import { HoldButton } from '@/components/ui/HoldButton';
 import { Message } from '@/components/ui/Message';
 import { Page } from '@/components/ui/Page';
 import { useAppSelector } from '@/hooks/store';
@@ -26,7 +26,7 @@ function Warning({ onEnter }: { onEnter(): void }) {
     (state) => (selectConfig(state, barId) ?? selectBarToSetUp(state))?.bar.name,
   );
   const holdButton = (
-    <HoldKey
+    <HoldButton
       label="Hold to enter"
       caption={undefined}
       style={short && { flex: 1 }}

@@ -1,7 +1,7 @@
 import { useNavigation } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
-import { Key } from '@/components/ui/Key';
+import { Button } from '@/components/ui/Button';
 import type { ImportChoice } from '@/domain/backup/importChoice';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { type Question, useConfirm } from '@/hooks/useConfirm';
@@ -32,7 +32,7 @@ export function AddBarsButton({ choice }: { choice: ImportChoice }) {
   }
 
   return (
-    <Key
+    <Button
       tone="primary"
       label={count > 0 ? `Add ${countOf(count, 'bar')}` : 'No bar chosen'}
       disabled={count === 0}

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { Key } from '@/components/ui/Key';
+import { Button } from '@/components/ui/Button';
 import { colors, GAP } from '@/components/ui/theme';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { saveBackup } from '@/redux/copyThunks';
@@ -22,7 +22,7 @@ export function BackupCard() {
         {hasDamagedBars && ' It leaves out damaged bars.'}
       </AppText>
       <View style={styles.buttons}>
-        <Key
+        <Button
           icon="tray-arrow-up"
           label="Save backup"
           disabled={!hasSoundBars}

@@ -1,9 +1,9 @@
-import { Key, type KeyProps } from '@/components/ui/Key';
+import { Button, type ButtonProps } from '@/components/ui/Button';
 import { useAppDispatch } from '@/hooks/store';
 import { pickBackup } from '@/redux/importThunks';
 import { open } from '@/utils/navigation';
 
-type Props = Pick<KeyProps, 'tone' | 'style'> & {
+type Props = Pick<ButtonProps, 'tone' | 'style'> & {
   label?: string;
   /** The damaged bar that the backup is to replace. */
   mendingId?: string | null;
@@ -17,5 +17,5 @@ export function ImportButton({ label = 'Import backup', mendingId, ...look }: Pr
     if (await dispatch(pickBackup(mendingId))) open('/import-backup');
   }
 
-  return <Key icon="tray-arrow-down" label={label} onPress={pick} {...look} />;
+  return <Button icon="tray-arrow-down" label={label} onPress={pick} {...look} />;
 }

@@ -9,7 +9,7 @@ import { NumberField } from '@/components/forms/NumberField';
 import { TextField } from '@/components/forms/TextField';
 import type { BarProps } from '@/components/shell/RouteParams';
 import { Card } from '@/components/ui/Card';
-import { IconKey } from '@/components/ui/IconKey';
+import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { colors } from '@/components/ui/theme';
 import { type BarDetails, DEFAULT_BAR } from '@/domain/defaults';
@@ -23,7 +23,7 @@ import { addBar, deleteBar, newId, saveBarDetails } from '@/redux/barThunks';
 import { selectConfigs } from '@/redux/selectors';
 import { pairingLabel } from '@/utils/words';
 
-import { PairKey } from './PairKey';
+import { PairButton } from './PairButton';
 import { deleteQuestion, resizeQuestion, SAVE_BEFORE_COPY } from './questions';
 
 const NEW_BAR: BarDetails = { ...DEFAULT_BAR, name: '', deviceId: null, deviceName: null };
@@ -69,7 +69,7 @@ export function BarEditorScreen({ config: given }: Partial<BarProps>) {
       subtitle={config ? stored.name : 'Name it and count its modules'}
       headerEnd={
         given && (
-          <IconKey
+          <IconButton
             icon="trash-can-outline"
             label="Delete bar"
             color={colors.error}
@@ -88,7 +88,7 @@ export function BarEditorScreen({ config: given }: Partial<BarProps>) {
       </Card>
       <Card unpadded>
         <Row badge="bluetooth" title="Paired device" details={[pairingLabel(shown)]}>
-          <PairKey
+          <PairButton
             barId={barId}
             onPaired={({ id, name }) => editor.fill({ deviceId: id, deviceName: name ?? '' })}
           />

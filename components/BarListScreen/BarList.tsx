@@ -13,7 +13,7 @@ import type { DamagedBar } from '@/redux/barsSlice';
 import { selectBarIds, selectConfig } from '@/redux/selectors';
 
 import { DamagedBarCard } from './DamagedBarCard';
-import { AddBarKey, NoBarYet } from './NoBarYet';
+import { AddBarButton, NoBarYet } from './NoBarYet';
 
 /** A sound bar is listed by its id, so that an edit redraws its card and not the list. */
 type Entry = string | DamagedBar;
@@ -61,7 +61,7 @@ export function BarList({ card, header }: Props) {
         contentContainerStyle={styles.list}
       />
       <View style={styles.floating}>
-        <AddBarKey />
+        <AddBarButton />
       </View>
     </>
   );

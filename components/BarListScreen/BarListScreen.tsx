@@ -1,4 +1,4 @@
-import { MenuKey } from '@/components/shell/MenuKey';
+import { MenuButton } from '@/components/shell/MenuButton';
 import { Screen } from '@/components/shell/Screen';
 
 import { BarCard } from './BarCard';
@@ -6,7 +6,7 @@ import { BarList } from './BarList';
 
 export function BarListScreen() {
   return (
-    <Screen root title="Tasselhand" subtitle="Your bars" headerEnd={<MenuKey />}>
+    <Screen root title="Tasselhand" subtitle="Your bars" headerEnd={<MenuButton />}>
       <BarList card={BarCard} />
     </Screen>
   );

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { ImportButton } from '@/components/Backup/ImportButton';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { Key } from '@/components/ui/Key';
+import { Button } from '@/components/ui/Button';
 import { Pill } from '@/components/ui/Pill';
 import { colors, GAP } from '@/components/ui/theme';
 import { useAppDispatch } from '@/hooks/store';
@@ -40,7 +40,7 @@ export function DamagedBarCard({ bar }: { bar: DamagedBar }) {
       </View>
       <AppText color={colors.onSurfaceVariant}>{CAUSES[bar.cause]}</AppText>
       <ImportButton label="Replace from backup" mendingId={bar.id} />
-      <Key icon="trash-can-outline" label="Delete bar" onPress={remove} />
+      <Button icon="trash-can-outline" label="Delete bar" onPress={remove} />
     </Card>
   );
 }

@@ -2,14 +2,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { ImportButton } from '@/components/Backup/ImportButton';
 import { BarPreview } from '@/components/BarDrawing/BarPreview';
-import { Key, type KeyProps } from '@/components/ui/Key';
+import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Message } from '@/components/ui/Message';
 import { GAP } from '@/components/ui/theme';
 import { useWindowShape } from '@/hooks/useWindowShape';
 import { open } from '@/utils/navigation';
 
-export function AddBarKey(look: Pick<KeyProps, 'tone' | 'style'>) {
-  return <Key icon="plus" label="Add bar" onPress={() => open('/new-bar')} {...look} />;
+export function AddBarButton(look: Pick<ButtonProps, 'tone' | 'style'>) {
+  return <Button icon="plus" label="Add bar" onPress={() => open('/new-bar')} {...look} />;
 }
 
 export function NoBarYet() {
@@ -21,7 +21,7 @@ export function NoBarYet() {
       text="Add your detasseling bar, then pair it over Bluetooth."
     >
       <View style={[styles.buttons, short && styles.sideBySide]}>
-        <AddBarKey tone="primary" style={styles.button} />
+        <AddBarButton tone="primary" style={styles.button} />
         <ImportButton style={styles.button} />
       </View>
     </Message>

@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 
 import type { BarProps } from '@/components/shell/RouteParams';
-import { Key } from '@/components/ui/Key';
+import { Button } from '@/components/ui/Button';
 import { Message } from '@/components/ui/Message';
 import { Progress } from '@/components/ui/Progress';
 import { settingsOf } from '@/domain/settings';
@@ -39,7 +39,7 @@ export function Attempt({ config, device, onPairAnother }: Props) {
     return (
       <ProblemMessage failure={problem} onRetry={retry}>
         <LinkCheckButton />
-        {!radioProblem && <Key label="Pair another device" onPress={onPairAnother} />}
+        {!radioProblem && <Button label="Pair another device" onPress={onPairAnother} />}
       </ProblemMessage>
     );
   }
@@ -56,7 +56,7 @@ export function Attempt({ config, device, onPairAnother }: Props) {
         total={total}
         caption={syncing ? `${done} of ${total} confirmed` : 'Waiting for the bar'}
       />
-      <Key label="Cancel" onPress={cancel} />
+      <Button label="Cancel" onPress={cancel} />
     </Message>
   );
 }

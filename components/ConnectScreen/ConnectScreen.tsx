@@ -5,7 +5,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import type { BarProps } from '@/components/shell/RouteParams';
 import { Screen } from '@/components/shell/Screen';
-import { Key } from '@/components/ui/Key';
+import { Button } from '@/components/ui/Button';
 import { Message } from '@/components/ui/Message';
 import { Page } from '@/components/ui/Page';
 import { Sheet } from '@/components/ui/Sheet';
@@ -48,7 +48,7 @@ export function ConnectScreen({ config }: BarProps) {
           title={`${linked.name} is still linked`}
           text="The app runs one bar at a time."
         >
-          <Key
+          <Button
             tone="primary"
             label="Switch to this bar"
             onPress={() => void disconnect('switch to another bar')}

@@ -4,7 +4,7 @@ import { Divider } from 'react-native-paper';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
-import { Key } from '@/components/ui/Key';
+import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { sheetRow } from '@/components/ui/Sheet';
 import { colors, GAP, radii } from '@/components/ui/theme';
@@ -71,7 +71,7 @@ function DeviceRow({ index, action, onChoose }: Props & { index: number }) {
       details={details}
       style={sheetRow}
     >
-      <Key
+      <Button
         tone="primary"
         label={action}
         accessibilityHint={[deviceLabel(name), ...details].join('. ')}

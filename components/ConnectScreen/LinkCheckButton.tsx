@@ -1,6 +1,6 @@
-import { Key } from '@/components/ui/Key';
+import { Button } from '@/components/ui/Button';
 import { open } from '@/utils/navigation';
 
 export function LinkCheckButton() {
-  return <Key label="Link check" onPress={() => open('/link-check')} />;
+  return <Button label="Link check" onPress={() => open('/link-check')} />;
 }

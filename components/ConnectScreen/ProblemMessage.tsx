@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 
 import { CONNECT_FAILURES, type ConnectFailure } from '@/alerts/connectFailures';
 import type { IconName } from '@/components/ui/Icon';
-import { Key } from '@/components/ui/Key';
+import { Button } from '@/components/ui/Button';
 import { Message } from '@/components/ui/Message';
 import { useAppDispatch } from '@/hooks/store';
 import { openSystemSetting } from '@/redux/connectThunks';
@@ -57,14 +57,14 @@ export function ProblemMessage({ failure, bare, onRetry, children }: Props) {
       text={directions ? `${advice} ${directions}` : advice}
     >
       {fix && (
-        <Key
+        <Button
           tone="primary"
           label={fix.label}
           onPress={() => void dispatch(openSystemSetting(fix.setting))}
         />
       )}
       {onRetry && (
-        <Key tone={fix ? 'outline' : 'primary'} icon="refresh" label="Retry" onPress={onRetry} />
+        <Button tone={fix ? 'outline' : 'primary'} icon="refresh" label="Retry" onPress={onRetry} />
       )}
       {children}
     </Message>

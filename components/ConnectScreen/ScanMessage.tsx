@@ -2,7 +2,7 @@ import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CONNECT_FAILURES } from '@/alerts/connectFailures';
-import { Key } from '@/components/ui/Key';
+import { Button } from '@/components/ui/Button';
 import { Message, type MessageText } from '@/components/ui/Message';
 import { Progress } from '@/components/ui/Progress';
 import { BORDER_WIDTH, GAP, targets } from '@/components/ui/theme';
@@ -55,7 +55,7 @@ export function ScanMessage({ bare }: { bare?: boolean }) {
       <View style={[styles.actions, inOneRow && styles.row]}>
         <View style={[styles.buttonSized, inOneRow && styles.half]}>
           {ended ? (
-            <Key
+            <Button
               tone={noneFound ? 'primary' : 'outline'}
               icon="refresh"
               label="Scan again"
@@ -71,7 +71,7 @@ export function ScanMessage({ bare }: { bare?: boolean }) {
           )}
         </View>
         {!all && (
-          <Key
+          <Button
             label="Show all devices"
             style={inOneRow && styles.half}
             onPress={() => setAll(true)}

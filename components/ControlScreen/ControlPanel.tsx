@@ -8,12 +8,12 @@ import { CrampedContext } from '@/components/ui/Frame';
 import { colors, radii, shadows } from '@/components/ui/theme';
 
 import type { Part } from './controlLayout';
-import { FoldKeys } from './FoldKeys';
+import { FoldButtons } from './FoldButtons';
 import { HeightsCard } from './HeightsCard';
 import { LiveDrawing } from './LiveDrawing';
 import { ModeCard } from './ModeCard';
 import { ModuleTiles, type TileList } from './ModuleTiles';
-import { PowerKey } from './PowerKey';
+import { PowerButton } from './PowerButton';
 import { Remedy } from './Remedy';
 import { RowButtons } from './RowButtons';
 import { useControlLayout } from './useControlLayout';
@@ -122,8 +122,8 @@ export const ControlPanel = memo(function ControlPanel({ barId, onOpenAllRows }:
         {pinned.heights && parts.heights}
         {pinned.mode && !cramped && parts.mode}
         <View style={[styles.dock, { gap, padding: gap }, columns.dock]}>
-          <FoldKeys barId={barId} width={layout.foldButtonsWidth} gap={gap} />
-          <PowerKey />
+          <FoldButtons barId={barId} width={layout.foldButtonsWidth} gap={gap} />
+          <PowerButton />
         </View>
       </View>
     </View>

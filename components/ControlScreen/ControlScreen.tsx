@@ -3,7 +3,7 @@ import { memo, useCallback, useState } from 'react';
 
 import { ProblemMessage } from '@/components/ConnectScreen/ProblemMessage';
 import { LinkBadge } from '@/components/shell/LinkBadge';
-import { MenuKey } from '@/components/shell/MenuKey';
+import { MenuButton } from '@/components/shell/MenuButton';
 import type { BarProps } from '@/components/shell/RouteParams';
 import { Screen } from '@/components/shell/Screen';
 import { Frame } from '@/components/ui/Frame';
@@ -46,7 +46,7 @@ const Control = memo(function Control({ barId, name, device }: Props) {
   const headerEnd = (
     <>
       <LinkBadge barId={barId} />
-      <MenuKey />
+      <MenuButton />
     </>
   );
 

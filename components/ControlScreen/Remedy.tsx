@@ -1,7 +1,7 @@
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { RemedyKey } from '@/components/shell/RemedyKey';
-import { Key } from '@/components/ui/Key';
+import { RemedyButton } from '@/components/shell/RemedyButton';
+import { Button } from '@/components/ui/Button';
 import { applyPattern, modulesAgainstPattern } from '@/domain/pattern';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { useBar } from '@/hooks/useBar';
@@ -19,9 +19,9 @@ export function Remedy({ barId, style }: Props) {
   const dispatch = useAppDispatch();
   const ready = useAppSelector(selectControlsReady);
   const strayRows = useBar(barId, (config) => modulesAgainstPattern(config).length);
-  if (!ready || !strayRows) return <RemedyKey style={style} />;
+  if (!ready || !strayRows) return <RemedyButton style={style} />;
   return (
-    <Key
+    <Button
       tone="primary"
       icon="sync"
       label="Apply pattern"

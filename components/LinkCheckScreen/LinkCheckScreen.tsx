@@ -2,7 +2,7 @@ import Constants from 'expo-constants';
 import { Platform, StyleSheet } from 'react-native';
 
 import { Screen } from '@/components/shell/Screen';
-import { Key } from '@/components/ui/Key';
+import { Button } from '@/components/ui/Button';
 import { Page } from '@/components/ui/Page';
 import { useAppDispatch } from '@/hooks/store';
 import { diagnose } from '@/linkCheck/diagnosis';
@@ -32,7 +32,7 @@ export function LinkCheckScreen() {
       title="Link check"
       subtitle={config?.bar.name ?? 'No bar connected'}
       dock={
-        <Key
+        <Button
           tone="primary"
           label="Share report"
           style={styles.share}

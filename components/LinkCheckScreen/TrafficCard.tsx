@@ -4,7 +4,7 @@ import { Divider } from 'react-native-paper';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { Key } from '@/components/ui/Key';
+import { Button } from '@/components/ui/Button';
 import { Pill } from '@/components/ui/Pill';
 import { colors, GAP, radii } from '@/components/ui/theme';
 import { Toggle } from '@/components/ui/Toggle';
@@ -49,7 +49,7 @@ export function TrafficCard({ recording }: { recording: Recording }) {
         ))}
       </View>
       {shown.length < kept.length && (
-        <Key label="Show older lines" onPress={() => setMostShown(Infinity)} />
+        <Button label="Show older lines" onPress={() => setMostShown(Infinity)} />
       )}
     </Card>
   );

@@ -3,7 +3,7 @@ import { shallowEqual } from 'react-redux';
 
 import { Note } from '@/components/forms/Note';
 import type { BarProps } from '@/components/shell/RouteParams';
-import { Key } from '@/components/ui/Key';
+import { Button } from '@/components/ui/Button';
 import { targets } from '@/components/ui/theme';
 import { LIMITS } from '@/domain/limits';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
@@ -56,7 +56,7 @@ export function FoundModules({ config }: BarProps) {
   };
   const tooMany = found.length > MOST_MODULES;
   return (
-    <Key
+    <Button
       icon="access-point"
       label="Use the modules found"
       caption={tooMany ? `Found ${found.length}, and ${MOST_MODULES} is the most` : foundInWords}

@@ -6,7 +6,7 @@ import { NumberField } from '@/components/forms/NumberField';
 import { TextField } from '@/components/forms/TextField';
 import type { BarProps, ModuleProps } from '@/components/shell/RouteParams';
 import { Card } from '@/components/ui/Card';
-import { Key } from '@/components/ui/Key';
+import { Button } from '@/components/ui/Button';
 import { HEIGHT_FIELDS, MODE_LABELS, MODES } from '@/domain/choices';
 import { moduleFields } from '@/domain/forms';
 import { LIMITS } from '@/domain/limits';
@@ -82,7 +82,7 @@ export function ModuleEditorScreen({ config, module: given }: BarProps & Partial
         ))}
       </Card>
       {given && (
-        <Key
+        <Button
           icon="trash-can-outline"
           label="Remove module"
           caption={modules.length === 1 ? 'A bar needs at least one' : undefined}

@@ -4,7 +4,7 @@ import type { BarProps } from '@/components/shell/RouteParams';
 import { Screen } from '@/components/shell/Screen';
 import { AppText } from '@/components/ui/AppText';
 import { RowCard } from '@/components/ui/Card';
-import { Key } from '@/components/ui/Key';
+import { Button } from '@/components/ui/Button';
 import { Page } from '@/components/ui/Page';
 import { colors, PADDING } from '@/components/ui/theme';
 import { LIMITS } from '@/domain/limits';
@@ -17,7 +17,7 @@ export function ModuleListScreen({ config }: BarProps) {
   const { bar, modules } = config;
   const full = modules.length >= LIMITS.moduleCount.max;
   const addButton = (
-    <Key
+    <Button
       tone="primary"
       icon={full ? undefined : 'plus'}
       label="Add module"

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { ModuleProps } from '@/components/shell/RouteParams';
-import { IconKey } from '@/components/ui/IconKey';
+import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { labelledModuleName } from '@/domain/modules';
 import { moduleSettingKeys } from '@/domain/settings';
@@ -45,13 +45,13 @@ export function ModuleRow({ config: { bar }, module }: ModuleProps) {
         {linked && <LiveReading barId={bar.id} module={module} />}
       </Row>
       <View style={!narrow && styles.sideBySide}>
-        <IconKey
+        <IconButton
           icon="arrow-up"
           label={`Move module ${position} up`}
           disabled={position === 1}
           onPress={() => moveTo(position - 1)}
         />
-        <IconKey
+        <IconButton
           icon="arrow-down"
           label={`Move module ${position} down`}
           disabled={position === bar.moduleCount}

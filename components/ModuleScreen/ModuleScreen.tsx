@@ -4,11 +4,11 @@ import { StyleSheet } from 'react-native';
 import { EditorScreen } from '@/components/forms/EditorScreen';
 import { Note } from '@/components/forms/Note';
 import { LinkBadge } from '@/components/shell/LinkBadge';
-import { MenuKey } from '@/components/shell/MenuKey';
+import { MenuButton } from '@/components/shell/MenuButton';
 import type { ModuleProps } from '@/components/shell/RouteParams';
 import { AfterFirstPaint } from '@/components/ui/AfterFirstPaint';
 import { Card } from '@/components/ui/Card';
-import { Key } from '@/components/ui/Key';
+import { Button } from '@/components/ui/Button';
 import { GAP, targets } from '@/components/ui/theme';
 import { type Mode, MODE_LABELS } from '@/domain/choices';
 import { setAllInitialHeights, setInitialHeight } from '@/domain/edits';
@@ -67,7 +67,7 @@ export function ModuleScreen({ config: { bar, modules }, module }: ModuleProps) 
       headerEnd={
         <AfterFirstPaint>
           <LinkBadge barId={bar.id} />
-          <MenuKey />
+          <MenuButton />
         </AfterFirstPaint>
       }
       editor={editor}
@@ -85,11 +85,14 @@ export function ModuleScreen({ config: { bar, modules }, module }: ModuleProps) 
           />
         )}
         {mode !== bar.mode && !editor.hasChanges && (
-          <Key label={`Show the ${MODE_LABELS[bar.mode]} height`} onPress={() => show(bar.mode)} />
+          <Button
+            label={`Show the ${MODE_LABELS[bar.mode]} height`}
+            onPress={() => show(bar.mode)}
+          />
         )}
         {modules.length > 1 && (
           <AfterFirstPaint room={styles.copy}>
-            <Key icon="content-copy" label="Copy to all modules" onPress={copyToAll} />
+            <Button icon="content-copy" label="Copy to all modules" onPress={copyToAll} />
           </AfterFirstPaint>
         )}
       </Card>

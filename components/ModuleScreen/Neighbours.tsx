@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Key } from '@/components/ui/Key';
+import { Button } from '@/components/ui/Button';
 import { GAP } from '@/components/ui/theme';
 import { moduleName } from '@/domain/modules';
 import type { BarModule } from '@/domain/schemas';
@@ -18,9 +18,9 @@ export const Neighbours = memo(function Neighbours({ barId, left, right }: Props
   });
   return (
     <View style={styles.row}>
-      <View style={styles.half}>{left && <Key icon="chevron-left" {...leadingTo(left)} />}</View>
+      <View style={styles.half}>{left && <Button icon="chevron-left" {...leadingTo(left)} />}</View>
       <View style={styles.half}>
-        {right && <Key icon="chevron-right" iconAfter {...leadingTo(right)} />}
+        {right && <Button icon="chevron-right" iconAfter {...leadingTo(right)} />}
       </View>
     </View>
   );

@@ -6,7 +6,7 @@ import { NumberField } from '@/components/forms/NumberField';
 import type { BarProps } from '@/components/shell/RouteParams';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { Key } from '@/components/ui/Key';
+import { Button } from '@/components/ui/Button';
 import { Pill } from '@/components/ui/Pill';
 import { LEVEL_LABELS, LEVELS, PROFILE_FIELDS, PURPOSES } from '@/domain/choices';
 import { DEFAULT_PROFILES } from '@/domain/defaults';
@@ -39,7 +39,7 @@ export function ResponsivenessScreen({ config: { bar, profiles } }: BarProps) {
           ))}
         </Card>
       ))}
-      <Key icon="restore" label="Reset to defaults" onPress={reset} />
+      <Button icon="restore" label="Reset to defaults" onPress={reset} />
     </EditorScreen>
   );
 }

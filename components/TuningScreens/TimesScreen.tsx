@@ -4,7 +4,7 @@ import { EditorScreen } from '@/components/forms/EditorScreen';
 import { NumberField } from '@/components/forms/NumberField';
 import type { BarProps } from '@/components/shell/RouteParams';
 import { Card } from '@/components/ui/Card';
-import { Key } from '@/components/ui/Key';
+import { Button } from '@/components/ui/Button';
 import { PURPOSES, TIMING_FIELDS } from '@/domain/choices';
 import { DEFAULT_TIMINGS } from '@/domain/defaults';
 import { changeTimings } from '@/domain/edits';
@@ -26,7 +26,7 @@ export function TimesScreen({ config: { bar, timings } }: BarProps) {
           <NumberField key={name} {...editor.input(name)} hint={PURPOSES[name]} />
         ))}
       </Card>
-      <Key
+      <Button
         icon="restore"
         label="Reset to defaults"
         onPress={() => editor.fill(storedTexts(timingFields(DEFAULT_TIMINGS)))}

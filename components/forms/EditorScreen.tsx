@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Screen, type ScreenProps } from '@/components/shell/Screen';
 import { Card } from '@/components/ui/Card';
-import { Key } from '@/components/ui/Key';
+import { Button } from '@/components/ui/Button';
 import { Page } from '@/components/ui/Page';
 import { GAP, readableColumn } from '@/components/ui/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -26,7 +26,7 @@ export function EditorScreen({
 }: Props) {
   const footNote = note ?? summary;
   const saveButton = (
-    <Key
+    <Button
       tone="primary"
       aria-label="Save"
       label={saving ? 'Saving…' : 'Save'}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { type AlertCode, CATALOGUE, type Notice } from '@/alerts/catalogue';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
-import { Key } from '@/components/ui/Key';
+import { Button } from '@/components/ui/Button';
 import { Pill } from '@/components/ui/Pill';
 import { Row } from '@/components/ui/Row';
 import { sheetRow } from '@/components/ui/Sheet';
@@ -20,7 +20,7 @@ import { openManualAt } from '@/utils/navigation';
 
 import { ModalSheet } from './ModalSheet';
 import { NOTICE_LOOKS } from './noticeLooks';
-import { RemedyKey } from './RemedyKey';
+import { RemedyButton } from './RemedyButton';
 
 function OpenNotice({ notice, onHelp }: { notice: Notice; onHelp(): void }) {
   const { tone, title, advice, detail } = notice;
@@ -77,7 +77,7 @@ function SilenceButton() {
   if (sounding && !hasSounded) setHasSounded(true);
   return (
     hasSounded && (
-      <Key
+      <Button
         label={sounding ? 'Silence' : 'Silenced'}
         icon="bell-off"
         disabled={!sounding}
@@ -103,12 +103,12 @@ export function AlertHistory({ onClose }: { onClose(): void }) {
   return (
     <ModalSheet title="Alert history" height="72%" onClose={onClose}>
       <SilenceButton />
-      <RemedyKey />
+      <RemedyButton />
       {notices.map((notice) => (
         <OpenNotice key={notice.id} notice={notice} onHelp={helpOn(notice.code)} />
       ))}
       {notices.some(({ code }) => CATALOGUE[code].dismissible) && (
-        <Key label="Dismiss" icon="check" onPress={dismiss} />
+        <Button label="Dismiss" icon="check" onPress={dismiss} />
       )}
       {events.length === 0 && (
         <Row

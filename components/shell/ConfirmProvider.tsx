@@ -3,7 +3,7 @@ import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 
 import { AppText } from '@/components/ui/AppText';
-import { Key } from '@/components/ui/Key';
+import { Button } from '@/components/ui/Button';
 import { colors, GAP, PADDING, radii, READABLE_WIDTH } from '@/components/ui/theme';
 import { useAppSelector } from '@/hooks/store';
 import { ConfirmContext, type Question } from '@/hooks/useConfirm';
@@ -13,7 +13,7 @@ import { selectLinkedBarId } from '@/redux/selectors';
 import { unlessBounced } from '@/utils/bounce';
 
 import { ModalSheet } from './ModalSheet';
-import { SwitchOffKey } from './SwitchOffKey';
+import { SwitchOffButton } from './SwitchOffButton';
 
 const DIALOG_WIDTH = 420;
 
@@ -79,7 +79,7 @@ function QuestionDialog(prompt: PromptProps) {
             </AppText>
             <TextAndAnswers {...prompt} />
           </ScrollView>
-          {linked && <SwitchOffKey />}
+          {linked && <SwitchOffButton />}
         </Dialog.Content>
       </Dialog>
     </Portal>
@@ -94,13 +94,13 @@ function TextAndAnswers({ question, onAnswer }: PromptProps) {
     <>
       <AppText color={colors.onSurfaceVariant}>{text}</AppText>
       <View style={[styles.answers, short && styles.sideBySide]}>
-        <Key
+        <Button
           label={confirmLabel}
           tone={danger ? 'danger' : 'primary'}
           style={answerStyle}
           onPress={() => onAnswer(true)}
         />
-        <Key label={cancelLabel} style={answerStyle} onPress={() => onAnswer(false)} />
+        <Button label={cancelLabel} style={answerStyle} onPress={() => onAnswer(false)} />
       </View>
     </>
   );

@@ -1,7 +1,7 @@
 // Shown in place of a screen that cannot be shown. Each has a button that leads on.
 import type { ErrorBoundaryProps } from 'expo-router';
 
-import { Key } from '@/components/ui/Key';
+import { Button } from '@/components/ui/Button';
 import { Message, type MessageText } from '@/components/ui/Message';
 import { Page } from '@/components/ui/Page';
 import { useAppDispatch } from '@/hooks/store';
@@ -18,7 +18,7 @@ function DeadEnd({ subtitle, buttonLabel, onPress, ...message }: Props) {
     <Screen root title="Tasselhand" subtitle={subtitle}>
       <Page centered>
         <Message {...message}>
-          <Key tone="primary" label={buttonLabel} onPress={onPress} />
+          <Button tone="primary" label={buttonLabel} onPress={onPress} />
         </Message>
       </Page>
     </Screen>

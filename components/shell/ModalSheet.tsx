@@ -13,7 +13,7 @@ import { useWindowShape } from '@/hooks/useWindowShape';
 import { selectMayBeRunning } from '@/redux/selectors';
 import { unlessBounced } from '@/utils/bounce';
 
-import { SwitchOffKey } from './SwitchOffKey';
+import { SwitchOffButton } from './SwitchOffButton';
 
 /** In a lower window, a sheet of fixed height takes all the room that there is. */
 const TALL_WINDOW = 740;
@@ -73,7 +73,7 @@ export function ModalSheet({ height, onClose, ...sheet }: SheetProps & { onClose
             </View>
             {docked && (
               <Dock>
-                <SwitchOffKey style={styles.switchOff} />
+                <SwitchOffButton style={styles.switchOff} />
               </Dock>
             )}
           </DockLayout>

@@ -14,7 +14,7 @@ import { selectLinkedBarId } from '@/redux/selectors';
 import { goBack } from '@/utils/navigation';
 
 import { StatusRow } from './StatusRow';
-import { SwitchOffKey } from './SwitchOffKey';
+import { SwitchOffButton } from './SwitchOffButton';
 
 export type ScreenProps = {
   title: string;
@@ -62,7 +62,7 @@ export function Screen({
             {dock && <AfterFirstPaint room={styles.buttonRoom}>{dock}</AfterFirstPaint>}
             {linked && (
               <AfterFirstPaint room={styles.buttonRoom}>
-                <SwitchOffKey style={styles.fill} />
+                <SwitchOffButton style={styles.fill} />
               </AfterFirstPaint>
             )}
           </Dock>

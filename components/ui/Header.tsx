@@ -7,7 +7,7 @@ import { useWindowShape } from '@/hooks/useWindowShape';
 
 import { AppText } from './AppText';
 import { CrampedContext } from './Frame';
-import { IconKey } from './IconKey';
+import { IconButton } from './IconButton';
 import { fonts, targets } from './theme';
 
 /** Without the top inset. */
@@ -37,7 +37,7 @@ export function Header({ title, subtitle, onBack, children }: Props) {
           style={[styles.bar, { height: top + headerHeight(short) }]}
         >
           {onBack ? (
-            <IconKey icon="arrow-left" label="Back" onPress={onBack} />
+            <IconButton icon="arrow-left" label="Back" onPress={onBack} />
           ) : (
             <Image aria-hidden source={require('@/assets/images/mark.png')} style={styles.mark} />
           )}

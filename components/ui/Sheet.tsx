@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { CrampedContext } from './Frame';
-import { IconKey } from './IconKey';
+import { IconButton } from './IconButton';
 import { KeepInView, useScrollToFocus } from './keepInView';
 import { colors, GAP, PADDING, radii, readableColumn, targets } from './theme';
 
@@ -87,7 +87,7 @@ function TitleBar() {
           <AppText role="heading" variant="title" style={styles.title}>
             {title}
           </AppText>
-          {onClose && <IconKey icon="close" label="Close" onPress={onClose} />}
+          {onClose && <IconButton icon="close" label="Close" onPress={onClose} />}
         </View>
       )}
     </View>

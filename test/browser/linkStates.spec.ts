@@ -105,7 +105,7 @@ for (const [fault, title, keys] of [
   ['bluetoothOff', 'Bluetooth is off', ['Turn Bluetooth on']],
   ['locationOff', 'Location is off', ['Turn Location on', 'Retry']],
 ] as const) {
-  test(`"${title}" locks nobody out, and its key leads on`, async ({ app }) => {
+  test(`"${title}" locks nobody out, and its button leads on`, async ({ app }) => {
     await app.launch([unpaired]);
     await app.fault({ [fault]: true });
     await app.tap(/^North bar/);

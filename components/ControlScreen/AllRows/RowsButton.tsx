@@ -1,18 +1,18 @@
 import { View } from 'react-native';
 
-import { Key, type KeyProps } from '@/components/ui/Key';
+import { Button, type ButtonProps } from '@/components/ui/Button';
 import type { Edit } from '@/domain/schemas';
 
 import { useRowsEdit } from '../useRowsEdit';
 
-type Props = KeyProps & { barId: string; edit: Edit };
+type Props = ButtonProps & { barId: string; edit: Edit };
 
 /** A button that switches several rows at once. */
 export function RowsButton({ barId, edit, tone, disabled, style, ...button }: Props) {
   const { ready, pending, send } = useRowsEdit(barId);
   return (
     <View aria-busy={pending} style={style}>
-      <Key
+      <Button
         tone={pending ? 'pending' : tone}
         disabled={disabled || !ready}
         onPress={() => send(edit)}

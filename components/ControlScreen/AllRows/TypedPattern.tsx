@@ -3,7 +3,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { FieldError } from '@/components/ui/Field';
 import { useKeptInView } from '@/components/ui/keepInView';
-import { Key } from '@/components/ui/Key';
+import { Button } from '@/components/ui/Button';
 import { TextBox } from '@/components/ui/TextBox';
 import { GAP } from '@/components/ui/theme';
 import { choosePattern, COMMON_PATTERNS, patternName, typedBlocks } from '@/domain/pattern';
@@ -54,7 +54,7 @@ export function TypedPattern({ barId }: { barId: string }) {
           onFocus={keepInView}
           onSubmitEditing={submit}
         />
-        <Key
+        <Button
           label="Use"
           aria-label="Use pattern"
           tone={pending ? 'pending' : settledTone}

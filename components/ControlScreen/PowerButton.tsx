@@ -12,7 +12,7 @@ import { selectCanSwitchOff, selectControlsReady } from '@/redux/selectors';
 
 import { powerFace } from './powerFace';
 
-export function PowerKey() {
+export function PowerButton() {
   const dispatch = useAppDispatch();
   const power = useAppSelector(({ live }) => live.power);
   const canSwitchOff = useAppSelector(selectCanSwitchOff);

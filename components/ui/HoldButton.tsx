@@ -25,7 +25,7 @@ const FILLING = { duration: HOLD_MS, easing: Easing.linear, reduceMotion: Reduce
  * Acts only when held to the end, and shows how long is left, which Paper's long press does not.
  * A screen reader offers the same as a named action.
  */
-export function HoldKey({ onHeld, ...button }: Props) {
+export function HoldButton({ onHeld, ...button }: Props) {
   const filled = useSharedValue(0);
   const hold = useHold({
     afterMs: HOLD_MS,

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { DeviceList } from '@/components/ConnectScreen/DeviceList';
 import { ScanMessage } from '@/components/ConnectScreen/ScanMessage';
 import { ModalSheet } from '@/components/shell/ModalSheet';
-import { Key } from '@/components/ui/Key';
+import { Button } from '@/components/ui/Button';
 import { useAppSelector } from '@/hooks/store';
 import { useConfirm } from '@/hooks/useConfirm';
 import { usePairingConsent } from '@/hooks/usePairingConsent';
@@ -20,7 +20,7 @@ const END_LINK = {
   confirmLabel: 'Disconnect',
 };
 
-export function PairKey({ barId, onPaired }: Props) {
+export function PairButton({ barId, onPaired }: Props) {
   const [scanning, setScanning] = useState(false);
   const mayPair = usePairingConsent(barId);
   const confirm = useConfirm();
@@ -43,7 +43,7 @@ export function PairKey({ barId, onPaired }: Props) {
 
   return (
     <>
-      <Key label="Pair" style={styles.button} onPress={scan} />
+      <Button label="Pair" style={styles.button} onPress={scan} />
       {scanning && (
         <ModalSheet title="Bars nearby" height="72%" onClose={() => setScanning(false)}>
           <ScanMessage bare />

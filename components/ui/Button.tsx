@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { Button } from 'react-native-paper';
+import { Button as PaperButton } from 'react-native-paper';
 
 import { unlessBounced } from '@/utils/bounce';
 import { vibrateTap } from '@/utils/haptics';
@@ -9,7 +9,7 @@ import { CabButton, type CabButtonProps } from './CabButton';
 import { Icon } from './Icon';
 import { BORDER_WIDTH, colors, SINGLE_LINE_TEXT_SCALE, targets, typography } from './theme';
 
-export type KeyProps = Pick<
+export type ButtonProps = Pick<
   CabButtonProps,
   | 'label'
   | 'caption'
@@ -25,13 +25,13 @@ export type KeyProps = Pick<
 > & { iconAfter?: boolean };
 
 /** Paper's button, sized for a glove. Paper's has one line, so a caption takes our own. */
-export function Key({ iconAfter, ...props }: KeyProps) {
+export function Button({ iconAfter, ...props }: ButtonProps) {
   if (props.caption !== undefined) return <CabButton {...props} />;
 
   const { label, icon, tone, disabled, takesEveryTap, style, onPress } = props;
   const look = buttonLook(tone, disabled);
   return (
-    <Button
+    <PaperButton
       compact
       mode={look.mode}
       icon={icon && (() => <Icon name={icon} color={look.text} size={22} />)}
@@ -48,7 +48,7 @@ export function Key({ iconAfter, ...props }: KeyProps) {
       onPress={onPress && (takesEveryTap ? () => onPress() : unlessBounced(onPress))}
     >
       {label}
-    </Button>
+    </PaperButton>
   );
 }
 

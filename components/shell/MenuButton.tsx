@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { IconKey } from '@/components/ui/IconKey';
+import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { sheetRow } from '@/components/ui/Sheet';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
@@ -13,7 +13,7 @@ import { open } from '@/utils/navigation';
 import { AlertHistory } from './AlertHistory';
 import { ModalSheet } from './ModalSheet';
 
-export function MenuKey() {
+export function MenuButton() {
   const [shown, setShown] = useState(false);
   const [historyShown, setHistoryShown] = useState(false);
   const dispatch = useAppDispatch();
@@ -28,7 +28,7 @@ export function MenuKey() {
   });
   return (
     <>
-      <IconKey icon="dots-vertical" label="Menu" onPress={() => setShown(true)} />
+      <IconButton icon="dots-vertical" label="Menu" onPress={() => setShown(true)} />
       {shown && (
         <ModalSheet title="Menu" onClose={() => setShown(false)}>
           <View>

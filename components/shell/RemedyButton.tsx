@@ -1,4 +1,4 @@
-import { Key, type KeyProps } from '@/components/ui/Key';
+import { Button, type ButtonProps } from '@/components/ui/Button';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { useSecondsLeft } from '@/hooks/useSecondsLeft';
 import { useSwitchOn } from '@/hooks/useSwitchOn';
@@ -7,7 +7,7 @@ import { resend } from '@/redux/controlThunks';
 import { selectRemedy } from '@/redux/selectors';
 import { countOf } from '@/utils/words';
 
-type Props = Pick<KeyProps, 'style'>;
+type Props = Pick<ButtonProps, 'style'>;
 
 const BUTTONS = {
   reconnect: ReconnectButton,
@@ -16,7 +16,7 @@ const BUTTONS = {
 };
 
 /** The one button that answers what is wrong with the link, when there is one. */
-export function RemedyKey({ style }: Props) {
+export function RemedyButton({ style }: Props) {
   const remedy = useAppSelector(selectRemedy);
   if (remedy === null) return null;
   const Button = BUTTONS[remedy];
@@ -26,7 +26,7 @@ export function RemedyKey({ style }: Props) {
 function SwitchOnAgainButton({ style }: Props) {
   const switchOn = useSwitchOn();
   return (
-    <Key
+    <Button
       tone="primary"
       icon="restart"
       label="Switch on again"
@@ -42,7 +42,7 @@ function ReconnectButton({ style }: Props) {
   const seconds = useSecondsLeft(useAppSelector(({ live }) => live.link.nextTryAt));
   const caption = seconds === null ? 'Trying now…' : `Next try in ${seconds} s`;
   return (
-    <Key
+    <Button
       tone="primary"
       icon="refresh"
       label="Reconnect"
@@ -60,7 +60,7 @@ function ResendButton({ style }: Props) {
   );
   const caption = `${countOf(count, 'setting')} not confirmed`;
   return (
-    <Key
+    <Button
       tone="primary"
       icon="sync"
       label="Resend"

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AfterFirstPaint } from '@/components/ui/AfterFirstPaint';
 import { AppText } from '@/components/ui/AppText';
-import { HOLD_HINT, HoldKey } from '@/components/ui/HoldKey';
+import { HOLD_HINT, HoldButton } from '@/components/ui/HoldButton';
 import { colors, radii } from '@/components/ui/theme';
 import { type FoldDirection, FUNCTION_LABELS } from '@/domain/choices';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
@@ -16,7 +16,7 @@ const HINTS = { link: null, power: 'Power on first', moving: 'Wait for the wings
 
 type Props = { barId: string; width: number; gap: number };
 
-export function FoldKeys({ barId, width, gap }: Props) {
+export function FoldButtons({ barId, width, gap }: Props) {
   const dispatch = useAppDispatch();
   const folds = useBar(barId, ({ bar }) => bar.foldingType !== 'none');
   const obstacle = useAppSelector(selectFoldObstacle);
@@ -27,7 +27,7 @@ export function FoldKeys({ barId, width, gap }: Props) {
     <View style={[styles.pair, { gap, width }]}>
       <AfterFirstPaint>
         {DIRECTIONS.map((direction) => (
-          <HoldKey
+          <HoldButton
             key={direction}
             label={FUNCTION_LABELS[direction]}
             caption={hint ? ROOM_FOR_HINT : HOLD_HINT}

@@ -1,12 +1,12 @@
 import { GestureDetector } from 'react-native-gesture-handler';
 
-import { Key, type KeyProps } from '@/components/ui/Key';
+import { Button, type ButtonProps } from '@/components/ui/Button';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { usePowerOffTap } from '@/hooks/usePowerOffTap';
 import { switchOff } from '@/redux/controlThunks';
 import { selectCanSwitchOff, selectMayBeRunning } from '@/redux/selectors';
 
-export function SwitchOffKey({ style }: Pick<KeyProps, 'style'>) {
+export function SwitchOffButton({ style }: Pick<ButtonProps, 'style'>) {
   const dispatch = useAppDispatch();
   const possible = useAppSelector(selectCanSwitchOff);
   const mayBeRunning = useAppSelector(selectMayBeRunning);
@@ -14,7 +14,7 @@ export function SwitchOffKey({ style }: Pick<KeyProps, 'style'>) {
   const { gesture, ...handlers } = usePowerOffTap(() => void dispatch(switchOff()), possible);
   return (
     <GestureDetector gesture={gesture}>
-      <Key
+      <Button
         icon="power"
         label={mayBeRunning ? 'Switch off' : 'Bar is off'}
         tone={pending ? 'pending' : 'outline'}

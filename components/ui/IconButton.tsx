@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { IconButton } from 'react-native-paper';
+import { IconButton as PaperIconButton } from 'react-native-paper';
 
 import { unlessBounced } from '@/utils/bounce';
 import { vibrateTap } from '@/utils/haptics';
@@ -9,9 +9,9 @@ import { colors, DISABLED_OPACITY, targets } from './theme';
 
 type Props = { icon: IconName; label: string; color?: string; disabled?: boolean; onPress(): void };
 
-export function IconKey({ icon, label, color = colors.onSurface, disabled, onPress }: Props) {
+export function IconButton({ icon, label, color = colors.onSurface, disabled, onPress }: Props) {
   return (
-    <IconButton
+    <PaperIconButton
       icon={(look) => <Icon name={icon} size={look.size} color={look.color} />}
       size={26}
       iconColor={color}
