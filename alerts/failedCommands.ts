@@ -32,6 +32,8 @@ export type FailedCommand = {
   settings: AskedSetting[];
   /** The bar's reason for refusing, or null if it did not answer. */
   refusal: string | null;
+  /** The phone could not store it, so it was never sent. */
+  unsaved: boolean;
   /** When it first failed, which tells it from an earlier failure of the same command. */
   attempt: number;
   /** The keys that were still on their way at its latest failure, and when that was. */
@@ -40,7 +42,7 @@ export type FailedCommand = {
 
 export type FailureReport = {
   command: Request;
-  failure: Failure;
+  failure: Failure | { type: 'unsaved' };
   /** After the revert. */
   config: BarConfig;
   at: number;
@@ -88,7 +90,12 @@ const withoutKind = (commands: FailedCommand[], kind: Request['kind']) =>
 const SAME_MOMENT_MS = 20;
 
 function belongsWith(batch: FailedCommand, failed: FailedCommand, key: string): boolean {
-  if (batch.kind !== 'setting' || batch.refusal !== failed.refusal) return false;
+  if (
+    batch.kind !== 'setting' ||
+    batch.refusal !== failed.refusal ||
+    batch.unsaved !== failed.unsaved
+  )
+    return false;
   const within = batch.underWay.keys.includes(key) ? ALERT_MS.gather : SAME_MOMENT_MS;
   return failed.underWay.at - batch.underWay.at <= within;
 }
@@ -102,6 +109,7 @@ export function withFailure(
     kind: command.kind,
     settings: [],
     refusal: failure.type === 'refused' ? failure.reason : null,
+    unsaved: failure.type === 'unsaved',
     attempt: at,
     underWay: { keys: config.pending, at },
   };

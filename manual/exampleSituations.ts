@@ -7,7 +7,7 @@ import { changeBar } from '@/domain/edits';
 import { moduleSettingKey, type Setting, settingsOf } from '@/domain/settings';
 
 type Change = Partial<Situation>;
-type Failure = FailureReport['failure'];
+type Failure = Exclude<FailureReport['failure'], { type: 'unsaved' }>;
 
 let lastId = 0;
 const config = changeBar({ pattern: { blocks: [1, 1], shift: 0, mirrored: false } })(

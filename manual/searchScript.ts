@@ -3,8 +3,9 @@
 export const searchScript = String.raw`{
   const [header, input, count, clear, previous, next] =
     ['search', 'query', 'count', 'clear', 'previous', 'next'].map((id) => document.getElementById(id));
-  // A match comes to rest at most this far under the search bar, clear of the keyboard.
+  // A match or its heading comes to rest this far under the search bar, clear of the keyboard.
   const READING_OFFSET = 24;
+  const HEADING_REACH = 130;
 
   // Each section is a heading and the passages up to the next one.
   const sections = [];
@@ -56,7 +57,10 @@ export const searchScript = String.raw`{
     for (const mark of matches[current]) mark.classList.add('current');
     count.textContent = current + 1 + ' of ' + matches.length;
     const { top } = matches[current][0].getBoundingClientRect();
-    scrollBy(0, top - header.offsetHeight - READING_OFFSET);
+    // The section's heading says what was found, so it stays in view if it is near.
+    const [heading] = sections.find((passages) => passages.some((each) => each.contains(matches[current][0])));
+    const headingTop = heading.getBoundingClientRect().top;
+    scrollBy(0, (top - headingTop < HEADING_REACH ? headingTop : top) - header.offsetHeight - READING_OFFSET);
   }
 
   function search() {

@@ -9,6 +9,7 @@ import { barChanged, barRemoved, writeEnded } from './barsSlice';
 import { addressesRetired } from './liveSlice';
 import { isConfirmed, selectConfig, selectMayBeRunning, selectRemedy } from './selectors';
 import type { AppThunk } from './types';
+import { rememberUnsavedRows } from './unsavedRows';
 
 export type { SettingVerdict };
 
@@ -87,10 +88,12 @@ export const editOrResend =
 /** After a failed write, the screen goes back to what the link was last given, or else to what is stored. */
 export const restoreStored =
   (barIds: string[]): AppThunk =>
-  (dispatch, _getState, { database, session }) => {
+  (dispatch, getState, { database, session }) => {
     for (const barId of barIds) {
       const kept = session.configOf(barId) ?? database.read(barId);
+      const unsaved = selectConfig(getState(), barId);
       dispatch('bar' in kept ? barChanged(kept) : barRemoved(barId));
+      if (unsaved && 'bar' in kept) dispatch(rememberUnsavedRows(kept, unsaved));
     }
     dispatch(writeEnded(false));
   };

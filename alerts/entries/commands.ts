@@ -10,12 +10,20 @@ import { OWN_STOP } from './power';
 
 const REFUSED = 'Bar refused a command';
 const UNANSWERED = 'Bar did not respond';
+const UNSAVED = 'Rows not switched';
 const COMMAND_LABELS = { ...FUNCTION_LABELS, powerOn: 'Power on', powerOff: 'Power off' };
 
 export const commandFaultId = (kindOrKey: string): string => `command ${kindOrKey}`;
 
-const causeOf = ({ refusal }: FailedCommand) =>
-  refusal === null ? 'no answer' : refusal || 'no reason given';
+function causeOf({ refusal, unsaved }: FailedCommand): string {
+  if (unsaved) return 'could not save';
+  return refusal === null ? 'no answer' : refusal || 'no reason given';
+}
+
+function titleOf({ refusal, unsaved }: FailedCommand): string {
+  if (unsaved) return UNSAVED;
+  return refusal === null ? UNANSWERED : REFUSED;
+}
 
 const faultsOf = ({ kind, settings, attempt }: FailedCommand): Fault[] =>
   (kind === 'setting' ? settings.map(({ key }) => key) : [kind]).map((subject) => ({
@@ -27,10 +35,10 @@ const modulesOf = ({ config }: Situation, settings: AskedSetting[]) =>
   config?.modules.filter(({ id }) => settings.some(({ moduleId }) => moduleId === id)) ?? [];
 
 function describe(situation: Situation, command: FailedCommand): Finding {
-  const { kind, settings, refusal } = command;
+  const { kind, settings } = command;
   const labels = kind === 'setting' ? settings.map(({ label }) => label) : [COMMAND_LABELS[kind]];
   return {
-    title: refusal === null ? UNANSWERED : REFUSED,
+    title: titleOf(command),
     advice: `${listOf(labels, 2)}: ${causeOf(command)}. Try again.`,
     faults: faultsOf(command),
     modules: modulesOf(
@@ -55,7 +63,9 @@ const FAILED_COMMAND: Explanation = {
   meaning: `The bar said no to your change, or did not answer it within
     ${duration(LINK_MS.giveUpAfter)}. The banner names the change, and the bar’s reason if it gave
     one. The control goes back to its last confirmed value. With no answer, the bar may have made
-    the change all the same.`,
+    the change all the same. “${UNSAVED}” means that the phone could not store the change, and so
+    did not send it.`,
+  alsoShownAs: [UNSAVED],
   whatToDo: 'Look at the bar, then try again. If it keeps refusing, pass its reason to the maker.',
   endsWhen: 'the same change succeeds, or you tap <b>Dismiss</b>.',
   sound: 'the alarm for Power, and for a row of a running bar. Otherwise one short cue.',
@@ -123,7 +133,7 @@ export const maleRowOn: Entry = {
     );
     const rows =
       modules.length > 3 ? `Rows ${listOf(modules.map(({ position }) => position))}. ` : '';
-    const cause = latest.refusal === null ? UNANSWERED : `Bar refused: ${causeOf(latest)}`;
+    const cause = latest.refusal === null ? titleOf(latest) : `Bar refused: ${causeOf(latest)}`;
     return {
       title: maleRowTitle(modules),
       advice: `${rows}Stop and tap Apply pattern. ${cause}.`,

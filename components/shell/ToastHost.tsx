@@ -48,7 +48,8 @@ type Place = { area: ViewStyle; pill: ViewStyle; text: ComponentProps<typeof App
 function usePlace(sheetOpen: boolean): Place {
   const insets = useSafeAreaInsets();
   const header = headerHeight(useWindowShape().short);
-  const onControl = usePathname() === '/control';
+  const pathname = usePathname();
+  const onControl = pathname === '/control';
   const drawing = useDrawingArea(useAppSelector(selectLinkedBarId) ?? '');
   const drawingFree = useAppSelector(selectDrawingFree);
   const badgeWidth = useAppSelector(({ live }) => BADGE_WIDTHS[live.link.status] ?? WIDEST_BADGE);
@@ -68,8 +69,10 @@ function usePlace(sheetOpen: boolean): Place {
     marginLeft: insets.left + HEADER_BUTTON,
     marginRight: insets.right + HEADER_BUTTON + right,
   });
-  if (!onControl)
-    return { area: inHeader(header / 2 + 4, 0), pill: styles.wide, text: { variant: 'tag' } };
+  if (!onControl) {
+    const area = inHeader(header / 2 + 4, pathname === '/module' ? badgeWidth : 0);
+    return { area, pill: styles.wide, text: { variant: 'tag' } };
+  }
   return {
     area: inHeader(3, badgeWidth),
     pill: { ...styles.wide, height: header - 6 },

@@ -33,7 +33,7 @@ export const rowsAndPasses: Chapter = {
     points(
       'Wait until no tile is amber before you drive into the rows.',
       'Tapped the wrong one? Tap the same button again to undo it.',
-      'A module that you switched off by hand stays off until you switch it on by hand.',
+      'A module that you switched off by hand stays off until you switch it on, or tap <b>All on</b>.',
       'If the bar does not confirm a male row off, the alarm names it. Tap <b>Apply pattern</b> to try again.',
       'If you skip rows between two passes, shift the pattern instead.',
     ),

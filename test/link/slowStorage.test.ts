@@ -1,6 +1,8 @@
 import { NO_FAULTS } from '@/dev/bar/faults';
 import { setInitialHeight } from '@/domain/edits';
-import { chooseMode, enterForkHeight } from '@/redux/controlThunks';
+import { choosePattern, nextPass } from '@/domain/pattern';
+import { chooseMode, enterForkHeight, operate } from '@/redux/controlThunks';
+import { selectAlarmSounding } from '@/redux/notices';
 import { saveEdit } from '@/redux/saveThunks';
 
 import { connectedRig, runningRig } from '../support/rig';
@@ -64,4 +66,19 @@ test('a fork pair whose return could not be stored is never mixed with a later o
   await rig.act(enterForkHeight('cutHeightMm', '1200', true));
   expect(rig.bar.held).toMatchObject({ 'FH;C': '1000', 'FH;T': '1100' });
   expect((await rig.stored()).bar).toMatchObject({ cutHeightMm: 1000, tearHeightMm: 1100 });
+});
+
+test('a Next pass that could not be stored sounds until it is made, whatever else is stored', async () => {
+  const rig = await runningRig();
+  await rig.act(operate(choosePattern([2, 1])), 2000);
+  rig.storage.failWrites();
+  await rig.act(operate(nextPass('left')));
+  slowDown(rig, 0);
+  await rig.act(enterForkHeight('cutHeightMm', '900', false));
+  expect([rig.status().title, selectAlarmSounding(rig.store.getState())]).toEqual([
+    'Rows not switched',
+    true,
+  ]);
+  await rig.act(operate(nextPass('left')));
+  expect([rig.bar.held['EN;11'], rig.status().tone]).toEqual(['0', 'calm']);
 });
