@@ -106,12 +106,14 @@ export async function driveThroughDay(createSender: CreateSender, wire: Wire, mo
     try {
       await start(bed);
       took[name] = await bed.timeUntil(bed.sender.isDone);
+      await bed.clock.advance(BETWEEN_JOBS_MS);
+      // The late ACK of an old value makes its setting pending again.
+      if (!bed.sender.isDone()) await bed.timeUntil(bed.sender.isDone);
     } catch (error) {
       if (!(error instanceof GaveUp)) throw error;
       problems.push(`${name}: never confirmed`);
       break;
     }
-    await bed.clock.advance(BETWEEN_JOBS_MS);
     if (outcome?.(bed) === false) problems.push(`${name}: confirmed, but not so on the bar`);
     for (const [, target, value] of bed.missingOnBar())
       problems.push(`${name}: ${target} is ${bed.bar.held[target]}, and confirmed as ${value}`);
