@@ -6,6 +6,7 @@ import { commandIn } from '../frames';
 import type { World } from '../world';
 import type { Judge } from './judge';
 
+const LAST_PING_MS = 6000;
 const LOST_WITHIN_MS = 6500;
 /** On a bar that is or seems slow, the last PING may wait behind a command. */
 const SLOW_BAR_LOST_WITHIN_MS = 8000;
@@ -30,6 +31,7 @@ export class PresenceJudge implements Judge {
   private connectedAt = 0;
   private lastPongAt = 0;
   private lastStatAt = 0;
+  private lastAnswerAt = 0;
   private barAlertEndedAt = 0;
   /** When each unanswered command was written, by number. */
   private readonly unanswered = new Map<number, number>();
@@ -66,6 +68,7 @@ export class PresenceJudge implements Judge {
     if (type === 'ACK' || type === 'NAK') {
       this.hasAnsweredSlowly ||= now - (this.unanswered.get(Number(field)) ?? now) > SLOW_ANSWER_MS;
       this.unanswered.delete(Number(field));
+      this.lastAnswerAt = now;
     } else if (type === 'STAT') {
       if (this.isPausing) this.pauses.push({ from: this.lastStatAt, to: now });
       this.lastStatAt = now;
@@ -108,7 +111,8 @@ export class PresenceJudge implements Judge {
     const lateMs = TIMERS_TO_LOST * phone.longestStandstillSince(this.lastPongAt);
     const silentMs = Math.round(phone.answerableUntil - this.lastPongAt - lateMs);
     const stillReports = this.lastStatAt > this.lastPongAt + MISSING_WITHIN_MS;
-    const seemsSlow = this.hasAnsweredSlowly || (stillReports && this.unanswered.size > 0);
+    const hasWork = this.unanswered.size > 0 || this.lastAnswerAt > this.lastPongAt + LAST_PING_MS;
+    const seemsSlow = this.hasAnsweredSlowly || (stillReports && hasWork);
     if (silentMs > (seemsSlow ? SLOW_BAR_LOST_WITHIN_MS : LOST_WITHIN_MS))
       this.world.violate('I', 'Connected outlasted the last PONG', `${silentMs} ms`);
   }
