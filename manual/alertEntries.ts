@@ -42,6 +42,7 @@ function entryPanel({ id, tone, titles, foundBy = [], ...explanation }: Shown): 
     <article class="panel ${tone}" id="entry-${id}">
       <h3 tabindex="-1" data-titles="${others.join('|')}" data-advice="${unique(foundBy).join('|')}">${heading}</h3>
       ${quoted && `<p class="also">Also ${quoted}</p>`}
+      ${/\d/.test(heading ?? '') ? '<p class="also">The numbers here are examples.</p>' : ''}
       <p>${meaning}</p>
       ${line('What to do:', whatToDo)} ${line('Ends when', endsWhen)} ${line('Sound:', sound)}
     </article>`;

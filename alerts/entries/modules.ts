@@ -14,9 +14,11 @@ const strangeAddresses = ({ config, heard }: Situation) =>
 function diagnose(situation: Situation, module: BarModule) {
   const nothingHeard = situation.heard.length === 0;
   if (nothingHeard && situation.link.unreadable) return 'unreadable';
+  const strange = strangeAddresses(situation).length;
+  if (strange > 0 && strange === situation.heard.length) return 'address';
   if (!situation.neverHeard.includes(module)) return 'cable';
   if (nothingHeard) return 'noReports';
-  return strangeAddresses(situation).length > 0 ? 'address' : 'cable';
+  return strange > 0 ? 'address' : 'cable';
 }
 
 function missingFor(

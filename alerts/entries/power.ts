@@ -24,7 +24,7 @@ export const wentQuiet: Entry = {
   find: ({ power }) =>
     power.wentQuiet && {
       title: 'The bar went quiet',
-      advice: 'Check it: it may have restarted and stopped.',
+      advice: 'Check it. It may have restarted and stopped.',
     },
   manual: {
     meaning: `A running bar sent nothing for a while, and then came back. Its controller may have

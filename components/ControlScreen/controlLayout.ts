@@ -56,7 +56,9 @@ function columnsFor(count: number, room: Room, gap: number): number {
   const rowsThatFit = Math.floor(room.height / (TILE_HEIGHT.least + gap));
   const columns = clamp(Math.max(FEWEST_COLUMNS, Math.ceil(count / rowsThatFit)), 1, most);
   // Rows of even length: ten modules stand 5 + 5, not 6 + 4.
-  return Math.ceil(count / Math.ceil(count / columns));
+  const even = Math.ceil(count / Math.ceil(count / columns));
+  const oneMoreFills = even < most && count % even > 0 && count % (even + 1) === 0;
+  return oneMoreFills ? even + 1 : even;
 }
 
 function tileSize(width: number, height: number): TileSize {

@@ -101,7 +101,7 @@ export function AlertHistory({ onClose }: { onClose(): void }) {
     openManualAt(code);
   };
   return (
-    <ModalSheet title="Alert history" height="72%" onClose={onClose}>
+    <ModalSheet ownAlerts title="Alert history" height="72%" onClose={onClose}>
       <SilenceButton />
       <RemedyButton />
       {notices.map((notice) => (

@@ -13,13 +13,20 @@ import { useWindowShape } from '@/hooks/useWindowShape';
 import { selectMayBeRunning } from '@/redux/selectors';
 import { unlessBounced } from '@/utils/bounce';
 
+import { SheetAlarm } from './SheetAlarm';
 import { SwitchOffButton } from './SwitchOffButton';
 
 /** In a lower window, a sheet of fixed height takes all the room that there is. */
 const TALL_WINDOW = 740;
 
+type Props = SheetProps & {
+  /** The content shows the alerts, and Silence, itself. */
+  ownAlerts?: boolean;
+  onClose(): void;
+};
+
 /** A sheet over the whole screen. It hides the dock, so it brings Switch off along. */
-export function ModalSheet({ height, onClose, ...sheet }: SheetProps & { onClose(): void }) {
+export function ModalSheet({ height, ownAlerts, onClose, ...sheet }: Props) {
   const { top, bottom } = useSafeAreaInsets();
   const window = useWindowShape();
   const dockAtSide = useDockAtSide();
@@ -78,6 +85,7 @@ export function ModalSheet({ height, onClose, ...sheet }: SheetProps & { onClose
             )}
           </DockLayout>
         </ClearArea>
+        {!ownAlerts && <SheetAlarm />}
       </View>
     </Portal>
   );

@@ -19,6 +19,7 @@ import { modulesAgainstPattern } from '@/domain/pattern';
 import { useAppSelector } from '@/hooks/store';
 import { useWindowShape } from '@/hooks/useWindowShape';
 import type { LinkStatus } from '@/redux/liveSlice';
+import { selectAlarmSounding } from '@/redux/notices';
 import {
   selectLinkedBarId,
   selectLinkedConfig,
@@ -105,8 +106,10 @@ function ToastPill({ type, text1, sheetOpen = false }: ToastConfigParams<unknown
 }
 
 export function ToastHost({ sheetOpen }: Props) {
+  // Over a sheet, the alarm's own banner stands in the toast's place.
+  const sounding = useAppSelector(selectAlarmSounding);
   const pill = (params: ToastConfigParams<unknown>) =>
-    params.isVisible && <ToastPill {...params} sheetOpen={sheetOpen} />;
+    params.isVisible && !(sheetOpen && sounding) && <ToastPill {...params} sheetOpen={sheetOpen} />;
   return <Toast config={{ info: pill, alarm: pill }} type="info" topOffset={0} swipeable={false} />;
 }
 

@@ -13,7 +13,8 @@ export const alerts: Chapter = {
   get body() {
     return [
       `<p>When something is wrong, the status row turns into a banner. It shows the most urgent
-      alert, and “+1” if there is one more. <b>Help</b> opens that alert’s entry here.</p>`,
+      alert, and “+1” if there is one more. <b>Help</b> opens that alert’s entry here. On a narrow
+      screen, <b>Silence</b> takes its place until you have tapped it.</p>`,
       topic(
         'Alert history',
         `Tap the clock on the status row, or choose <b>Alert history</b> in the menu. It shows the

@@ -21,7 +21,7 @@ export const rowsAndPasses: Chapter = {
     steps(
       'Tap <b>All rows</b>.',
       `Tap one of ${listOf(COMMON_PATTERNS.map(patternName))}, female first. Or type yours in
-      <b>Other pattern</b> and tap <b>Use</b>. The modules switch at once.`,
+      the box under them and tap <b>Use</b>. The modules switch at once.`,
       'Tap <b>Shift left</b> or <b>Shift right</b> until the picture matches the rows under the bar.',
       'Tap <b>Close</b>. To work without a pattern again, choose <b>None</b>.',
     ),
@@ -33,7 +33,7 @@ export const rowsAndPasses: Chapter = {
     points(
       'Wait until no tile is amber before you drive into the rows.',
       'Tapped the wrong one? Tap the same button again to undo it.',
-      'A module that you switched off by hand stays off until you switch it on, or tap <b>All on</b>.',
+      'A module that you switched off yourself says “By hand”, and stays off until you switch it on, or tap <b>All on</b>.',
       'If the bar does not confirm a male row off, the alarm names it. Tap <b>Apply pattern</b> to try again.',
       'If you skip rows between two passes, shift the pattern instead.',
     ),

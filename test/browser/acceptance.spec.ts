@@ -90,7 +90,7 @@ test('check 6, no ACK', async ({ app, page }) => {
   await expect(app.text('Bar did not respond')).toHaveCount(0);
 
   await page.clock.runFor(200);
-  await expect(app.text('Bar did not respond')).toBeVisible();
+  await expect(app.part('toast')).toHaveText('Bar did not respond');
   await expect(app.switch('Power')).toHaveAttribute('aria-busy', 'false');
   await expect(app.switch('Power')).not.toBeChecked();
 });

@@ -92,3 +92,17 @@ test('under another bar’s heading the status names its own, and “Saved.” l
   await expect(heading).toBeVisible();
   expect(await overlap(await settledToast(app), heading)).toBe(false);
 });
+
+test('an alarm shows, and can be silenced, over a sheet that hides the status row', async ({
+  app,
+  page,
+}) => {
+  await app.connect();
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.powerOn();
+  await app.tap('All rows');
+  await app.fault({ silentAddresses: [2] });
+  await expect(page.getByRole('dialog')).toContainText('Module 2 is missing');
+  await app.answer('Silence');
+  await expect(page.getByRole('dialog', { name: 'All rows' })).not.toContainText('is missing');
+});
