@@ -140,7 +140,7 @@ export class BarBuffer {
   ponged(): void {
     const [ping, ...later] = this.pings;
     if (!ping) return;
-    if (ping.ahead === 'nothing') this.pace.pongTook(this.clock.now() - ping.writtenAt);
+    this.pace.pongTook(this.clock.now() - ping.writtenAt);
     this.pass(this.aheadOf(ping).filter(this.isOverdue));
     this.finish(ping);
     this.perhapsAnswered = later.at(-1);

@@ -95,7 +95,7 @@ export class BarConnection {
     this.strayText = new StrayText({
       clock,
       onUnusual: () => {
-        this.startUp.noteSign();
+        this.startUp.noteStrayText();
         this.power.stopRepeatingOn();
       },
       onBootBanner: () => this.assumeRestart(),

@@ -1,3 +1,5 @@
+import { LINK_MS } from '@/domain/linkTimings';
+
 import type { Write } from './barBuffer';
 import { type Clock, Timer } from './clock';
 import { type Command, CommandInFlight, type Outcome } from './command';
@@ -21,7 +23,10 @@ export class CommandQueue {
   private readonly inFlight = new Map<string, CommandInFlight>();
   private readonly waiting = new Map<string, Command>();
   /** By number, also after a command has ended, since its ACK may still come. */
-  private readonly written = new Map<number, { command: Command; unanswered: number }>();
+  private readonly written = new Map<
+    number,
+    { command: Command; unanswered: number; at: number }
+  >();
   private readonly nextLook: Timer;
   /** While set, no PING goes out, and silence is judged in this slot alone. */
   private pausedBut: string | null = null;
@@ -86,7 +91,12 @@ export class CommandQueue {
 
   answer(answer: Answer): void {
     const written = this.written.get(answer.sequence);
-    if (!written || written.unanswered === 0) return;
+    if (!written) return;
+    if (written.unanswered === 0) {
+      // A second ACK soon after may mean that the bar got the command twice, and did it twice.
+      const isRecent = this.options.clock.now() - written.at < LINK_MS.retryAfter;
+      return answer.type === 'ack' && isRecent ? written.command.onLateAck?.() : undefined;
+    }
     written.unanswered -= 1;
     const write = this.options.wire.buffer.answered(answer);
 
@@ -215,10 +225,14 @@ export class CommandQueue {
     repeated: number | null,
     onRecorded: (write: Write) => void,
   ): void {
-    const { wire, numbering } = this.options;
+    const { wire, clock, numbering } = this.options;
     const sequence = repeated ?? (numbering.last = this.freeSequence());
     const earlier = repeated === null ? undefined : this.written.get(sequence);
-    this.written.set(sequence, { command, unanswered: (earlier?.unanswered ?? 0) + 1 });
+    this.written.set(sequence, {
+      command,
+      unanswered: (earlier?.unanswered ?? 0) + 1,
+      at: clock.now(),
+    });
     void wire.write(numbered(sequence, command.text), sequence, (write) => {
       onRecorded(write);
       const awaited = [...this.inFlight.values()].filter(({ step }) => step === 'awaitingAnswer');

@@ -216,6 +216,8 @@ export class SettingsSender {
         book.apply(key, { type: 'givenUp', failure: key === culprit.key ? failure : null });
     }
 
+    // Publishing can start a resend, which changes the states again.
+    const endStates = new Map(keys.map((key) => [key, book.get(key)?.state]));
     if (fallbacks.length > 0) {
       emit({ type: 'reverted', to: fallbacks });
       onPutBack(failure);
@@ -223,7 +225,7 @@ export class SettingsSender {
     this.publish();
     for (const { wanted, fallback, sent } of before) {
       const command = { kind: 'setting', setting: wanted } as const;
-      const { state } = book.get(wanted.key) ?? {};
+      const state = endStates.get(wanted.key);
       // A value that was changed and changed back has failed only if the bar may hold the other.
       const mayHoldOther = state !== 'confirmed' && sent !== null && sent !== wanted.value;
       if (state === 'failed') emit({ type: 'syncFailed', command, failure });

@@ -10,7 +10,7 @@ import type { SettingsSender } from './settingsSender';
 export type StartResult = 'on' | 'notOn' | 'incomplete';
 
 /** A poor radio gives a sign in every round, and must not keep the bar off for good. */
-const MOST_ROUNDS = 2;
+const MOST_ROUNDS = { afterLoss: 2, afterStrayText: 4 };
 
 type Options = {
   clock: Clock;
@@ -37,6 +37,7 @@ type Attempt = {
 export class StartUp {
   private attempt: Attempt | null = null;
   private lastSignAt = -Infinity;
+  private lastStrayTextAt = -Infinity;
   private syncBeganAt = -Infinity;
   /** The bar's working time when the full sync that is under way began. */
   private workBeforeSync: number | null = null;
@@ -48,7 +49,12 @@ export class StartUp {
     this.pongDeadline = new Timer(options.clock);
   }
 
-  /** A lost frame, a missed PONG or stray text. */
+  noteStrayText(): void {
+    this.lastStrayTextAt = this.options.clock.now();
+    this.noteSign();
+  }
+
+  /** A lost or late frame, or a time in which the bar was not watched. */
   noteSign(at = this.options.clock.now()): void {
     this.lastSignAt = Math.max(this.lastSignAt, at);
   }
@@ -133,7 +139,9 @@ export class StartUp {
       return power.withdrawOn();
     }
     const keys = settings.book.keysIn('confirmed', 'inDoubt');
-    if (this.needsResend && attempt.rounds < MOST_ROUNDS && keys.length > 0) {
+    const mostRounds =
+      MOST_ROUNDS[this.lastStrayTextAt >= this.syncBeganAt ? 'afterStrayText' : 'afterLoss'];
+    if (this.needsResend && attempt.rounds < mostRounds && keys.length > 0) {
       attempt.rounds += 1;
       this.fullSyncBegins();
       return settings.resend(keys);

@@ -56,10 +56,11 @@ export const TOURS: Record<string, (app: Operator, see: See) => Promise<void>> =
     await app.hold('Unfold');
     await see('unfolding', 'Running · Unfolding…');
     await app.switch('Module 5 enabled').click();
+    await app.text('Running · Unfolded').waitFor();
     await see('control', '7 of 8 modules enabled, all reporting');
     await app.type('Tearing height', '1010');
     await see('height-refused', /must be 1,020/);
-    await app.tap('Knife');
+    await app.tap('Raise tearing height', 'Knife');
     await see('change-mode', 'Switch to Knife');
     await app.tap('Cancel', 'All rows', '4:1');
     await see('all-rows', 'Shift left');

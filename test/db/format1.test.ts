@@ -1,5 +1,7 @@
 // The two fixtures are what phones hold. Every later release must open them, so never edit them.
+import { SIMULATED_DEVICE } from '@/dev/bar/simulatedLink';
 import { changeTimings } from '@/domain/edits';
+import { connectBar } from '@/redux/connectThunks';
 import { editBar } from '@/redux/editThunks';
 import { selectPending } from '@/redux/selectors';
 
@@ -89,6 +91,24 @@ test.each([
   expect(selectPending(app.store.getState(), 'west', 'initialHeight:17')).toBe(true);
   expect(storage.writes).toBe(0);
 });
+
+test.each([finished, unfinished])(
+  'every value of format 1 reaches the bar (%#)',
+  async (fixture) => {
+    const app = await launch(holding(fixture), [17, 32, 1]);
+    void app.dispatch(connectBar('west', SIMULATED_DEVICE, new AbortController().signal));
+    await app.clock.advance(2000);
+    // prettier-ignore
+    expect(app.bar.held).toEqual({
+    'PWR;ALL': '0', 'MODE;ALL': 'K', 'RS;D': '85', 'RS;A': '100', 'RS;R': '0',
+    'TM;C': '240', 'TM;T': '135', 'TM;D': '80', 'TM;A': '120', 'TM;F': '10000',
+    'FN;F': '1', 'FN;U': '32', 'FN;P': '32', 'FN;H': '1',
+    'EN;17': '0', 'EN;32': '1', 'EN;1': '0', 'H0;17': '420', 'H0;32': '800', 'H0;1': '95',
+    'FH;C': '1435', 'FH;T': '1610',
+  });
+    expect(app.bars().configs.west.pending).toEqual([]);
+  },
+);
 
 test('the first save after an unfinished change undoes that change, and keeps the pending flags', async () => {
   const storage = holding(unfinished);

@@ -80,7 +80,14 @@ export class AlertJudge implements Judge {
   inspect() {
     const { world } = this;
     const { state, services, bar } = world;
-    if (world.faultFree && (services.sounder.heard.length > 0 || state.alerts.events.length > 0))
+    // A bar that carries out Power on after the Power off that followed it deserves its alarm.
+    const { finishLateMs, lateCommands } = bar.traits;
+    const reordersPower = finishLateMs.length > 0 && 'SET;PWR'.includes(lateCommands);
+    if (
+      world.faultFree &&
+      !reordersPower &&
+      (services.sounder.heard.length > 0 || state.alerts.events.length > 0)
+    )
       world.violate('N', `a false alarm of ${state.alerts.events[0]?.code}`);
     if (state === this.judged) return;
     this.judged = state;
