@@ -43,6 +43,8 @@ export class BarBuffer {
   private perhapsAnswered: Write | undefined;
   /** When the bar worked on the latest commands that it answered in time. */
   private work: { from: number; to: number; kind: string }[] = [];
+  /** When the newest command that has been answered was written. */
+  private answeredUpTo = -Infinity;
   private lastLossAt = -Infinity;
 
   constructor(
@@ -69,8 +71,11 @@ export class BarBuffer {
 
   get bytes(): number {
     const ignoresSome = this.answersInOrder !== false && this.lastLossAt > -Infinity;
-    const isGone = ({ state, kind }: Write) =>
-      state === 'passed' && (this.answersInOrder || (ignoresSome && !this.pace.knows(kind)));
+    const isGone = ({ state, kind, writtenAt }: Write) =>
+      state === 'passed' &&
+      (this.answersInOrder ||
+        writtenAt < this.answeredUpTo ||
+        (ignoresSome && !this.pace.knows(kind)));
     const held = this.writes.filter((write) => !isGone(write));
     return held.reduce((sum, { frame }) => sum + bytesOnWire(frame), 0);
   }
@@ -122,6 +127,7 @@ export class BarBuffer {
     const now = this.clock.now();
     if (write.state === 'passed') this.answersInOrder = false;
     else if (this.answersInOrder) this.answersInOrder = null;
+    this.answeredUpTo = Math.max(this.answeredUpTo, write.writtenAt);
     write.wasAnsweredLate = this.isOverdue(write);
     if (this.pace.knows(write.kind) && this.hasCome(this.overdueAt(write) + LINK_MS.pauseMargin))
       this.onHitch(write);

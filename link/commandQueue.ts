@@ -192,6 +192,7 @@ export class CommandQueue {
       const mayBeBusy = next.refusal !== null && awaited.length > 0 && !command.urgent;
       return !mayBeBusy && queued.every(isOverdue) && wire.hasRoomFor(this.frameFor(command));
     }
+    if (command.urgent && !wire.buffer.pace.isSlow(write.kind)) return wire.fits(write.frame);
     if (write.ahead === 'ping' && !pings.every(isOverdue)) return false;
     return command.urgent ? wire.fits(write.frame) : !oneGoesAlone && wire.hasRoomFor(write.frame);
   }
