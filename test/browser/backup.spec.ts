@@ -27,8 +27,13 @@ test('a backup from one phone gives a bar its tuned settings from another', asyn
   await app.tap('Add 2 bars');
   await expect(app.button(/^North bar/)).toContainText('Not paired');
   await app.tap(/^Côte ouest/);
-  await app.button(/^Connect/).first().click();
-  await expect.poll(() => app.held()).toMatchObject({ 'FH;C': '1435', 'EN;32': '0', 'H0;31': '795' });
+  await app
+    .button(/^Connect/)
+    .first()
+    .click();
+  await expect
+    .poll(() => app.held())
+    .toMatchObject({ 'FH;C': '1435', 'EN;32': '0', 'H0;31': '795' });
 });
 
 test('a damaged bar is replaced from a backup, after a question', async ({ app }) => {
