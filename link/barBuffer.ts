@@ -24,6 +24,7 @@ export type Write = {
 
 const WORK_KEPT = 80;
 
+const bytesOf = (writes: Write[]) => writes.reduce((sum, { frame }) => sum + bytesOnWire(frame), 0);
 const isCommand = ({ sequence }: Write) => sequence !== null;
 
 /**
@@ -76,8 +77,12 @@ export class BarBuffer {
       (this.answersInOrder ||
         writtenAt < this.answeredUpTo ||
         (ignoresSome && !this.pace.knows(kind)));
-    const held = this.writes.filter((write) => !isGone(write));
-    return held.reduce((sum, { frame }) => sum + bytesOnWire(frame), 0);
+    return bytesOf(this.writes.filter((write) => !isGone(write)));
+  }
+
+  /** Takes a PONG at its word, unless this bar's have misled before. */
+  get likelyBytes(): number {
+    return this.answersInOrder === false ? this.bytes : bytesOf(this.queued);
   }
 
   /** The moments at which time alone changes what is known. */

@@ -66,7 +66,9 @@ export class Wire {
       !this.options.isPowerOff() && !frames.some((each) => each.endsWith(POWER_OFF));
     const reserved =
       (frames.includes(PING) ? 0 : PING_BYTES) + (needsPowerOff ? POWER_OFF_BYTES : 0);
-    return this.buffer.bytes + bytesOnWire(frame) + reserved <= BAR_BUFFER_BYTES;
+    // A repeat of Power off must not wait for commands that were most likely lost.
+    const used = frame.endsWith(POWER_OFF) ? this.buffer.likelyBytes : this.buffer.bytes;
+    return used + bytesOnWire(frame) + reserved <= BAR_BUFFER_BYTES;
   }
 
   /** Whether the frame fits, and this bar's pace allows it behind what the bar is working on. */

@@ -158,3 +158,14 @@ test('closing the link writes Power off again if the first is refused', async ()
   await rig.clock.advance(200);
   expect([rig.bar.powered, rig.link.connected]).toEqual([false, false]);
 });
+
+test('a lost Power off is repeated at once, also behind two lost commands', async () => {
+  const rig = await runningRig();
+  rig.bar.setFaults({ ignoreCommands: true });
+  await rig.act(enableModule('north-m1', false), 150);
+  await rig.act(enableModule('north-m2', false), 150);
+  await rig.act(switchOff(), 50);
+  rig.bar.setFaults(NO_FAULTS);
+  await rig.clock.advance(150);
+  expect(rig.bar.powered).toBe(false);
+});
