@@ -198,8 +198,11 @@ export class SimulatedBar {
   private pollFrom(index: number): void {
     const { statEveryMs, statsInBurst } = this.traits;
     const polls = statsInBurst ? 1 : Math.max(1, this.addresses.length);
-    this.reporter.start(statEveryMs / polls, () => {
-      const next = statsInBurst ? Infinity : index + 1;
+    const [stepMs, startedAt] = [statEveryMs / polls, this.clock.now()];
+    this.reporter.start(stepMs, () => {
+      // It shares the app's thread, so it catches up: a real bar does not wait for a busy phone.
+      const due = Math.max(1, Math.round((this.clock.now() - startedAt) / stepMs));
+      const next = statsInBurst ? Infinity : index + due;
       const roundEnds = next >= this.addresses.length;
       this.pollFrom(roundEnds ? 0 : next);
       this.addresses.slice(index, next).forEach((address) => this.report(address));

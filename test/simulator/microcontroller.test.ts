@@ -1,6 +1,7 @@
 import { SimulatedBar } from '@/dev/bar/simulatedBar';
 
 import { FakeClock } from '../support/fakeClock';
+import { upTo } from '../support/sampleConfigs';
 
 /** A bar with these traits, and each line that it sends with the time in front. */
 function barWith(traits, addresses: number[] = []) {
@@ -18,6 +19,17 @@ test('by default it answers at once, wherever the bytes are cut', () => {
   ['#300 SET;H', '0;3;420\nPI', 'NG\n#2 SET;H0;3;900\n'].forEach((part) => bar.receiveBytes(part));
   expect(said).toEqual(['0 ACK;300', '0 PONG', '0 NAK;2;out of range']);
   expect(bar.held['H0;3']).toBe('420');
+});
+
+test('each module still reports about once a second on timers that a busy app makes late', async () => {
+  const clock = new FakeClock();
+  const late = { ...clock, after: (ms, run) => clock.after(ms + 125, run) };
+  const bar = new SimulatedBar(late, upTo(24));
+  const reports: string[] = [];
+  bar.output.add((line) => reports.push(line.split(';', 2).join()));
+  bar.phoneConnected();
+  await clock.advance(3050);
+  expect(reports).toEqual([1, 2, 3].flatMap(() => upTo(24).map((address) => `STAT,${address}`)));
 });
 
 test('a PING waits behind the commands in the buffer', async () => {
