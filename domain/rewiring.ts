@@ -1,17 +1,16 @@
 import { BAR_FUNCTIONS } from './choices';
 import type { BarConfig } from './schemas';
 
-const wiringOf = ({ modules, assignments }: BarConfig) =>
-  [
-    ...modules.map(({ id, address }) => `${id}@${address}`),
-    ...BAR_FUNCTIONS.map((name) => assignments[name]),
-  ].join();
-
 /** Whether an edit changes which modules there are, their order or addresses, or their functions. */
 export const rewires = (before: BarConfig, after: BarConfig): boolean =>
-  wiringOf(before) !== wiringOf(after);
+  before.modules.length !== after.modules.length ||
+  before.modules.some(
+    ({ id, address }, index) =>
+      id !== after.modules[index]?.id || address !== after.modules[index].address,
+  ) ||
+  BAR_FUNCTIONS.some((name) => before.assignments[name] !== after.assignments[name]);
 
-export const addressesDropped = (before: BarConfig, after: BarConfig): number[] =>
-  before.modules
-    .map(({ address }) => address)
-    .filter((old) => !after.modules.some(({ address }) => address === old));
+export function addressesDropped(before: BarConfig, after: BarConfig): number[] {
+  const kept = new Set(after.modules.map(({ address }) => address));
+  return before.modules.map(({ address }) => address).filter((address) => !kept.has(address));
+}

@@ -1,4 +1,7 @@
 // The operator's gestures on the connected bar. Each checks its guards as it happens.
+import { lruMemoize } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
+
 import type { FoldDirection, ForkField, Level, Mode } from '@/domain/choices';
 import { changeBar, changeModule } from '@/domain/edits';
 import { forkLimit, moveForks } from '@/domain/forkHeights';
@@ -17,13 +20,16 @@ export const operate =
     if (selectControlsReady(getState())) void dispatch(editOrResend(getState().live.barId, edit));
   };
 
+/** A run of steps keeps the same limit, so its schema is built once. */
+const forkHeightSchema = lruMemoize(typedNumber, shallowEqual);
+
 /** Returns why the height is refused, or null if it is on its way. */
 export const enterForkHeight =
   (field: ForkField, typed: string, together: boolean): AppThunk<string | null> =>
   (dispatch, getState) => {
     const bar = selectLinkedConfig(getState())?.bar;
     if (!bar || !selectControlsReady(getState())) return 'Not sent: the link is not ready';
-    const { data, error } = typedNumber(forkLimit(bar, field, together)).safeParse(typed);
+    const { data, error } = forkHeightSchema(forkLimit(bar, field, together)).safeParse(typed);
     if (error) return firstProblem(error);
     dispatch(operate(changeBar(moveForks(bar, field, data, together))));
     return null;

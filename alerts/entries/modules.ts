@@ -7,14 +7,15 @@ import { type Entry, type Finding, missingFaultId, type Words } from '../entry';
 import type { Situation } from '../situation';
 import { ALERT_MS } from '../timings';
 
-const strangeAddresses = ({ config, heard }: Situation) =>
-  heard.filter((each) => !config?.modules.some(({ address }) => address === each));
+function strangeAddresses({ config, heard }: Situation): number[] {
+  const listed = new Set(config?.modules.map(({ address }) => address));
+  return heard.filter((address) => !listed.has(address));
+}
 
-/** The likeliest reason that a missing module does not report. */
-function diagnose(situation: Situation, module: BarModule) {
+/** The likeliest reason that a missing module does not report. `strange` counts the strange addresses. */
+function diagnose(situation: Situation, strange: number, module: BarModule) {
   const nothingHeard = situation.heard.length === 0;
   if (nothingHeard && situation.link.unreadable) return 'unreadable';
-  const strange = strangeAddresses(situation).length;
   if (strange > 0 && strange === situation.heard.length) return 'address';
   if (!situation.neverHeard.includes(module)) return 'cable';
   if (nothingHeard) return 'noReports';
@@ -26,7 +27,11 @@ function missingFor(
   diagnosis: ReturnType<typeof diagnose>,
   words: (modules: BarModule[]) => Words,
 ): Finding | false {
-  const modules = situation.missing.filter((module) => diagnose(situation, module) === diagnosis);
+  if (situation.missing.length === 0) return false;
+  const strange = strangeAddresses(situation).length;
+  const modules = situation.missing.filter(
+    (module) => diagnose(situation, strange, module) === diagnosis,
+  );
   const faults = modules.map((module) => ({ id: missingFaultId(module) }));
   return modules.length > 0 && { ...words(modules), modules, faults };
 }
