@@ -44,6 +44,16 @@ export function selectModuleHeight(state: RootState, barId: string, address: num
   return report.presence === 'present' ? report.heightMm : null;
 }
 
+export const selectModuleLooks = (state: RootState, barId: string): ModuleLook[] =>
+  selectConfig(state, barId)?.modules.flatMap(
+    (_, index) => selectModuleView(state, barId, index)?.look ?? [],
+  ) ?? [];
+
+export const selectModuleHeights = (state: RootState, barId: string) =>
+  selectConfig(state, barId)?.modules.map(({ address }) =>
+    selectModuleHeight(state, barId, address),
+  ) ?? [];
+
 export const selectAnyModulePending = (state: RootState, barId: string, name: ModuleSettingName) =>
   selectConfig(state, barId)?.modules.some(({ address }) =>
     selectPending(state, barId, moduleSettingKey(name, address)),

@@ -46,7 +46,7 @@ export function createAppStore(services: Services) {
   const session = new BarSession(link, clock, (event) => dispatch(handleSessionEvent(event)));
   const sounds = new AlertSounds(sounder, clock, getState);
   const watch = new BackgroundWatch({ ...services, clock, session, dispatch, getState });
-  const batches = new ReportBatches(getState);
+  const batches = new ReportBatches(clock, getState);
   const extraArgument: ThunkTools = {
     ...services,
     clock,

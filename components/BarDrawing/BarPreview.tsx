@@ -4,23 +4,18 @@ import { DEFAULT_MODULE } from '@/domain/defaults';
 
 import { BarDrawing } from './BarDrawing';
 import type { BarShape } from './geometry';
-import { ModuleFigure } from './ModuleFigure';
 
 /** A picture of a kind of bar, not of any bar's state. */
-export function BarPreview(shape: Omit<BarShape, 'foldState'>) {
+export function BarPreview({ moduleCount, ...shape }: Omit<BarShape, 'foldState'>) {
+  const looks = Array.from({ length: moduleCount }, () => 'working' as const);
   return (
     <BarDrawing
       {...shape}
       foldState="unfolded"
+      mode="tire"
+      looks={looks}
+      heightsMm={looks.map(() => DEFAULT_MODULE.initialHeightTireMm)}
       style={styles.preview}
-      renderModule={(place) => (
-        <ModuleFigure
-          key={place.position}
-          {...place}
-          mode="tire"
-          heightMm={DEFAULT_MODULE.initialHeightTireMm}
-        />
-      )}
     />
   );
 }

@@ -3,13 +3,8 @@ import { type FoldingType, type FoldState, isMoving } from '@/domain/choices';
 export type Size = { width: number; height: number };
 export type Point = { x: number; y: number };
 
-/** Where a module hangs, how large it is drawn, how far its tool reaches and where its number is. */
-export type Place = Point & {
-  position: number;
-  scale: number;
-  reach: number;
-  numberY: number | null;
-};
+/** Where a module hangs, and where its number is. */
+export type Place = Point & { numberY: number | null };
 
 export type BarShape = {
   moduleCount: number;
@@ -77,6 +72,8 @@ export function layOutBar({ moduleCount, foldingType, foldState, numbered }: Bar
     groundY,
     rowWidth,
     scale,
+    /** How far below the beam a tool can go. */
+    reach,
     beamWidth,
     middle: [leftHinge, rightHinge] as const,
     /** Each from its hinge to its tip. */
@@ -89,9 +86,6 @@ export function layOutBar({ moduleCount, foldingType, foldState, numbered }: Bar
         : [],
     places: Array.from({ length: moduleCount }, (_, index): Place => ({
       ...pointAt((index + 0.5) / moduleCount),
-      position: index + 1,
-      scale,
-      reach,
       numberY: numbered ? groundY + ((index % numberLines) + 1) * NUMBER.lineHeight : null,
     })),
     plantsShown,

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LinkBadge } from '@/components/shell/LinkBadge';
@@ -16,7 +17,7 @@ import { countOf, pairingLabel } from '@/utils/words';
 
 import { BarOutline } from './BarOutline';
 
-export function BarCard({ config: { bar, pending } }: BarProps) {
+export const BarCard = memo(function BarCard({ config: { bar, pending } }: BarProps) {
   const linked = useAppSelector((state) => selectLinkedBarId(state) === bar.id);
   return (
     <Card unpadded>
@@ -57,7 +58,7 @@ export function BarCard({ config: { bar, pending } }: BarProps) {
       </Touch>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: PADDING, paddingVertical: 10, gap: GAP, borderRadius: radii.card },

@@ -1,6 +1,7 @@
 import { use } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { AfterFirstPaint } from '@/components/ui/AfterFirstPaint';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { CrampedContext } from '@/components/ui/Frame';
@@ -30,31 +31,33 @@ export function HeightsCard({ barId, layout: { gap, narrowControls }, style }: P
   const only = use(CrampedContext) ? focused : null;
   return (
     <Card unpadded style={[styles.card, style, only && styles.oneField]}>
-      <View style={[styles.row, { padding: gap, paddingBottom: 1 }]}>
-        <BothSwitch barId={barId} disabled={disabled} />
-        <View style={styles.steppers}>
-          {(only ? [only] : FIELDS).map((field) => (
-            <ForkStepper
-              key={field}
-              barId={barId}
-              field={field}
-              disabled={disabled}
-              narrow={narrowControls}
-            />
-          ))}
+      <AfterFirstPaint>
+        <View style={[styles.row, { padding: gap, paddingBottom: 1 }]}>
+          <BothSwitch barId={barId} disabled={disabled} />
+          <View style={styles.steppers}>
+            {(only ? [only] : FIELDS).map((field) => (
+              <ForkStepper
+                key={field}
+                barId={barId}
+                field={field}
+                disabled={disabled}
+                narrow={narrowControls}
+              />
+            ))}
+          </View>
         </View>
-      </View>
-      {/* The line is always there, so that a refusal moves nothing. */}
-      <AppText
-        role={refusal ? 'alert' : undefined}
-        variant={refusal ? 'tag' : 'caption'}
-        color={refusal ? colors.error : colors.onSurfaceVariant}
-        maxFontSizeMultiplier={1}
-        singleLine
-        centered
-      >
-        {refusal?.message ?? `Tearing stays ${FORK_GAP_MM} mm or more above cutting`}
-      </AppText>
+        {/* The line is always there, so that a refusal moves nothing. */}
+        <AppText
+          role={refusal ? 'alert' : undefined}
+          variant={refusal ? 'tag' : 'caption'}
+          color={refusal ? colors.error : colors.onSurfaceVariant}
+          maxFontSizeMultiplier={1}
+          singleLine
+          centered
+        >
+          {refusal?.message ?? `Tearing stays ${FORK_GAP_MM} mm or more above cutting`}
+        </AppText>
+      </AfterFirstPaint>
     </Card>
   );
 }

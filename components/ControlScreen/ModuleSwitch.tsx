@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { memo } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
@@ -7,40 +7,31 @@ import { moduleName } from '@/domain/modules';
 import type { BarModule } from '@/domain/schemas';
 import { moduleSettingKey } from '@/domain/settings';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
-import { useStableCallback } from '@/hooks/useStableCallback';
-import { useValueAfterPaint } from '@/hooks/useValueAfterPaint';
 import { enableModule } from '@/redux/controlThunks';
 import { selectConfig, selectControlsReady, selectPending } from '@/redux/selectors';
 
-type Props = {
+type Props = Pick<BarModule, 'id' | 'position' | 'address'> & {
   barId: string;
-  module: Pick<BarModule, 'id' | 'position' | 'address'>;
   style?: StyleProp<ViewStyle>;
 };
 
-const MemoizedToggle = memo(Toggle);
-
-export function ModuleSwitch({ barId, module, style }: Props) {
+export const ModuleSwitch = memo(function ModuleSwitch(props: Props) {
+  const { barId, id, position, address, style } = props;
   const dispatch = useAppDispatch();
-  const latest = useAppSelector(
+  const shown = useAppSelector(
     (state) => ({
-      label: `${moduleName(module)} enabled`,
-      value: selectConfig(state, barId)?.modules[module.position - 1]?.enabled ?? false,
-      pending: selectPending(state, barId, moduleSettingKey('enabled', module.address)),
+      value: selectConfig(state, barId)?.modules[position - 1]?.enabled ?? false,
+      pending: selectPending(state, barId, moduleSettingKey('enabled', address)),
       disabled: state.live.barId !== barId || !selectControlsReady(state),
     }),
     shallowEqual,
   );
-  // A switch shows its own tap at once. When one button moves many, that button is drawn first.
-  const deferred = useValueAfterPaint(latest);
-  const [tapped, setTapped] = useState(false);
-  if (tapped && deferred === latest) setTapped(false);
-  const recycled = deferred.label !== latest.label;
-  const change = useStableCallback((enabled: boolean) => {
-    dispatch(enableModule(module.id, enabled));
-    setTapped(true);
-  });
   return (
-    <MemoizedToggle style={style} onChange={change} {...(tapped || recycled ? latest : deferred)} />
+    <Toggle
+      label={`${moduleName({ position })} enabled`}
+      style={style}
+      onChange={(enabled) => dispatch(enableModule(id, enabled))}
+      {...shown}
+    />
   );
-}
+});

@@ -1,56 +1,53 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
+import { Region } from '@/components/shell/Region';
 import { AppText } from '@/components/ui/AppText';
 import { colors, radii, shadows } from '@/components/ui/theme';
 import { useAppSelector } from '@/hooks/store';
-import { useValueAfterPaint } from '@/hooks/useValueAfterPaint';
 import { type ModuleView, selectModuleView } from '@/redux/moduleView';
 
 import type { ControlLayout } from './controlLayout';
 import { ModuleSwitch } from './ModuleSwitch';
 import { TileReadout } from './TileReadout';
 
-type Props = { barId: string; layout: ControlLayout };
+type Props = { barId: string; index: number; layout: ControlLayout };
 
-export function ModuleTile({ index, ...props }: Props & { index: number }) {
-  const latest = useAppSelector(
-    (state) => selectModuleView(state, props.barId, index),
-    shallowEqual,
+export function ModuleTile(props: Props) {
+  return (
+    <Region>
+      <Tile {...props} />
+    </Region>
   );
-  const deferred = useValueAfterPaint(latest);
-  // The list recycles tiles, and one must never show the module that it held before.
-  const module = deferred?.id === latest?.id ? deferred : latest;
-  return module && <Tile module={module} {...props} />;
 }
 
 // A plain view, not Paper's card: up to 24 mount at once, and each card is an animated view.
-const Tile = memo(function Tile({
-  barId,
-  module,
-  layout: { tiles, gap },
-}: Props & { module: ModuleView }) {
+function Tile({ barId, index, layout: { tiles, gap } }: Props) {
+  const module = useAppSelector((state) => selectModuleView(state, barId, index), shallowEqual);
+  if (!module) return null;
+  const { id, position, address, look } = module;
+  const which = { barId, id, position, address };
   return (
     <View
-      testID={`tile-${module.position}`}
-      style={[styles.tile, grounds[module.look], { height: tiles.height, margin: gap / 2 }]}
+      testID={`tile-${position}`}
+      style={[
+        styles.tile,
+        grounds[look],
+        { width: tiles.width, height: tiles.height, margin: gap / 2 },
+      ]}
     >
       <TileReadout
-        barId={barId}
+        {...which}
         size={tiles.size}
-        id={module.id}
-        position={module.position}
-        address={module.address}
         presence={module.presence}
         mayBeOn={module.mayBeOn}
-        look={module.look}
+        look={look}
       />
-      <ModuleSwitch barId={barId} module={module} style={styles.switch} />
+      <ModuleSwitch {...which} style={styles.switch} />
       {(module.male || module.keptOff) && <RowTag module={module} />}
     </View>
   );
-});
+}
 
 /** Says why a pattern keeps this module off. */
 function RowTag({ module: { male, keptOff, enabled } }: { module: ModuleView }) {
@@ -78,7 +75,7 @@ const grounds = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
-  tile: { borderRadius: radii.card, boxShadow: shadows.card },
+  tile: { flexShrink: 1, borderRadius: radii.card, boxShadow: shadows.card },
   switch: { flex: 1 },
   tag: {
     position: 'absolute',

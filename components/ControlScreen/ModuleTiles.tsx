@@ -1,4 +1,4 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import {
   type ReactElement,
   type Ref,
@@ -7,12 +7,13 @@ import {
   useMemo,
   useState,
 } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { useBar } from '@/hooks/useBar';
 
 import { type ControlLayout, listScrolls } from './controlLayout';
-import { endOffset } from './listPlace';
+import { endOffset, rowsInFirstView } from './listPlace';
 import { ModuleTile } from './ModuleTile';
 import { useListPlace } from './useListPlace';
 
@@ -29,27 +30,43 @@ type Props = {
 // `useListPlace` keeps the place, also across a change in the number of columns.
 const NO_ANCHORING = { disabled: true };
 
+/** The list measures each of its items, so an item is a whole row. */
+const indexesByRow = (count: number, columns: number) =>
+  Array.from({ length: Math.ceil(count / columns) }, (_, row) =>
+    Array.from(
+      { length: Math.min(columns, count - row * columns) },
+      (_, column) => row * columns + column,
+    ),
+  );
+
 export function ModuleTiles({ ref, barId, layout, header, footer }: Props) {
   const count = useBar(barId, ({ bar }) => bar.moduleCount) ?? 0;
+  const { columns } = layout.tiles;
   // Each tile reads its own module, so that switching one does not render the list.
-  const indexes = useMemo(() => Array.from({ length: count }, (_, index) => index), [count]);
+  const rows = useMemo(() => indexesByRow(count, columns), [count, columns]);
   const [scrolled, setScrolled] = useState<'notYet' | 'partWay' | 'toEnd'>('notYet');
   const { list, restore, noteOffset, showModule } = useListPlace(layout);
   useImperativeHandle(ref, () => ({ showModule }));
-  const renderTile = useCallback(
-    ({ item }: { item: number }) => <ModuleTile barId={barId} index={item} layout={layout} />,
-    [barId, layout],
+  // Control opens with only the tiles in view.
+  const rowsDrawn = scrolled === 'notYet' ? rowsInFirstView(layout) : Infinity;
+  const renderRow = useCallback(
+    ({ item, index: row }: ListRenderItemInfo<number[]>) => (
+      <View style={[styles.row, { height: layout.tiles.height + layout.gap }]}>
+        {row < rowsDrawn &&
+          item.map((index, column) => (
+            <ModuleTile key={column} barId={barId} index={index} layout={layout} />
+          ))}
+      </View>
+    ),
+    [barId, layout, rowsDrawn],
   );
   return (
     <>
       <FlashList
         ref={list}
         testID="module-list"
-        data={indexes}
-        numColumns={layout.tiles.columns}
-        // Control opens with only the tiles in view.
-        drawDistance={scrolled === 'notYet' ? 0 : layout.tiles.height}
-        renderItem={renderTile}
+        data={rows}
+        renderItem={renderRow}
         ListHeaderComponent={header}
         ListFooterComponent={footer}
         // A covered screen measures its tiles as empty, which would scroll the list to its top.
@@ -73,3 +90,5 @@ export function ModuleTiles({ ref, barId, layout, header, footer }: Props) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ row: { flexDirection: 'row' } });

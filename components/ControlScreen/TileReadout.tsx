@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
+import type { Ink } from '@/components/ui/palette';
 import { colors, radii, SINGLE_LINE_TEXT_SCALE } from '@/components/ui/theme';
-import { Touch } from '@/components/ui/Touch';
+import { PlainTouch } from '@/components/ui/Touch';
 import { moduleName } from '@/domain/modules';
 import { moduleSettingKey } from '@/domain/settings';
 import { useAppSelector } from '@/hooks/store';
-import { useValueAfterPaint } from '@/hooks/useValueAfterPaint';
 import { type ModuleLook, type ModuleView, selectModuleHeight } from '@/redux/moduleView';
 import { selectPending } from '@/redux/selectors';
 import { open } from '@/utils/navigation';
@@ -21,7 +21,7 @@ type Props = Pick<ModuleView, 'id' | 'position' | 'address' | 'presence' | 'mayB
   size: TileSize;
 };
 
-const INKS: Record<ModuleLook, string> = {
+const INKS: Record<ModuleLook, Ink> = {
   working: colors.onSurface,
   idle: colors.onSurfaceVariant,
   male: colors.tertiary,
@@ -38,7 +38,7 @@ const TYPE = {
 export const TileReadout = memo(function TileReadout(props: Props) {
   const { barId, size, id, position, address, presence, mayBeOn, look } = props;
   return (
-    <Touch
+    <PlainTouch
       aria-label={`${moduleName({ position })} details`}
       accessibilityHint={presence}
       onPress={() => open('/module', { barId, moduleId: id })}
@@ -70,7 +70,7 @@ export const TileReadout = memo(function TileReadout(props: Props) {
           </AppText>
         )}
       </AppText>
-    </Touch>
+    </PlainTouch>
   );
 });
 
@@ -87,9 +87,7 @@ function HeightPendingMark({ barId, address }: HeightProps) {
   const pending = useAppSelector(
     (state) => selectPending(state, barId, key) && !selectPending(state, barId, 'mode'),
   );
-  return (
-    useValueAfterPaint(pending) && <Icon name="clock-outline" size={14} color={colors.pending} />
-  );
+  return pending && <Icon name="clock-outline" size={14} color={colors.pending} />;
 }
 
 const paddings = StyleSheet.create({

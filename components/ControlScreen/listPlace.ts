@@ -8,6 +8,12 @@ const rowPitch = ({ tiles, gap }: ControlLayout) => tiles.height + gap;
 export const endOffset = (layout: ControlLayout): number =>
   listScrolls(layout) ? layout.list.contentHeight - layout.list.height + HINT_HEIGHT : 0;
 
+/** How many rows of tiles show, wholly or in part, before the list is scrolled. */
+export const rowsInFirstView = (layout: ControlLayout): number =>
+  Math.ceil(
+    (layout.list.contentHeight - endOffset(layout) - layout.list.tilesFrom) / rowPitch(layout),
+  );
+
 /** The offset that brings a module's tile to the top, or as near to it as the list goes. */
 export function offsetOfModule(layout: ControlLayout, position: number): number {
   const row = Math.floor((position - 1) / layout.tiles.columns);

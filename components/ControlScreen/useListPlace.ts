@@ -6,7 +6,7 @@ import { type ListPlace, offsetOfModule, offsetOfPlace } from './listPlace';
 
 /** Keeps the same modules in view when the layout changes, as it does on rotation. */
 export function useListPlace(layout: ControlLayout) {
-  const list = useRef<FlashListRef<number>>(null);
+  const list = useRef<FlashListRef<number[]>>(null);
   const place = useRef<ListPlace>({ offset: 0, layout });
   const restoredIn = useRef(layout);
 

@@ -4,6 +4,7 @@ import { Divider } from 'react-native-paper';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Icon, type IconName } from '@/components/ui/Icon';
+import type { Ink } from '@/components/ui/palette';
 import { colors, GAP, radii, tints } from '@/components/ui/theme';
 import type { Diagnosis, Step } from '@/linkCheck/diagnosis';
 
@@ -13,7 +14,7 @@ const EMBLEMS: Record<Diagnosis['tone'], IconName> = {
   alarm: 'alert-outline',
 };
 
-const STEP_LOOKS: Record<Step['state'], { icon: IconName; color: string; ground?: string }> = {
+const STEP_LOOKS: Record<Step['state'], { icon: IconName; color: Ink; ground?: string }> = {
   passed: { icon: 'check-circle', color: colors.primary },
   waiting: { icon: 'clock-outline', color: colors.pending, ground: colors.pendingContainer },
   failed: { icon: 'close-circle', color: colors.error, ground: colors.errorContainer },

@@ -27,7 +27,12 @@ export const ModuleFacts = memo(function ModuleFacts({ barId, module }: Props) {
   return (
     <RowCard>
       <Row title="Enabled">
-        <ModuleSwitch barId={barId} module={module} />
+        <ModuleSwitch
+          barId={barId}
+          id={module.id}
+          position={module.position}
+          address={module.address}
+        />
       </Row>
       <Row
         title={PRESENCE_LABELS[report.presence]}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { EditorScreen } from '@/components/forms/EditorScreen';
@@ -60,16 +60,21 @@ export function ModuleScreen({ config: { bar, modules }, module }: ModuleProps) 
       },
     );
 
+  const headerEnd = useMemo(
+    () => (
+      <AfterFirstPaint>
+        <LinkBadge barId={bar.id} />
+        <MenuButton />
+      </AfterFirstPaint>
+    ),
+    [bar.id],
+  );
+
   return (
     <EditorScreen
       title={moduleName(module)}
       subtitle={module.label ? `${bar.name} · ${module.label}` : bar.name}
-      headerEnd={
-        <AfterFirstPaint>
-          <LinkBadge barId={bar.id} />
-          <MenuButton />
-        </AfterFirstPaint>
-      }
+      headerEnd={headerEnd}
       editor={editor}
       onSave={save}
     >

@@ -13,6 +13,7 @@ import { useWindowShape } from '@/hooks/useWindowShape';
 import { selectMayBeRunning } from '@/redux/selectors';
 import { unlessBounced } from '@/utils/bounce';
 
+import { Region } from './Region';
 import { SheetAlarm } from './SheetAlarm';
 import { SwitchOffButton } from './SwitchOffButton';
 
@@ -46,47 +47,49 @@ export function ModalSheet({ height, ownAlerts, onClose, ...sheet }: Props) {
 
   return (
     <Portal>
-      <View
-        role="dialog"
-        aria-modal
-        aria-label={sheet.title}
-        onAccessibilityEscape={onClose}
-        style={styles.backdrop}
-      >
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={unlessBounced(onClose)}
-          style={StyleSheet.absoluteFill}
-        />
-        <ClearArea>
-          <DockLayout>
-            <View
-              style={[
-                styles.column,
-                { paddingTop: top },
-                docked && dockAtSide && styles.besideDock,
-              ]}
-            >
-              <View style={styles.above} />
-              <View style={styles.room}>
-                <Sheet
-                  {...sheet}
-                  height={height && window.height < TALL_WINDOW ? '100%' : height}
-                  onClose={onClose}
-                />
+      <Region>
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={sheet.title}
+          onAccessibilityEscape={onClose}
+          style={styles.backdrop}
+        >
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={unlessBounced(onClose)}
+            style={StyleSheet.absoluteFill}
+          />
+          <ClearArea>
+            <DockLayout>
+              <View
+                style={[
+                  styles.column,
+                  { paddingTop: top },
+                  docked && dockAtSide && styles.besideDock,
+                ]}
+              >
+                <View style={styles.above} />
+                <View style={styles.room}>
+                  <Sheet
+                    {...sheet}
+                    height={height && window.height < TALL_WINDOW ? '100%' : height}
+                    onClose={onClose}
+                  />
+                </View>
+                {(!docked || dockAtSide) && <View style={[styles.foot, { height: bottom }]} />}
               </View>
-              {(!docked || dockAtSide) && <View style={[styles.foot, { height: bottom }]} />}
-            </View>
-            {docked && (
-              <Dock>
-                <SwitchOffButton style={styles.switchOff} />
-              </Dock>
-            )}
-          </DockLayout>
-        </ClearArea>
-        {!ownAlerts && <SheetAlarm />}
-      </View>
+              {docked && (
+                <Dock>
+                  <SwitchOffButton style={styles.switchOff} />
+                </Dock>
+              )}
+            </DockLayout>
+          </ClearArea>
+          {!ownAlerts && <SheetAlarm />}
+        </View>
+      </Region>
     </Portal>
   );
 }

@@ -1,6 +1,9 @@
 import { Stack } from 'expo-router';
+import type { PropsWithChildren } from 'react';
 
 import { colors } from '@/components/ui/theme';
+
+import { Region } from './Region';
 
 const OPTIONS = {
   headerShown: false,
@@ -10,6 +13,8 @@ const OPTIONS = {
   contentStyle: { backgroundColor: colors.background },
 } as const;
 
+const inOwnRegion = ({ children }: PropsWithChildren) => <Region>{children}</Region>;
+
 export function SlidingStack() {
-  return <Stack screenOptions={OPTIONS} />;
+  return <Stack screenOptions={OPTIONS} screenLayout={inOwnRegion} />;
 }

@@ -5,6 +5,7 @@ import { shallowEqual } from 'react-redux';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
+import type { Ink } from '@/components/ui/palette';
 import { colors, GAP, radii, targets } from '@/components/ui/theme';
 import { Touch } from '@/components/ui/Touch';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
@@ -47,7 +48,7 @@ function useBarNameToShow(): string | undefined {
   });
 }
 
-function Sign({ icon, text, color }: { icon: IconName; text?: string; color: string }) {
+function Sign({ icon, text, color }: { icon: IconName; text?: string; color: Ink }) {
   return (
     <View style={styles.sign}>
       <Icon name={icon} color={color} />

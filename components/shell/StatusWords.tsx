@@ -2,13 +2,14 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import type { Ink } from '@/components/ui/palette';
 import { SINGLE_LINE_TEXT_SCALE, targets } from '@/components/ui/theme';
 
 const ADVICE_LINE = 16;
 /** A title of more characters may need three lines, which fit only in a smaller size. */
 const LONG_TITLE = 31;
 
-type Props = { title: string; advice: string; color: string; alarming: boolean };
+type Props = { title: string; advice: string; color: Ink; alarming: boolean };
 
 /** The title wraps and is never cut. The advice gets the lines that are left. */
 export function StatusWords({ title, advice, color, alarming }: Props) {

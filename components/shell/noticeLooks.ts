@@ -1,11 +1,12 @@
 import type { CalmMark } from '@/alerts/calmStatus';
 import type { Notice } from '@/alerts/catalogue';
 import type { IconName } from '@/components/ui/Icon';
+import type { Ink } from '@/components/ui/palette';
 import { colors } from '@/components/ui/theme';
 
-type Look = { icon: IconName; ground: string; ink: string; accent: string };
+type Look = { icon: IconName; ground: string; ink: Ink; accent: Ink };
 
-const calm = (icon: IconName, accent: string = colors.onSurfaceVariant): Look => ({
+const calm = (icon: IconName, accent: Ink = colors.onSurfaceVariant): Look => ({
   icon,
   ground: colors.surface,
   ink: colors.onSurface,

@@ -1,10 +1,11 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
+import { colors as palette, type Ink } from './palette';
 import { colors, MAX_TEXT_SCALE, SINGLE_LINE_TEXT_SCALE, typography } from './theme';
 
 type Props = TextProps & {
   variant?: keyof typeof typography;
-  color?: string;
+  color?: Ink;
   centered?: boolean;
   /** Stays on one line, since wrapping would move a control. */
   singleLine?: boolean;
@@ -24,13 +25,17 @@ export function AppText({
     <Text
       numberOfLines={singleLine ? 1 : undefined}
       maxFontSizeMultiplier={singleLine ? SINGLE_LINE_TEXT_SCALE : mostScale}
-      style={[styles.figures, variants[variant], { color }, centered && styles.centered, style]}
+      style={[styles.figures, variants[variant], inks[color], centered && styles.centered, style]}
       {...rest}
     />
   );
 }
 
 const variants = StyleSheet.create(typography);
+
+const inks = StyleSheet.create(
+  Object.fromEntries(Object.values(palette).map((color) => [color, { color }])),
+);
 
 const styles = StyleSheet.create({
   figures: { fontVariant: ['tabular-nums'] },

@@ -4,7 +4,7 @@ import { AppText } from './AppText';
 import { buttonLook, type ButtonTone } from './buttonTones';
 import { Icon, type IconName } from './Icon';
 import { BORDER_WIDTH, GAP, radii, targets } from './theme';
-import { Touch, type TouchProps } from './Touch';
+import { PlainTouch, type TouchProps } from './Touch';
 
 export type CabButtonProps = TouchProps & {
   label?: string;
@@ -28,7 +28,7 @@ export function CabButton({
 }: CabButtonProps) {
   const look = buttonLook(tone, rest.disabled);
   return (
-    <Touch
+    <PlainTouch
       aria-label={label}
       accessibilityHint={caption}
       style={[styles.button, look.box, style]}
@@ -48,7 +48,7 @@ export function CabButton({
           )}
         </View>
       )}
-    </Touch>
+    </PlainTouch>
   );
 }
 
@@ -63,6 +63,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 12,
     borderRadius: radii.button,
     borderWidth: BORDER_WIDTH,
+    overflow: 'hidden',
   },
   words: { flexShrink: 1 },
 });

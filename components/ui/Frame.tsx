@@ -1,4 +1,4 @@
-import { createContext, type ReactNode, useState } from 'react';
+import { createContext, memo, type ReactNode, useState } from 'react';
 import { Image, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -29,17 +29,23 @@ export function ClearArea({ children }: { children: ReactNode }) {
   );
 }
 
+const Backdrop = memo(function Backdrop() {
+  return (
+    <Image
+      aria-hidden
+      source={require('@/assets/images/backdrop.jpg')}
+      resizeMode="cover"
+      fadeDuration={0}
+      style={styles.backdrop}
+    />
+  );
+});
+
 /** The ground of every screen: the blurred field, with the content in front of it. */
 export function Frame({ children }: { children: ReactNode }) {
   return (
     <>
-      <Image
-        aria-hidden
-        source={require('@/assets/images/backdrop.jpg')}
-        resizeMode="cover"
-        fadeDuration={0}
-        style={styles.backdrop}
-      />
+      <Backdrop />
       <ClearArea>{children}</ClearArea>
     </>
   );

@@ -1,4 +1,4 @@
-import { type ReactNode, use } from 'react';
+import { memo, type ReactNode, use } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { Appbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -23,7 +23,8 @@ type Props = {
   children?: ReactNode;
 };
 
-export function Header({ title, subtitle, onBack, children }: Props) {
+// An editor redraws its screen for each letter typed.
+export const Header = memo(function Header({ title, subtitle, onBack, children }: Props) {
   const { top, left, right } = useSafeAreaInsets();
   const { short, narrow } = useWindowShape();
   const cramped = use(CrampedContext);
@@ -59,7 +60,7 @@ export function Header({ title, subtitle, onBack, children }: Props) {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { zIndex: 1 },

@@ -1,4 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { memo } from 'react';
 
 import { colors } from './theme';
 
@@ -8,6 +9,6 @@ export const iconFont = MaterialCommunityIcons.font;
 
 type Props = { name: IconName; size?: number; color?: string };
 
-export function Icon({ name, size = 24, color = colors.onSurface }: Props) {
+export const Icon = memo(function Icon({ name, size = 24, color = colors.onSurface }: Props) {
   return <MaterialCommunityIcons aria-hidden name={name} size={size} color={color} />;
-}
+});

@@ -5,7 +5,7 @@ import { unlessBounced } from '@/utils/bounce';
 import { vibrateTap } from '@/utils/haptics';
 
 import { BORDER_WIDTH, colors, DISABLED_OPACITY, pendingLook, radii, targets } from './theme';
-import { Touch } from './Touch';
+import { PlainTouch } from './Touch';
 import { unreachable } from './unreachable';
 
 type Props = {
@@ -19,12 +19,13 @@ type Props = {
 
 /** Paper's switch. A glove would miss it, so the area around it also takes taps, and the focus. */
 export function Toggle({ label, value, pending, disabled, style, onChange }: Props) {
-  const settledTrack = value ? colors.primary : colors.outline;
-  const track = pending ? colors.pendingContainer : settledTrack;
+  const settledRim = value ? styles.on : styles.off;
+  const rim = pending ? styles.pending : settledRim;
+  const track = rim.backgroundColor;
   const thumb = pending ? colors.pendingOutline : colors.onPrimary;
   const toggle = () => onChange(!value);
   return (
-    <Touch
+    <PlainTouch
       role="switch"
       aria-label={label}
       aria-checked={value}
@@ -33,15 +34,7 @@ export function Toggle({ label, value, pending, disabled, style, onChange }: Pro
       onPress={toggle}
       style={[styles.area, style]}
     >
-      <View
-        {...unreachable}
-        style={[
-          styles.rim,
-          { backgroundColor: track, borderColor: track },
-          pending && pendingLook,
-          disabled && styles.disabled,
-        ]}
-      >
+      <View {...unreachable} style={[styles.rim, rim, disabled && styles.disabled]}>
         <Switch
           value={value}
           color={thumb}
@@ -55,7 +48,7 @@ export function Toggle({ label, value, pending, disabled, style, onChange }: Pro
           })}
         />
       </View>
-    </Touch>
+    </PlainTouch>
   );
 }
 
@@ -74,6 +67,9 @@ const styles = StyleSheet.create({
     // Since iOS 26, the switch is wider than the narrowest tile.
     ...Platform.select({ ios: { marginHorizontal: -8, transform: [{ scale: 0.82 }] } }),
   },
+  on: { backgroundColor: colors.primary, borderColor: colors.primary },
+  off: { backgroundColor: colors.outline, borderColor: colors.outline },
+  pending: pendingLook,
   // A phone's switch has a size of its own.
   switch: { height: Platform.select({ web: 24 }) },
   disabled: { opacity: DISABLED_OPACITY, pointerEvents: 'none' },

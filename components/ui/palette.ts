@@ -45,3 +45,5 @@ export const colors = {
   tassel: '#E0A21B',
   idle: '#9AA394',
 } as const;
+
+export type Ink = (typeof colors)[keyof typeof colors];

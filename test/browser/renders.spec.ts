@@ -2,15 +2,15 @@ import { northBar } from '../support/operator';
 import { expect, stopTime, test } from './fixtures';
 
 // React tells this hook of every commit. It notes where each component that rendered stands: in a
-// tile, in the drawing (by its place among the modules), or elsewhere.
+// tile, in the drawing, among its plants and numbers, or elsewhere.
 const NOTE_RENDERS = `
   globalThis.rendered = [];
   function placeOf(fiber) {
     let host = fiber;
     while (host && !(host.stateNode instanceof Element)) host = host.child;
     if (!host) return placeOf(fiber.return.return);
-    const figure = host.stateNode.closest('svg > g');
-    if (figure) return 'figure-' + ([...figure.parentNode.children].indexOf(figure) + 1);
+    if (host.stateNode.closest('svg:first-child')) return 'crop';
+    if (host.stateNode.closest('[aria-hidden]:has(> svg)')) return 'drawing';
     return host.stateNode.closest('[data-testid^=tile]')?.dataset.testid ?? 'elsewhere';
   }
   function visit(fiber) {
@@ -48,7 +48,7 @@ test('a STAT renders only what it changes, and a stepper renders no module', asy
   expect(await rendersOf(hear('STAT;3;1;300'), 5000)).toEqual([]);
   await app.fault({ silentAddresses: [3] });
   await page.clock.runFor(50);
-  expect(await rendersOf(hear('STAT;3;1;415'), 1100)).toEqual(['figure-3', 'tile-3']);
+  expect(await rendersOf(hear('STAT;3;1;415'), 1100)).toEqual(['drawing', 'tile-3']);
   const afterTap = await rendersOf(
     () => app.button('Raise cutting height').dispatchEvent('click'),
     500,

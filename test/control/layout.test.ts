@@ -1,7 +1,12 @@
 import * as fc from 'fast-check';
 
 import { HINT_HEIGHT, layOutControl, listScrolls } from '@/components/ControlScreen/controlLayout';
-import { endOffset, offsetOfModule, offsetOfPlace } from '@/components/ControlScreen/listPlace';
+import {
+  endOffset,
+  offsetOfModule,
+  offsetOfPlace,
+  rowsInFirstView,
+} from '@/components/ControlScreen/listPlace';
 
 const belowHeader = (height) => height - (height < 480 ? 48 : 58);
 const SEEDED = { seed: 11, numRuns: 3000 };
@@ -47,6 +52,20 @@ test('in every window the pinned parts fit, and any tile can be brought into vie
       expect(tiles.height).toBeGreaterThanOrEqual(2 * 48);
       const position = (pick % count) + 1;
       expect(tileInView(layout, offsetOfModule(layout, position), position)).toBe(true);
+    }),
+    SEEDED,
+  );
+});
+
+test('Control opens with each row of tiles that shows, and no other', () => {
+  fc.assert(
+    fc.property(windows, between(1, 24), between(0, 23), (window, count, pick) => {
+      const layout = layoutIn(window, count);
+      const { list, tiles, gap } = layout;
+      const row = Math.floor((pick % count) / tiles.columns);
+      const top = list.tilesFrom + row * (tiles.height + gap);
+      const shown = list.height - (listScrolls(layout) ? HINT_HEIGHT : 0);
+      expect(row < rowsInFirstView(layout)).toBe(top < shown);
     }),
     SEEDED,
   );

@@ -161,12 +161,11 @@ describe('sound', () => {
 
 test('what the bar reports is not drawn off the screen, and is drawn on return', async () => {
   const rig = await awayRig();
-  const realPause = () => new Promise((resolve) => setTimeout(resolve, 120));
-  await realPause();
+  await rig.wait(400);
   const draw = jest.fn();
   rig.store.subscribe(draw);
   rig.link.frames.emit('STAT;1;1;555');
-  await realPause();
+  await rig.wait(400);
   expect([rig.store.getState().live.modules[1], draw.mock.calls]).toEqual([
     { presence: 'present', heightMm: 555 },
     [],
@@ -174,6 +173,6 @@ test('what the bar reports is not drawn off the screen, and is drawn on return',
   await rig.comeBack(0);
   draw.mockClear();
   rig.link.frames.emit('STAT;1;1;560');
-  await realPause();
+  await rig.wait(400);
   expect(draw).toHaveBeenCalledTimes(1);
 });

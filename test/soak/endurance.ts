@@ -1,5 +1,3 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-
 import { ALERT_MS } from '@/alerts/timings';
 import { NO_FAULTS } from '@/dev/bar/faults';
 import { dismissNotices } from '@/redux/alertThunks';
@@ -27,8 +25,6 @@ async function sample({ clock, link, bar, feedback, sounder }: Rig): Promise<Sam
     timers = Math.min(timers, clock.timerCount);
   }
   for (const record of [feedback.toasts, feedback.ended, sounder.heard]) record.length = 0;
-  // The store batches its notifications on real timers.
-  await sleep(50);
   gc!();
   const listeners = link.frames.size + link.states.size + bar.faultChanges.size;
   return { timers, listeners, heapKb: Math.round(process.memoryUsage().heapUsed / 1024) };

@@ -1,12 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 
+import { BarDrawing } from '@/components/BarDrawing/BarDrawing';
+import { Region } from '@/components/shell/Region';
 import { GAP } from '@/components/ui/theme';
+import { DEFAULT_MODULE } from '@/domain/defaults';
 import { isMaleRow, shiftPattern } from '@/domain/pattern';
 import type { BarConfig } from '@/domain/schemas';
 import { useBar } from '@/hooks/useBar';
 
-import { LiveDrawing } from '../LiveDrawing';
 import { Remedy } from '../Remedy';
+import { useDrawnRows } from '../useDrawnRows';
 import { RowsButton } from './RowsButton';
 
 function describe({ bar, modules }: BarConfig): string {
@@ -21,7 +24,9 @@ export function PatternPicture({ barId }: { barId: string }) {
   return (
     <>
       <View style={styles.picture}>
-        <DescribedDrawing barId={barId} />
+        <Region>
+          <BarOverRows barId={barId} />
+        </Region>
         <Remedy barId={barId} />
       </View>
       <View style={styles.pair}>
@@ -38,11 +43,20 @@ export function PatternPicture({ barId }: { barId: string }) {
   );
 }
 
-function DescribedDrawing({ barId }: { barId: string }) {
+/** It leaves out the wings and the heights, so that a pattern can be set while the bar is folded. */
+function BarOverRows({ barId }: { barId: string }) {
+  const rows = useDrawnRows(barId);
   const description = useBar(barId, describe);
   return (
     <View accessible role="img" aria-label={description} style={StyleSheet.absoluteFill}>
-      <LiveDrawing barId={barId} />
+      <BarDrawing
+        {...rows}
+        numbered
+        foldingType="none"
+        foldState="unfolded"
+        heightsMm={rows.looks.map(() => DEFAULT_MODULE.initialHeightTireMm)}
+        style={StyleSheet.absoluteFill}
+      />
     </View>
   );
 }
