@@ -1,12 +1,11 @@
 import { z } from 'zod';
 
-import { type BarConfig, barConfigSchema, barSchema } from '@/domain/schemas';
+import { type BarConfig, barConfigSchema, barSchema, RECORD_TYPES } from '@/domain/schemas';
 import { settingsOf } from '@/domain/settings';
 
 import { decodeRecord, encodeRecord, FORMAT, KEY_PREFIX } from './records';
 import { upgradeRecord } from './upgrade';
 
-const RECORD_TYPES = barConfigSchema.keyof().options;
 const BAR_KEY = new RegExp(`^${KEY_PREFIX}[^:]+:(.+)$`);
 
 export const storageKeyOf = (type: keyof BarConfig, barId: string) =>

@@ -105,40 +105,55 @@ export const timingsSchemaOf = <Field extends z.ZodType<number>>(number: (limit:
 
 const ONE_PER_POSITION = 'Each position must have one module';
 
-/** Everything that is stored about one bar. Each property is one stored record. */
-export const barConfigSchema = z
-  .object({
-    bar: barSchema,
-    modules: z.array(moduleSchema),
-    profiles: z.record(z.enum(LEVELS), profileSchemaOf(numberWithin)),
-    timings: timingsSchemaOf(numberWithin),
-    /** The id of the module that performs each function. */
-    assignments: z.record(z.enum(BAR_FUNCTIONS), id),
-    /** The keys of the settings that were edited, and that the bar has not confirmed since. */
-    pending: z.array(z.string()),
-  })
-  .superRefine(({ bar, modules, assignments }, context) => {
-    const refuse = (message: string, ...path: (string | number)[]) =>
-      context.addIssue({ code: 'custom', message, path });
+const recordsSchema = z.object({
+  bar: barSchema,
+  modules: z.array(moduleSchema),
+  profiles: z.record(z.enum(LEVELS), profileSchemaOf(numberWithin)),
+  timings: timingsSchemaOf(numberWithin),
+  /** The id of the module that performs each function. */
+  assignments: z.record(z.enum(BAR_FUNCTIONS), id),
+  /** The keys of the settings that were edited, and that the bar has not confirmed since. */
+  pending: z.array(z.string()),
+});
 
-    if (modules.length !== bar.moduleCount) refuse(ONE_PER_POSITION, 'bar', 'moduleCount');
-    const [ids, addresses] = [new Set<string>(), new Set<number>()];
-    modules.forEach((module, index) => {
-      if (module.position !== index + 1 || ids.has(module.id)) {
-        refuse(ONE_PER_POSITION, 'modules', index, 'position');
-      }
-      if (addresses.has(module.address)) {
-        refuse('Two modules cannot share an address', 'modules', index, 'address');
-      }
-      ids.add(module.id);
-      addresses.add(module.address);
-    });
-    for (const name of BAR_FUNCTIONS) {
-      if (!ids.has(assignments[name])) refuse('Each function needs a module', 'assignments', name);
+export const RECORD_TYPES = recordsSchema.keyof().options;
+
+function checkRecordsAgree({ bar, modules, assignments }: BarConfig, context: z.RefinementCtx) {
+  const refuse = (message: string, ...path: (string | number)[]) =>
+    context.addIssue({ code: 'custom', message, path });
+
+  if (modules.length !== bar.moduleCount) refuse(ONE_PER_POSITION, 'bar', 'moduleCount');
+  const [ids, addresses] = [new Set<string>(), new Set<number>()];
+  modules.forEach((module, index) => {
+    if (module.position !== index + 1 || ids.has(module.id)) {
+      refuse(ONE_PER_POSITION, 'modules', index, 'position');
     }
+    if (addresses.has(module.address)) {
+      refuse('Two modules cannot share an address', 'modules', index, 'address');
+    }
+    ids.add(module.id);
+    addresses.add(module.address);
   });
+  for (const name of BAR_FUNCTIONS) {
+    if (!ids.has(assignments[name])) refuse('Each function needs a module', 'assignments', name);
+  }
+}
 
-export type BarConfig = z.infer<typeof barConfigSchema>;
+/** Everything that is stored about one bar. Each property is one stored record. */
+export const barConfigSchema = recordsSchema.superRefine(checkRecordsAgree);
+const agreementSchema = z.custom<BarConfig>().superRefine(checkRecordsAgree);
+
+/** Judges as `barConfigSchema` does, but skips each record that a sound configuration already had. */
+export function problemOfEdit(sound: BarConfig | undefined, edited: BarConfig): string | undefined {
+  for (const type of RECORD_TYPES.filter((each) => edited[each] !== sound?.[each])) {
+    const { error } = recordsSchema.shape[type].safeParse(edited[type]);
+    if (error) return firstProblem(error);
+  }
+  const { error } = agreementSchema.safeParse(edited);
+  return error && firstProblem(error);
+}
+
+export type BarConfig = z.infer<typeof recordsSchema>;
 export type Bar = BarConfig['bar'];
 export type BarModule = z.infer<typeof moduleSchema>;
 export type Pattern = z.infer<typeof patternSchema>;

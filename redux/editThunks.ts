@@ -1,7 +1,7 @@
 // Every edit takes the same way down: check it, show it as pending, store it, send it.
 import { putBack } from '@/domain/putBack';
 import { addressesDropped, rewires } from '@/domain/rewiring';
-import { type BarConfig, barConfigSchema, type Edit, firstProblem } from '@/domain/schemas';
+import { type BarConfig, type Edit, problemOfEdit } from '@/domain/schemas';
 import { changedSettings, flagPending, type Setting, settingsOf } from '@/domain/settings';
 import type { SettingVerdict } from '@/link/events';
 
@@ -20,10 +20,10 @@ export type EditResult =
 
 export const storeConfig =
   (config: BarConfig): AppThunk<Promise<EditResult>> =>
-  async (dispatch, _getState, { feedback }) => {
-    const { error } = barConfigSchema.safeParse(config);
-    if (error) {
-      feedback.toast('alarm', firstProblem(error));
+  async (dispatch, getState, { feedback }) => {
+    const problem = problemOfEdit(selectConfig(getState(), config.bar.id), config);
+    if (problem) {
+      feedback.toast('alarm', problem);
       return { saved: false, cause: 'invalid' };
     }
     dispatch(barChanged(config));
