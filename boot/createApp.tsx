@@ -11,7 +11,9 @@ import { loadBars } from '@/redux/barThunks';
 import { windowOpened } from '@/redux/phoneThunks';
 import { selectLinkedBarId } from '@/redux/selectors';
 import { createAppStore } from '@/redux/store';
+import { inRegions } from '@/redux/storeRegions';
 import type { Services } from '@/redux/types';
+import { afterPaint } from '@/utils/afterPaint';
 import { toast } from '@/utils/toasts';
 
 type AppServices = Omit<Services, 'feedback'> & {
@@ -34,6 +36,7 @@ export function createApp({ HtmlViewer, Surround = Fragment, ...services }: AppS
     const barId = selectLinkedBarId(store.getState());
     if (event === 'open' && barId !== null) showControl(barId);
   });
+  const outermostRegion = inRegions(store, afterPaint);
   const routes = require.context('../app');
   const viewer = { Viewer: HtmlViewer };
 
@@ -41,7 +44,7 @@ export function createApp({ HtmlViewer, Surround = Fragment, ...services }: AppS
     // The store outlives the React tree, which Android takes down with its window.
     useEffect(() => store.dispatch(windowOpened()), []);
     return (
-      <Provider store={store}>
+      <Provider store={outermostRegion}>
         <HtmlViewerContext value={viewer}>
           <Surround>
             <ExpoRoot context={routes} />

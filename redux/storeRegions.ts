@@ -1,13 +1,15 @@
 import type { AppStore } from './store';
 import type { AppDispatch } from './types';
 
+export type RegionStore = AppStore & { newRegion(): RegionStore };
+
 /**
- * Makes views of the store, one for each region of the screen. A tap is drawn at once in the region
- * that dispatched it, and in the regions around that one. The others hear of it after the paint.
- * Only the news waits: every view reads the latest state.
+ * Gives each region of the screen a view of the store. A tap is drawn at once in the region that
+ * dispatched it, and the others hear of it after the paint. Only the news waits: every view reads
+ * the latest state.
  */
-export function createStoreRegions(afterPaint: (run: () => void) => void) {
-  const tapped = new Set<AppStore>();
+export function inRegions(store: AppStore, afterPaint: (run: () => void) => void): RegionStore {
+  const tapped = new Set<RegionStore>();
   const waiting = new Set<() => void>();
 
   function tellTheOthers() {
@@ -17,25 +19,24 @@ export function createStoreRegions(afterPaint: (run: () => void) => void) {
     listeners.forEach((listener) => listener());
   }
 
-  return function regionOf(outer: AppStore): AppStore {
+  function newRegion(): RegionStore {
     const dispatch: AppDispatch = (action: Parameters<AppDispatch>[0]) => {
       if (tapped.size === 0) afterPaint(tellTheOthers);
       tapped.add(region);
-      return outer.dispatch(action);
+      return store.dispatch(action);
     };
-    const region: AppStore = {
-      ...outer,
-      dispatch,
-      subscribe(listener) {
-        const unsubscribe = outer.subscribe(() =>
-          tapped.size === 0 || tapped.has(region) ? listener() : waiting.add(listener),
-        );
-        return () => {
-          unsubscribe();
-          waiting.delete(listener);
-        };
-      },
-    };
+    function subscribe(listener: () => void) {
+      const unsubscribe = store.subscribe(() =>
+        tapped.size === 0 || tapped.has(region) ? listener() : waiting.add(listener),
+      );
+      return () => {
+        unsubscribe();
+        waiting.delete(listener);
+      };
+    }
+    const region = { ...store, dispatch, subscribe, newRegion };
     return region;
-  };
+  }
+
+  return newRegion();
 }

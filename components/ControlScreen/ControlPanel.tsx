@@ -2,6 +2,7 @@ import { memo, use, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Region } from '@/components/shell/Region';
 import { StatusRow } from '@/components/shell/StatusRow';
 import { Card } from '@/components/ui/Card';
 import { CrampedContext } from '@/components/ui/Frame';
@@ -82,10 +83,12 @@ export const ControlPanel = memo(function ControlPanel({ barId, onOpenAllRows }:
         }}
       >
         <Card unpadded style={styles.fill}>
-          <StatusRow
-            style={pinned.drawing && styles.statusAboveDrawing}
-            onShowModule={(position) => tiles.current?.showModule(position)}
-          />
+          <Region>
+            <StatusRow
+              style={pinned.drawing && styles.statusAboveDrawing}
+              onShowModule={(position) => tiles.current?.showModule(position)}
+            />
+          </Region>
           {pinned.drawing && (
             <View style={styles.drawing}>
               <LiveDrawing barId={barId} />

@@ -1,9 +1,8 @@
-import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
 import { BarDrawing } from '@/components/BarDrawing/BarDrawing';
-import { Region } from '@/components/shell/Region';
+import { asRegion } from '@/components/shell/Region';
 import { useAppSelector } from '@/hooks/store';
 import { useBar } from '@/hooks/useBar';
 import { selectModuleHeights } from '@/redux/moduleView';
@@ -11,15 +10,7 @@ import { selectModuleHeights } from '@/redux/moduleView';
 import { useDrawnRows } from './useDrawnRows';
 
 /** Fills its parent. */
-export const LiveDrawing = memo(function LiveDrawing({ barId }: { barId: string }) {
-  return (
-    <Region>
-      <Drawing barId={barId} />
-    </Region>
-  );
-});
-
-function Drawing({ barId }: { barId: string }) {
+export const LiveDrawing = asRegion(function LiveDrawing({ barId }: { barId: string }) {
   const rows = useDrawnRows(barId);
   const foldingType = useBar(barId, ({ bar }) => bar.foldingType);
   const foldState = useAppSelector(({ live }) => live.fold.state);
@@ -35,4 +26,4 @@ function Drawing({ barId }: { barId: string }) {
       style={StyleSheet.absoluteFill}
     />
   );
-}
+});

@@ -1,5 +1,6 @@
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { asRegion } from '@/components/shell/Region';
 import { AfterFirstPaint } from '@/components/ui/AfterFirstPaint';
 import { Card } from '@/components/ui/Card';
 import { Segments } from '@/components/ui/Segments';
@@ -23,7 +24,7 @@ import type { ControlLayout } from './controlLayout';
 type Props = { barId: string; disabled: boolean; compact: boolean };
 type CardProps = { barId: string; layout: ControlLayout; style: StyleProp<ViewStyle> };
 
-export function ModeCard({ barId, layout, style }: CardProps) {
+export const ModeCard = asRegion(function ModeCard({ barId, layout, style }: CardProps) {
   const disabled = !useAppSelector(selectControlsReady);
   const choice = { barId, disabled, compact: layout.narrowControls };
   const line = [styles.row, { padding: layout.gap }];
@@ -42,7 +43,7 @@ export function ModeCard({ barId, layout, style }: CardProps) {
       </AfterFirstPaint>
     </Card>
   );
-}
+});
 
 function ModeChoice({ barId, ...look }: Props) {
   const store = useAppStore();

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
-import { Region } from '@/components/shell/Region';
+import { asRegion } from '@/components/shell/Region';
 import { AppText } from '@/components/ui/AppText';
 import { colors, radii, shadows } from '@/components/ui/theme';
 import { useAppSelector } from '@/hooks/store';
@@ -13,16 +13,12 @@ import { TileReadout } from './TileReadout';
 
 type Props = { barId: string; index: number; layout: ControlLayout };
 
-export function ModuleTile(props: Props) {
-  return (
-    <Region>
-      <Tile {...props} />
-    </Region>
-  );
-}
-
 // A plain view, not Paper's card: up to 24 mount at once, and each card is an animated view.
-function Tile({ barId, index, layout: { tiles, gap } }: Props) {
+export const ModuleTile = asRegion(function ModuleTile({
+  barId,
+  index,
+  layout: { tiles, gap },
+}: Props) {
   const module = useAppSelector((state) => selectModuleView(state, barId, index), shallowEqual);
   if (!module) return null;
   const { id, position, address, look } = module;
@@ -47,7 +43,7 @@ function Tile({ barId, index, layout: { tiles, gap } }: Props) {
       {(module.male || module.keptOff) && <RowTag module={module} />}
     </View>
   );
-}
+});
 
 /** Says why a pattern keeps this module off. */
 function RowTag({ module: { male, keptOff, enabled } }: { module: ModuleView }) {

@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { asRegion } from '@/components/shell/Region';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { BORDER_WIDTH, colors, pendingLook, radii, shadows } from '@/components/ui/theme';
@@ -18,7 +19,11 @@ const BOUNCE_MS = 500;
 const LONGEST_NAME_SHOWN = 8;
 
 /** All rows, between the two Next pass buttons if the bar has a pattern. */
-export function RowButtons({ barId, layout: { gap, heightOf }, onOpenAllRows }: Props) {
+export const RowButtons = asRegion(function RowButtons({
+  barId,
+  layout: { gap, heightOf },
+  onOpenAllRows,
+}: Props) {
   const pattern = useBar(barId, ({ bar }) => bar.pattern && patternName(bar.pattern.blocks));
   return (
     <View style={[styles.row, { gap, height: heightOf.rowButtons, margin: gap / 2 }]}>
@@ -42,7 +47,7 @@ export function RowButtons({ barId, layout: { gap, heightOf }, onOpenAllRows }: 
       {pattern && <NextPassButton barId={barId} turn="right" />}
     </View>
   );
-}
+});
 
 function NextPassButton({ barId, turn }: { barId: string; turn: Side }) {
   const { ready, pending, send } = useRowsEdit(barId);

@@ -1,11 +1,7 @@
-import { type ReactNode, useState } from 'react';
+import { type ComponentType, type ReactNode, useState } from 'react';
 import { Provider } from 'react-redux';
 
 import { useAppStore } from '@/hooks/store';
-import { createStoreRegions } from '@/redux/storeRegions';
-import { afterPaint } from '@/utils/afterPaint';
-
-const regionOf = createStoreRegions(afterPaint);
 
 /**
  * Draws its own taps at once, and those made elsewhere a frame later, so that a tapped control never
@@ -13,7 +9,15 @@ const regionOf = createStoreRegions(afterPaint);
  * from the bar restarts its render.
  */
 export function Region({ children }: { children: ReactNode }) {
-  const outer = useAppStore();
-  const [store] = useState(() => regionOf(outer));
+  const [store] = useState(useAppStore().newRegion);
   return <Provider store={store}>{children}</Provider>;
 }
+
+export const asRegion = <Props extends object>(Content: ComponentType<Props>) =>
+  function InRegion(props: Props) {
+    return (
+      <Region>
+        <Content {...props} />
+      </Region>
+    );
+  };

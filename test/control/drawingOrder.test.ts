@@ -1,6 +1,6 @@
 // When each part of the screen hears of a change, on the real store and link.
 import { chooseResponsiveness, enableModule } from '@/redux/controlThunks';
-import { createStoreRegions } from '@/redux/storeRegions';
+import { inRegions } from '@/redux/storeRegions';
 
 import { barWith, connectedRig, runningRig, upTo } from '../support/rig';
 
@@ -8,14 +8,9 @@ import { barWith, connectedRig, runningRig, upTo } from '../support/rig';
 async function regionsRig() {
   const rig = await connectedRig();
   const afterPaint: (() => void)[] = [];
-  const regionOf = createStoreRegions((run) => afterPaint.push(run));
-  const screen = regionOf(rig.store);
-  const regions = {
-    screen,
-    tile1: regionOf(screen),
-    tile2: regionOf(screen),
-    sheet: regionOf(rig.store),
-  };
+  const screen = inRegions(rig.store, (run) => afterPaint.push(run));
+  const { newRegion } = screen;
+  const regions = { screen, tile1: newRegion(), tile2: newRegion(), sheet: newRegion() };
   const told: string[] = [];
   const leave = Object.fromEntries(
     Object.entries(regions).map(([name, region]) => [
@@ -36,10 +31,10 @@ describe('a tap', () => {
   test('is drawn where it landed, and elsewhere after the paint', async () => {
     const rig = await regionsRig();
     rig.tile1.dispatch(enableModule('north-m1', false));
-    expect(rig.told()).toEqual(['screen', 'tile1']);
+    expect(rig.told()).toEqual(['tile1']);
     expect(rig.tile2.getState().bars.configs.north.modules[0].enabled).toBe(false);
     rig.paint();
-    expect(rig.told()).toEqual(['sheet', 'tile2']);
+    expect(rig.told()).toEqual(['screen', 'sheet', 'tile2']);
 
     rig.sheet.dispatch(chooseResponsiveness('fast'));
     expect(rig.told()).toEqual(['sheet']);
@@ -58,7 +53,7 @@ describe('a tap', () => {
     const rig = await regionsRig();
     rig.tile1.dispatch(enableModule('north-m1', false));
     rig.tile2.dispatch(enableModule('north-m2', false));
-    expect(rig.told()).toEqual(['screen', 'tile1', 'tile2']);
+    expect(rig.told()).toEqual(['tile1', 'tile2']);
     rig.leave.sheet();
     rig.paint();
     expect(rig.told()).not.toContain('sheet');

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { asRegion } from '@/components/shell/Region';
 import { AppText } from '@/components/ui/AppText';
 import { Stepper } from '@/components/ui/Stepper';
 import { BORDER_WIDTH, colors, pendingLook, radii, targets } from '@/components/ui/theme';
@@ -23,7 +24,7 @@ function heightRange(config: BarConfig): string {
   return lowest === highest ? `${lowest}` : `${lowest}–${highest}`;
 }
 
-export function CylinderStepper({ barId }: { barId: string }) {
+export const CylinderStepper = asRegion(function CylinderStepper({ barId }: { barId: string }) {
   const dispatch = useAppDispatch();
   const ready = useAppSelector(selectControlsReady);
   const mode = useBar(barId, ({ bar }) => MODE_LABELS[bar.mode]);
@@ -59,7 +60,7 @@ export function CylinderStepper({ barId }: { barId: string }) {
       </Stepper>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   readout: {

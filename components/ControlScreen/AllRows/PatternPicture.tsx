@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { BarDrawing } from '@/components/BarDrawing/BarDrawing';
-import { Region } from '@/components/shell/Region';
+import { asRegion } from '@/components/shell/Region';
 import { GAP } from '@/components/ui/theme';
 import { DEFAULT_MODULE } from '@/domain/defaults';
 import { isMaleRow, shiftPattern } from '@/domain/pattern';
@@ -24,9 +24,8 @@ export function PatternPicture({ barId }: { barId: string }) {
   return (
     <>
       <View style={styles.picture}>
-        <Region>
-          <BarOverRows barId={barId} />
-        </Region>
+        <BarOverRows barId={barId} />
+
         <Remedy barId={barId} />
       </View>
       <View style={styles.pair}>
@@ -44,7 +43,7 @@ export function PatternPicture({ barId }: { barId: string }) {
 }
 
 /** It leaves out the wings and the heights, so that a pattern can be set while the bar is folded. */
-function BarOverRows({ barId }: { barId: string }) {
+const BarOverRows = asRegion(function BarOverRows({ barId }: { barId: string }) {
   const rows = useDrawnRows(barId);
   const description = useBar(barId, describe);
   return (
@@ -59,7 +58,7 @@ function BarOverRows({ barId }: { barId: string }) {
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   picture: { height: 96, alignItems: 'center', justifyContent: 'center' },

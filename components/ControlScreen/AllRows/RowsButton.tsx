@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { asRegion } from '@/components/shell/Region';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import type { Edit } from '@/domain/schemas';
 
@@ -8,7 +9,14 @@ import { useRowsEdit } from '../useRowsEdit';
 type Props = ButtonProps & { barId: string; edit: Edit };
 
 /** A button that switches several rows at once. */
-export function RowsButton({ barId, edit, tone, disabled, style, ...button }: Props) {
+export const RowsButton = asRegion(function RowsButton({
+  barId,
+  edit,
+  tone,
+  disabled,
+  style,
+  ...button
+}: Props) {
   const { ready, pending, send } = useRowsEdit(barId);
   return (
     <View aria-busy={pending} style={style}>
@@ -20,4 +28,4 @@ export function RowsButton({ barId, edit, tone, disabled, style, ...button }: Pr
       />
     </View>
   );
-}
+});
