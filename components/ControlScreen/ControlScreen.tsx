@@ -2,8 +2,7 @@ import { Redirect } from 'expo-router';
 import { memo, useCallback, useState } from 'react';
 
 import { ProblemMessage } from '@/components/ConnectScreen/ProblemMessage';
-import { LinkBadge } from '@/components/shell/LinkBadge';
-import { MenuButton } from '@/components/shell/MenuButton';
+import { LinkAndMenu } from '@/components/shell/LinkAndMenu';
 import type { BarProps } from '@/components/shell/RouteParams';
 import { Screen } from '@/components/shell/Screen';
 import { Frame } from '@/components/ui/Frame';
@@ -43,12 +42,7 @@ const Control = memo(function Control({ barId, name, device }: Props) {
   const subtitle = [(nameFits || !volts) && device, volts && `${volts} V`]
     .filter(Boolean)
     .join(' · ');
-  const headerEnd = (
-    <>
-      <LinkBadge barId={barId} />
-      <MenuButton />
-    </>
-  );
+  const headerEnd = <LinkAndMenu barId={barId} />;
 
   if (radioProblem) {
     return (

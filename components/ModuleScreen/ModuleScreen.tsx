@@ -3,8 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { EditorScreen } from '@/components/forms/EditorScreen';
 import { Note } from '@/components/forms/Note';
-import { LinkBadge } from '@/components/shell/LinkBadge';
-import { MenuButton } from '@/components/shell/MenuButton';
+import { LinkAndMenu } from '@/components/shell/LinkAndMenu';
 import type { ModuleProps } from '@/components/shell/RouteParams';
 import { AfterFirstPaint } from '@/components/ui/AfterFirstPaint';
 import { Card } from '@/components/ui/Card';
@@ -60,15 +59,7 @@ export function ModuleScreen({ config: { bar, modules }, module }: ModuleProps) 
       },
     );
 
-  const headerEnd = useMemo(
-    () => (
-      <AfterFirstPaint>
-        <LinkBadge barId={bar.id} />
-        <MenuButton />
-      </AfterFirstPaint>
-    ),
-    [bar.id],
-  );
+  const headerEnd = useMemo(() => <LinkAndMenu barId={bar.id} />, [bar.id]);
 
   return (
     <EditorScreen

@@ -37,7 +37,7 @@ export function Segments<Value extends string>({
   compact,
   onChoose,
 }: Props<Value>) {
-  const chosenText = pending ? colors.pending : colors.onPrimary;
+  const chosenText = pending ? styles.pendingText : styles.chosenText;
   return (
     <View
       role="group"
@@ -61,11 +61,7 @@ export function Segments<Value extends string>({
           disabled,
           labelMaxFontSizeMultiplier: SINGLE_LINE_TEXT_SCALE,
           style: [styles.segment, option === value && (pending ? pendingLook : styles.chosen)],
-          labelStyle: [
-            styles.label,
-            compact && styles.compact,
-            { color: option === value ? chosenText : colors.onSurface },
-          ],
+          labelStyle: [styles.label, compact && styles.compact, option === value && chosenText],
         }))}
       />
     </View>
@@ -93,9 +89,12 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: radii.button,
   },
   chosen: { backgroundColor: colors.primary, borderColor: colors.primary },
+  chosenText: { color: colors.onPrimary },
+  pendingText: { color: colors.pending },
   compact: { fontSize: 15 },
   label: {
     ...typography.row,
+    color: colors.onSurface,
     maxWidth: 200,
     marginHorizontal: -PAPER_PADDING.horizontal,
     lineHeight: targets.glove - 2 * PAPER_PADDING.vertical,

@@ -4,6 +4,7 @@ import { Switch } from 'react-native-paper';
 import { unlessBounced } from '@/utils/bounce';
 import { vibrateTap } from '@/utils/haptics';
 
+import { AfterFirstPaint } from './AfterFirstPaint';
 import { BORDER_WIDTH, colors, DISABLED_OPACITY, pendingLook, radii, targets } from './theme';
 import { PlainTouch } from './Touch';
 import { unreachable } from './unreachable';
@@ -35,18 +36,20 @@ export function Toggle({ label, value, pending, disabled, style, onChange }: Pro
       style={[styles.area, style]}
     >
       <View {...unreachable} style={[styles.rim, rim, disabled && styles.disabled]}>
-        <Switch
-          value={value}
-          color={thumb}
-          thumbColor={thumb}
-          trackColor={{ true: track, false: track }}
-          ios_backgroundColor={track}
-          style={styles.switch}
-          onValueChange={unlessBounced(() => {
-            vibrateTap();
-            toggle();
-          })}
-        />
+        <AfterFirstPaint>
+          <Switch
+            value={value}
+            color={thumb}
+            thumbColor={thumb}
+            trackColor={{ true: track, false: track }}
+            ios_backgroundColor={track}
+            style={styles.switch}
+            onValueChange={unlessBounced(() => {
+              vibrateTap();
+              toggle();
+            })}
+          />
+        </AfterFirstPaint>
       </View>
     </PlainTouch>
   );
@@ -59,7 +62,10 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.button,
   },
+  // It shows the state by itself in the first frame, before a dozen switches are drawn.
   rim: {
+    minWidth: 52,
+    minHeight: 29,
     padding: 1.5,
     borderWidth: BORDER_WIDTH,
     borderStyle: 'solid',
