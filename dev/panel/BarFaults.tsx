@@ -3,6 +3,7 @@ import { selectConfig } from '@/redux/selectors';
 
 import type { SimulatedBar } from '../bar/simulatedBar';
 import { Chip, ChipGroup } from './Chip';
+import { FaultSwitches } from './FaultSwitches';
 import { PanelInput } from './PanelInput';
 import { toggled } from './toggled';
 import { useFaults, useTraits } from './useBarState';
@@ -25,14 +26,7 @@ export function BarFaults({ bar }: { bar: SimulatedBar }) {
   return (
     <>
       <ChipGroup title="Faults of the bar">
-        {SWITCHES.map(([fault, label]) => (
-          <Chip
-            key={fault}
-            label={label}
-            on={faults[fault]}
-            onPress={() => bar.setFaults({ [fault]: !faults[fault] })}
-          />
-        ))}
+        <FaultSwitches bar={bar} switches={SWITCHES} />
         <Chip
           label="NAK"
           on={nakReason !== null}

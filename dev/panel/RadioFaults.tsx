@@ -4,6 +4,7 @@ import type { LinkFailure } from '@/link/barLink';
 
 import type { OtherDevice, SimulatedLink } from '../bar/simulatedLink';
 import { Chip, ChipGroup } from './Chip';
+import { FaultSwitches } from './FaultSwitches';
 import { toggled } from './toggled';
 import { useFaults } from './useBarState';
 
@@ -42,14 +43,7 @@ export function RadioFaults({ link }: { link: SimulatedLink }) {
   return (
     <>
       <ChipGroup title="Faults of the radio">
-        {SWITCHES.map(([fault, label]) => (
-          <Chip
-            key={fault}
-            label={label}
-            on={faults[fault]}
-            onPress={() => bar.setFaults({ [fault]: !faults[fault] })}
-          />
-        ))}
+        <FaultSwitches bar={bar} switches={SWITCHES} />
         {CONNECT_FAILURES.map(([failure, label]) => (
           <Chip
             key={failure}
