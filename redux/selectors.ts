@@ -54,9 +54,10 @@ export function selectRemedy(state: RootState): 'reconnect' | 'switchOnAgain' | 
 }
 
 /** Why Fold and Unfold cannot be used, or null if they can. */
-export function selectFoldObstacle(state: RootState): 'link' | 'power' | 'moving' | null {
+export function selectFoldObstacle(state: RootState): 'link' | 'doubt' | 'power' | 'moving' | null {
   const { power, fold } = state.live;
   if (!selectControlsReady(state)) return 'link';
+  if (power.inDoubt || power.confirmed === 'unknown') return 'doubt';
   if (!isPowerSurely(power, 'on')) return 'power';
   return fold.requested || isMoving(fold.state) ? 'moving' : null;
 }

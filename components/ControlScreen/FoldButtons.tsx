@@ -12,7 +12,12 @@ import { selectFoldObstacle } from '@/redux/selectors';
 
 const DIRECTIONS: FoldDirection[] = ['fold', 'unfold'];
 const ROOM_FOR_HINT = '\u00a0';
-const HINTS = { link: null, power: 'Power on first', moving: 'Wait for the wings' };
+const HINTS = {
+  link: null,
+  doubt: 'Power is in doubt',
+  power: 'Power on first',
+  moving: 'Wait for the wings',
+};
 
 type Props = { barId: string; width: number; gap: number };
 

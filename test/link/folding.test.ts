@@ -96,3 +96,13 @@ test('folding type Manual keeps the commands, and hints to move the wings by han
   expect(rig.sent()).toEqual(['CMD;UNFOLD']);
   expect(rig.status().advice).toContain('by hand');
 });
+
+test('a bar that may be on is not said to need Power on', async () => {
+  const rig = await runningRig();
+  rig.bar.setFaults({ loseAcks: true });
+  await rig.act(switchOff(), 5000);
+  expect(selectFoldObstacle(rig.store.getState())).toBe('doubt');
+  rig.bar.setFaults({ loseAcks: false });
+  await rig.act(switchOff(), 2000);
+  expect(selectFoldObstacle(rig.store.getState())).toBe('power');
+});
