@@ -10,7 +10,6 @@ export class AlertSounds {
   private cuesPlayed = 0;
   /** Runs for as long as the alarm sounds. */
   private readonly renewal: Timer;
-  private readonly test: Timer;
 
   constructor(
     private readonly sounder: Sounder,
@@ -18,7 +17,6 @@ export class AlertSounds {
     private readonly getState: () => RootState,
   ) {
     this.renewal = new Timer(clock);
-    this.test = new Timer(clock);
   }
 
   review(): void {
@@ -29,13 +27,8 @@ export class AlertSounds {
     this.cuesPlayed = cues;
   }
 
-  testAlarm(): void {
-    this.test.start(WATCH_MS.testAlarmFor, () => this.startOrStopAlarm());
-    this.startOrStopAlarm();
-  }
-
   private startOrStopAlarm(): void {
-    const wanted = selectAlarmSounding(this.getState()) || this.test.running;
+    const wanted = selectAlarmSounding(this.getState()) || this.getState().phone.testingAlarm;
     if (wanted === this.renewal.running) return;
     if (wanted) return this.renewAlarm();
     this.renewal.stop();

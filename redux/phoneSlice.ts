@@ -6,9 +6,15 @@ type PhoneState = {
   background: 'released' | 'asking' | 'held' | 'refused';
   /** The bar has been out of touch for so long that the phone no longer stays awake for it. */
   gaveUp: boolean;
+  testingAlarm: boolean;
 };
 
-const initialState: PhoneState = { onScreen: true, background: 'released', gaveUp: false };
+const initialState: PhoneState = {
+  onScreen: true,
+  background: 'released',
+  gaveUp: false,
+  testingAlarm: false,
+};
 
 export const phoneSlice = createSlice({
   name: 'phone',

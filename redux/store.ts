@@ -54,7 +54,6 @@ export function createAppStore(services: Services) {
     database,
     session,
     writer: new BarWriter(database, session, (barIds) => dispatch(restoreStored(barIds))),
-    sounds,
     watch,
   };
 

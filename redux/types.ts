@@ -15,7 +15,6 @@ import type { LinkRecorder } from '@/linkCheck/recorder';
 import type { PhoneServices } from '@/phone/services';
 import type { ShowToast } from '@/utils/toastQueue';
 
-import type { AlertSounds } from './alertSounds';
 import { alertsSlice } from './alertsSlice';
 import type { BackgroundWatch } from './backgroundWatch';
 import { barsSlice } from './barsSlice';
@@ -50,7 +49,6 @@ export type ThunkTools = Services & {
   database: BarDatabase;
   session: BarSession;
   writer: BarWriter;
-  sounds: AlertSounds;
   watch: BackgroundWatch;
 };
 

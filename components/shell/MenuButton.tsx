@@ -18,6 +18,7 @@ export function MenuButton() {
   const [historyShown, setHistoryShown] = useState(false);
   const dispatch = useAppDispatch();
   const linkedName = useAppSelector((state) => selectLinkedConfig(state)?.bar.name);
+  const testing = useAppSelector(({ phone }) => phone.testingAlarm);
   const disconnect = useDisconnect();
   const item = (act: () => unknown) => ({
     style: sheetRow,
@@ -51,9 +52,11 @@ export function MenuButton() {
               {...item(() => setHistoryShown(true))}
             />
             <Row
-              badge="bell-ring"
+              badge={testing ? 'volume-high' : 'bell-ring'}
               title="Test alarm"
-              details={['Set the volume while it sounds']}
+              details={[
+                testing ? 'Sounding now. Set the volume.' : 'Set the volume while it sounds',
+              ]}
               style={sheetRow}
               onPress={() => dispatch(testAlarm())}
             />

@@ -64,8 +64,11 @@ test('the notification opens Control from any screen, and a refusal sounds on le
   await playing(app).toEqual([]);
 });
 
-test('Test alarm plays with no bar connected', async ({ app }) => {
+test('Test alarm plays with no bar connected, and says so while it does', async ({ app }) => {
   await app.launch();
   await app.tap('Menu', 'Test alarm');
   await playing(app).toEqual(['alarm']);
+  await expect(app.button('Test alarm')).toContainText('Sounding now');
+  await playing(app).toEqual([]);
+  await expect(app.button('Test alarm')).not.toContainText('Sounding now');
 });
