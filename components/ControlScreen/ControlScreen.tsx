@@ -58,7 +58,9 @@ const Control = memo(function Control({ barId, name, device }: Props) {
       <Header title={name} subtitle={subtitle} onBack={goBack}>
         {headerEnd}
       </Header>
-      <Controls barId={barId} />
+      <HeightEntryProvider barId={barId}>
+        <Controls barId={barId} />
+      </HeightEntryProvider>
     </Frame>
   );
 });
@@ -68,9 +70,7 @@ function Controls({ barId }: { barId: string }) {
   const openAllRows = useCallback(() => setAllRowsOpen(true), []);
   return (
     <>
-      <HeightEntryProvider barId={barId}>
-        <ControlPanel barId={barId} onOpenAllRows={openAllRows} />
-      </HeightEntryProvider>
+      <ControlPanel barId={barId} onOpenAllRows={openAllRows} />
       {allRowsOpen && <AllRowsSheet barId={barId} onClose={() => setAllRowsOpen(false)} />}
     </>
   );

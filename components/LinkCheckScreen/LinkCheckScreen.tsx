@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import { Platform, StyleSheet } from 'react-native';
 
 import { Screen } from '@/components/shell/Screen';
+import { AfterFirstPaint } from '@/components/ui/AfterFirstPaint';
 import { Button } from '@/components/ui/Button';
 import { Page } from '@/components/ui/Page';
 import { useAppDispatch } from '@/hooks/store';
@@ -45,7 +46,9 @@ export function LinkCheckScreen() {
         {factsOf(evidence).map((group) => (
           <FactCard key={group.title} {...group} />
         ))}
-        {recording.lines.length > 0 && <TrafficCard recording={recording} />}
+        <AfterFirstPaint>
+          {recording.lines.length > 0 && <TrafficCard recording={recording} />}
+        </AfterFirstPaint>
       </Page>
     </Screen>
   );
