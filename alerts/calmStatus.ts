@@ -27,7 +27,7 @@ export type CalmFacts = {
   power: PowerReport;
   foldingType: FoldingType;
   foldState: FoldState;
-  modules: { listed: number; enabled: number; reporting: number };
+  modules: { listed: number; enabled: number; pending: number; reporting: number };
 };
 
 function powerStateOf({ requested, confirmed }: PowerReport): keyof typeof POWER_WORDS {
@@ -38,8 +38,11 @@ function powerStateOf({ requested, confirmed }: PowerReport): keyof typeof POWER
 const withWings = (powerWord: string, foldState: FoldState) =>
   `${powerWord} · ${FOLD_WORDS[foldState]}`;
 
-const moduleCounts = ({ listed, enabled, reporting }: CalmFacts['modules']) =>
-  `${enabled} of ${countOf(listed, 'module')} enabled, ${reporting === listed ? 'all' : reporting} reporting`;
+/** A module whose switch is pending must not pass for one that is off. */
+function moduleCounts({ listed, enabled, pending, reporting }: CalmFacts['modules']): string {
+  const heard = `${reporting === listed ? 'all' : reporting} reporting`;
+  return `${enabled} of ${countOf(listed, 'module')} enabled, ${pending > 0 ? `${pending} pending` : heard}`;
+}
 
 export function calmWords({ power, foldingType, foldState, modules }: CalmFacts): Words {
   const powerWord = POWER_WORDS[powerStateOf(power)];
@@ -72,9 +75,10 @@ export const STATUS_EXPLANATIONS: Record<
     meaning: 'The badge at the top of Control says that the bar answers the app’s checks.',
   },
   running: {
-    titles: [POWER_WORDS.on, moduleCounts({ listed: 8, enabled: 7, reporting: 8 })],
+    titles: [POWER_WORDS.on, moduleCounts({ listed: 8, enabled: 7, pending: 0, reporting: 8 })],
+    foundBy: [moduleCounts({ listed: 8, enabled: 7, pending: 1, reporting: 8 })],
     meaning:
-      'The bar has confirmed Power on. The second line counts the modules that it has confirmed enabled, and those that report.',
+      'The bar has confirmed Power on. The second line counts the modules that it has confirmed enabled, and those that report. A module that it counts as pending may be on or off.',
   },
   switchedOff: {
     titles: [POWER_WORDS.off],

@@ -105,13 +105,15 @@ function selectCalmFacts(state: RootState): CalmFacts {
   const { bar, modules = [] } = selectLinkedConfig(state) ?? {};
   const count = (test: (address: number) => boolean) =>
     modules.filter(({ address }) => test(address)).length;
+  const switchOf = (address: number) => settings.confirmed[moduleSettingKey('enabled', address)];
   return {
     power,
     foldingType: bar?.foldingType ?? 'none',
     foldState: fold.state,
     modules: {
       listed: modules.length,
-      enabled: count((address) => settings.confirmed[moduleSettingKey('enabled', address)] === 1),
+      enabled: count((address) => switchOf(address) === 1),
+      pending: count((address) => switchOf(address) === undefined),
       reporting: count((address) => heard.includes(address)),
     },
   };

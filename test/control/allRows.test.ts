@@ -110,3 +110,11 @@ test('Power on follows a height that was entered in the same moment', async () =
     'SET;PWR;ALL;1',
   ]);
 });
+
+test('the status does not pass a row off as switched until the bar has confirmed it', async () => {
+  const rig = await runningRig(barWith(ADDRESSES));
+  await rig.act(enableModule('north-m2', false), 20);
+  expect(rig.status().advice).toBe('7 of 8 modules enabled, 1 pending');
+  await rig.clock.advance(20);
+  expect(rig.status().advice).toBe('7 of 8 modules enabled, all reporting');
+});
