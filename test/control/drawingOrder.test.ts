@@ -1,5 +1,5 @@
 // When each part of the screen hears of a change, on the real store and link.
-import { chooseResponsiveness, enableModule } from '@/redux/controlThunks';
+import { chooseResponsiveness, enableModule, switchOn } from '@/redux/controlThunks';
 import { inRegions } from '@/redux/storeRegions';
 
 import { barWith, connectedRig, runningRig, upTo } from '../support/rig';
@@ -49,7 +49,7 @@ describe('a tap', () => {
     expect(rig.sent()).toEqual(['SET;EN;11;0']);
   });
 
-  test('holds back neither a second finger nor, once painted, an alert', async () => {
+  test('holds back neither a second finger nor, once painted, a report', async () => {
     const rig = await regionsRig();
     rig.tile1.dispatch(enableModule('north-m1', false));
     rig.tile2.dispatch(enableModule('north-m2', false));
@@ -58,9 +58,22 @@ describe('a tap', () => {
     rig.paint();
     expect(rig.told()).not.toContain('sheet');
 
-    rig.hear('STAT;23;0;0');
-    await rig.clock.advance(0);
+    await rig.clock.advance(200);
     expect(rig.told()).toEqual(['screen', 'tile1', 'tile2']);
+  });
+
+  test.each([
+    ['an alert', (rig) => rig.hear('STAT;23;0;0')],
+    ['a dropped link', (rig) => rig.link.drop()],
+    ['the power', (rig) => rig.dispatch(switchOn())],
+  ])('that is never painted does not hold back %s', async (_what, happen) => {
+    const rig = await regionsRig();
+    rig.tile1.dispatch(enableModule('north-m1', false));
+    await rig.clock.advance(200);
+    expect(rig.told()).toEqual(['tile1']);
+    happen(rig);
+    await rig.clock.advance(0);
+    expect(rig.told()).toEqual(['screen', 'sheet', 'tile1', 'tile2']);
   });
 });
 
