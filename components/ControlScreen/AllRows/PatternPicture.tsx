@@ -1,15 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
-import { BarDrawing } from '@/components/BarDrawing/BarDrawing';
-import { asRegion } from '@/components/shell/Region';
 import { GAP } from '@/components/ui/theme';
-import { DEFAULT_MODULE } from '@/domain/defaults';
 import { isMaleRow, shiftPattern } from '@/domain/pattern';
 import type { BarConfig } from '@/domain/schemas';
 import { useBar } from '@/hooks/useBar';
 
+import { LiveDrawing } from '../LiveDrawing';
 import { Remedy } from '../Remedy';
-import { useDrawnRows } from '../useDrawnRows';
 import { RowsButton } from './RowsButton';
 
 function describe({ bar, modules }: BarConfig): string {
@@ -24,8 +21,7 @@ export function PatternPicture({ barId }: { barId: string }) {
   return (
     <>
       <View style={styles.picture}>
-        <BarOverRows barId={barId} />
-
+        <DescribedDrawing barId={barId} />
         <Remedy barId={barId} />
       </View>
       <View style={styles.pair}>
@@ -42,23 +38,14 @@ export function PatternPicture({ barId }: { barId: string }) {
   );
 }
 
-/** It leaves out the wings and the heights, so that a pattern can be set while the bar is folded. */
-const BarOverRows = asRegion(function BarOverRows({ barId }: { barId: string }) {
-  const rows = useDrawnRows(barId);
+function DescribedDrawing({ barId }: { barId: string }) {
   const description = useBar(barId, describe);
   return (
     <View accessible role="img" aria-label={description} style={StyleSheet.absoluteFill}>
-      <BarDrawing
-        {...rows}
-        numbered
-        foldingType="none"
-        foldState="unfolded"
-        heightsMm={rows.looks.map(() => DEFAULT_MODULE.initialHeightTireMm)}
-        style={StyleSheet.absoluteFill}
-      />
+      <LiveDrawing barId={barId} />
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   picture: { height: 96, alignItems: 'center', justifyContent: 'center' },
