@@ -13,7 +13,7 @@ import { AppText } from '@/components/ui/AppText';
 import { useBar } from '@/hooks/useBar';
 
 import { type ControlLayout, listScrolls } from './controlLayout';
-import { endOffset, rowsInFirstView } from './listPlace';
+import { endOffset, offsetAhead, rowsReached } from './listPlace';
 import { ModuleTile } from './ModuleTile';
 import { useListPlace } from './useListPlace';
 
@@ -44,11 +44,12 @@ export function ModuleTiles({ ref, barId, layout, header, footer }: Props) {
   const { columns } = layout.tiles;
   // Each tile reads its own module, so that switching one does not render the list.
   const rows = useMemo(() => indexesByRow(count, columns), [count, columns]);
-  const [scrolled, setScrolled] = useState<'notYet' | 'partWay' | 'toEnd'>('notYet');
+  const [atEnd, setAtEnd] = useState(false);
+  const [drawnUpTo, setDrawnUpTo] = useState(0);
   const { list, restore, noteOffset, showModule } = useListPlace(layout);
   useImperativeHandle(ref, () => ({ showModule }));
-  // Control opens with only the tiles in view.
-  const rowsDrawn = scrolled === 'notYet' ? rowsInFirstView(layout) : Infinity;
+  // Control opens with only the tiles in view, and scrolling adds a row at a time.
+  const rowsDrawn = rowsReached(layout, drawnUpTo);
   const renderRow = useCallback(
     ({ item, index: row }: ListRenderItemInfo<number[]>) => (
       <View style={[styles.row, { height: layout.tiles.height + layout.gap }]}>
@@ -76,15 +77,16 @@ export function ModuleTiles({ ref, barId, layout, header, footer }: Props) {
         keyboardShouldPersistTaps="handled"
         onLayout={restore}
         onContentSizeChange={restore}
-        onScroll={({ nativeEvent: { contentOffset } }) => {
-          noteOffset(contentOffset.y);
-          setScrolled(contentOffset.y > endOffset(layout) - layout.gap ? 'toEnd' : 'partWay');
+        onScroll={({ nativeEvent: { contentOffset, layoutMeasurement } }) => {
+          noteOffset(contentOffset.y, layoutMeasurement.height);
+          setAtEnd(contentOffset.y > endOffset(layout) - layout.gap);
+          setDrawnUpTo(Math.max(drawnUpTo, offsetAhead(layout, contentOffset.y)));
         }}
       />
       {/* The rows can end exactly at the edge, and then nothing else says that more follow. */}
       {listScrolls(layout) && (
         <AppText variant="tag" centered maxFontSizeMultiplier={1}>
-          Swipe {scrolled === 'toEnd' ? 'down' : 'up'} for more
+          Swipe {atEnd ? 'down' : 'up'} for more
         </AppText>
       )}
     </>

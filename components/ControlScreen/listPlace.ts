@@ -8,11 +8,15 @@ const rowPitch = ({ tiles, gap }: ControlLayout) => tiles.height + gap;
 export const endOffset = (layout: ControlLayout): number =>
   listScrolls(layout) ? layout.list.contentHeight - layout.list.height + HINT_HEIGHT : 0;
 
-/** How many rows of tiles show, wholly or in part, before the list is scrolled. */
-export const rowsInFirstView = (layout: ControlLayout): number =>
-  Math.ceil(
-    (layout.list.contentHeight - endOffset(layout) - layout.list.tilesFrom) / rowPitch(layout),
-  );
+/** How many rows of tiles have come into view, wholly or in part, by this offset. */
+export function rowsReached(layout: ControlLayout, offset: number): number {
+  const { contentHeight, tilesFrom } = layout.list;
+  return Math.ceil((offset + contentHeight - endOffset(layout) - tilesFrom) / rowPitch(layout));
+}
+
+/** An offset a little ahead of this one. It grows by whole rows. */
+export const offsetAhead = (layout: ControlLayout, offset: number): number =>
+  Math.ceil(offset / rowPitch(layout) + 0.5) * rowPitch(layout);
 
 /** The offset that brings a module's tile to the top, or as near to it as the list goes. */
 export function offsetOfModule(layout: ControlLayout, position: number): number {

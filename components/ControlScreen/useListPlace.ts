@@ -21,10 +21,13 @@ export function useListPlace(layout: ControlLayout) {
         animated: false,
       });
     },
-    /** A new layout scrolls the list too. Only the driver's own scrolling moves the place. */
-    noteOffset(offset: number) {
+    /** Only the driver's own scrolling moves the place. */
+    noteOffset(offset: number, listHeight: number) {
+      // A new window scrolls the list too: first by stretching it, and then through its layout.
+      const settled =
+        listHeight <= layout.list.height + layout.gap && restoredIn.current === layout;
       const moved = Math.abs(offset - offsetOfPlace(layout, place.current)) > layout.gap;
-      if (moved && restoredIn.current === layout) place.current = { offset, layout };
+      if (settled && moved) place.current = { offset, layout };
     },
     showModule(position: number) {
       list.current?.scrollToOffset({ offset: offsetOfModule(layout, position), animated: false });

@@ -1,4 +1,4 @@
-import { type ComponentType, type ReactNode, useState } from 'react';
+import { type ComponentType, memo, type ReactNode, useState } from 'react';
 import { Provider } from 'react-redux';
 
 import { useAppStore } from '@/hooks/store';
@@ -14,10 +14,10 @@ export function Region({ children }: { children: ReactNode }) {
 }
 
 export const asRegion = <Props extends object>(Content: ComponentType<Props>) =>
-  function InRegion(props: Props) {
+  memo(function InRegion(props: Props) {
     return (
       <Region>
         <Content {...props} />
       </Region>
     );
-  };
+  });

@@ -88,3 +88,13 @@ test('rotation keeps a half-typed height, the place in the list and an open shee
   await expect(app.field('Other pattern')).toHaveValue('8:');
   await expect(app.button('Raise all cylinders')).toBeInViewport({ ratio: 1 });
 });
+
+test('turning a phone upright keeps the end of the list in view', async ({ app, page }) => {
+  await app.connect(northBar(24));
+  await setWindow(page, { width: 844, height: 390 });
+  await app.part('tile-1').hover();
+  await page.mouse.wheel(0, 2000);
+  await expect(app.part('tile-24')).toBeInViewport({ ratio: 1 });
+  await setWindow(page, { width: 390, height: 844 });
+  await expect(app.part('tile-24')).toBeInViewport({ ratio: 1 });
+});

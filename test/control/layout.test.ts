@@ -5,7 +5,8 @@ import {
   endOffset,
   offsetOfModule,
   offsetOfPlace,
-  rowsInFirstView,
+  offsetAhead,
+  rowsReached,
 } from '@/components/ControlScreen/listPlace';
 
 const belowHeader = (height) => height - (height < 480 ? 48 : 58);
@@ -57,7 +58,7 @@ test('in every window the pinned parts fit, and any tile can be brought into vie
   );
 });
 
-test('Control opens with each row of tiles that shows, and no other', () => {
+test('Control opens with just the rows that show, and scrolling draws at most two ahead', () => {
   fc.assert(
     fc.property(windows, between(1, 24), between(0, 23), (window, count, pick) => {
       const layout = layoutIn(window, count);
@@ -65,7 +66,12 @@ test('Control opens with each row of tiles that shows, and no other', () => {
       const row = Math.floor((pick % count) / tiles.columns);
       const top = list.tilesFrom + row * (tiles.height + gap);
       const shown = list.height - (listScrolls(layout) ? HINT_HEIGHT : 0);
-      expect(row < rowsInFirstView(layout)).toBe(top < shown);
+      expect(row < rowsReached(layout, 0)).toBe(top < shown);
+
+      const offset = (endOffset(layout) * pick) / 23;
+      expect(row < rowsReached(layout, offset)).toBe(top < offset + shown);
+      const ahead = rowsReached(layout, offsetAhead(layout, offset)) - rowsReached(layout, offset);
+      expect([0, 1, 2]).toContain(ahead);
     }),
     SEEDED,
   );
