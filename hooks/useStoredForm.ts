@@ -1,7 +1,10 @@
-import { useLayoutEffect, useRef } from 'react';
-import { type Resolver, useForm, useWatch } from 'react-hook-form';
+import { useLayoutEffect, useRef, useState } from 'react';
+import { createFormControl, type Resolver } from 'react-hook-form';
+import { shallowEqual } from 'react-redux';
 
 import { type FormFields, readForm, storedTexts, type Texts } from '@/domain/formFields';
+
+import { useStableCallback } from './useStableCallback';
 
 const resolverFor =
   (fields: FormFields): Resolver<Texts> =>
@@ -14,12 +17,23 @@ const resolverFor =
 
 /** A form whose untouched fields follow what is stored. A field that the user changed never does. */
 export function useStoredForm(fields: FormFields) {
-  const form = useForm<Texts>({
-    defaultValues: storedTexts(fields),
-    resolver: resolverFor(fields),
-    mode: 'onTouched',
-  });
-  const texts = useWatch({ control: form.control }) as Texts;
+  const [texts, setTexts] = useState(() => storedTexts(fields));
+  const resolver = useStableCallback(resolverFor(fields));
+  // `useForm` would render the whole screen a second time before its first paint.
+  const [form] = useState(() =>
+    createFormControl<Texts>({ defaultValues: texts, resolver, mode: 'onTouched' }),
+  );
+  useLayoutEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback({ values }) {
+          const latest = { ...values };
+          setTexts((shown) => (shallowEqual(shown, latest) ? shown : latest));
+        },
+      }),
+    [form],
+  );
   /** The text of each field that agreed with storage at the last render. */
   const agreed = useRef<Partial<Texts>>({});
 
